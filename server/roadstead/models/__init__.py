@@ -1,0 +1,35 @@
+from roadstead.models.address import District, StreetSegment
+from roadstead.models.alert import Alert
+from roadstead.models.base import Base
+from roadstead.models.compliance_item import ComplianceItem
+from roadstead.models.daily_total import DailyTotal
+from roadstead.models.device import Device
+from roadstead.models.geofence import Geofence
+from roadstead.models.operator import Operator
+from roadstead.models.position import OutboxEntry, Position
+from roadstead.models.trip import Trip
+from roadstead.models.user import User, UserSession
+from roadstead.models.vehicle import Vehicle, VehiclePhoto
+from roadstead.models.vehicle_state import VehicleState
+from roadstead.models.workspace import Workspace
+
+__all__ = [
+    "Alert",
+    "Base",
+    "ComplianceItem",
+    "DailyTotal",
+    "Device",
+    "District",
+    "Geofence",
+    "Operator",
+    "OutboxEntry",
+    "Position",
+    "StreetSegment",
+    "Trip",
+    "User",
+    "UserSession",
+    "Vehicle",
+    "VehiclePhoto",
+    "VehicleState",
+    "Workspace",
+]

@@ -1,0 +1,55 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from roadstead.models.base import Base, PrimaryKey, VehicleId, WorkspaceId
+from roadstead.models.operator import Operator
+from roadstead.models.user import User
+from roadstead.models.vehicle import Vehicle
+
+
+class Trip(Base):
+    """While a trip runs, `ended_at` is null and the end columns describe its latest fix."""
+
+    __tablename__ = "trips"
+    __table_args__ = (
+        Index("ix_trips_workspace_time", "workspace_id", "started_at", "id"),
+        Index("ix_trips_vehicle_time", "vehicle_id", "started_at"),
+        Index("ix_trips_operator_time", "operator_id", "started_at"),
+        Index(
+            "ix_trips_protected",
+            "workspace_id",
+            "protected_at",
+            postgresql_where=text("protected_at IS NOT NULL"),
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    workspace_id: Mapped[WorkspaceId]
+    vehicle_id: Mapped[VehicleId]
+    operator_id: Mapped[UUID | None] = mapped_column(ForeignKey("operators.id"))
+    started_at: Mapped[datetime]
+    ended_at: Mapped[datetime | None]
+    start_latitude: Mapped[float]
+    start_longitude: Mapped[float]
+    start_address: Mapped[str | None]
+    end_latitude: Mapped[float]
+    end_longitude: Mapped[float]
+    end_address: Mapped[str | None]
+    distance_km: Mapped[float] = mapped_column(default=0)
+    duration_s: Mapped[float] = mapped_column(default=0)
+    idle_s: Mapped[float] = mapped_column(default=0)
+    max_speed_kmh: Mapped[float] = mapped_column(default=0)
+    # A few [latitude, longitude] pairs for the thumbnail in lists.
+    outline: Mapped[list[list[float]]] = mapped_column(JSONB, default=list)
+
+    protected_at: Mapped[datetime | None]
+    protected_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    protection_reason: Mapped[str | None]
+
+    vehicle: Mapped[Vehicle] = relationship()
+    operator: Mapped[Operator | None] = relationship()
+    protected_by: Mapped[User | None] = relationship()
