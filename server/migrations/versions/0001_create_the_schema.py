@@ -376,6 +376,13 @@ def upgrade() -> None:
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("rejection_counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("last_rejected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "report_state",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("connection_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["vehicle_id"], ["vehicles.id"], name=op.f("fk_devices_vehicle_id")
         ),
@@ -564,9 +571,96 @@ def upgrade() -> None:
     op.create_index(
         "ix_alerts_workspace_time", "alerts", ["workspace_id", "recorded_at", "id"], unique=False
     )
+    op.create_table(
+        "commands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "engine_lock",
+                "engine_unlock",
+                "status_request",
+                name="commandtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "sent",
+                "acknowledged",
+                "failed",
+                "timeout",
+                name="commandstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "vehicle_moving",
+                "cancelled_by_unlock",
+                "device_unassigned",
+                "refused_by_tracker",
+                "deferred_by_tracker",
+                name="commandfailurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("confirmed", sa.Boolean(), nullable=False),
+        sa.Column("response", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_commands_created_by")),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_commands_device_id")),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"], ["vehicles.id"], name=op.f("fk_commands_vehicle_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_commands_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_commands")),
+        sa.UniqueConstraint("created_by", "idempotency_key", name=op.f("uq_commands_created_by")),
+    )
+    op.create_index(
+        "ix_commands_device_id", "commands", ["device_id", "sequence_number"], unique=False
+    )
+    op.create_index(
+        "ix_commands_open",
+        "commands",
+        ["state"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('queued', 'sent')"),
+    )
+    op.create_index(
+        "ix_commands_vehicle_id", "commands", ["vehicle_id", "sequence_number"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_commands_vehicle_id", table_name="commands")
+    op.drop_index(
+        "ix_commands_open",
+        table_name="commands",
+        postgresql_where=sa.text("state IN ('queued', 'sent')"),
+    )
+    op.drop_index("ix_commands_device_id", table_name="commands")
+    op.drop_table("commands")
     op.drop_index("ix_alerts_workspace_time", table_name="alerts")
     op.drop_index("ix_alerts_vehicle_time", table_name="alerts")
     op.drop_index(

@@ -1,6 +1,7 @@
 from roadstead.models.address import District, StreetSegment
 from roadstead.models.alert import Alert
 from roadstead.models.base import Base
+from roadstead.models.command import Command
 from roadstead.models.compliance_item import ComplianceItem
 from roadstead.models.daily_total import DailyTotal
 from roadstead.models.device import Device
@@ -16,6 +17,7 @@ from roadstead.models.workspace import Workspace
 __all__ = [
     "Alert",
     "Base",
+    "Command",
     "ComplianceItem",
     "DailyTotal",
     "Device",

@@ -37,5 +37,9 @@ class Device(Base):
     last_seen_at: Mapped[datetime | None]
     rejection_counts: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)
     last_rejected_at: Mapped[datetime | None]
+    # A serialized ingest.report_state.ReportState.
+    report_state: Mapped[dict[str, object]] = mapped_column(JSONB, server_default="{}")
+    # The newest TCP connection of the device. Older ones may linger half-open on any gateway.
+    connection_id: Mapped[UUID | None]
 
     vehicle: Mapped["Vehicle | None"] = relationship(back_populates="device")

@@ -29,6 +29,10 @@ class User(Base):
     workspace: Mapped[Workspace] = relationship(lazy="joined", innerjoin=True)
     operator: Mapped[Operator | None] = relationship(lazy="joined", back_populates="user")
 
+    @property
+    def operator_id(self) -> UUID | None:
+        return self.operator.id if self.operator else None
+
 
 class UserSession(Base):
     """Backs a session token. Deleting the row revokes the token."""
