@@ -37,7 +37,10 @@ export const lightColors = {
   iconMuted: '#8A929B',
   /** Brand text and icons. */
   brand: '#044134',
+  /** Opaque equivalent of the brand tint on `surface`, for layers that overlap. */
+  brandContainer: '#E1E8E7',
   link: '#047857',
+  error: '#C81E1E',
   /** Background of filled buttons and selected chips. */
   primary: '#044134',
   onPrimary: '#FFFFFF',
@@ -49,8 +52,10 @@ export const lightColors = {
   backdrop: '#02140F8C',
   onHeader: '#FFFFFF',
   onHeaderSecondary: '#FFFFFFC7',
+  /** Text of a selected, white control on the header. */
+  onHeaderSelected: '#044134',
   headerControl: '#FFFFFF1F',
-  headerControlBorder: '#FFFFFF40',
+  headerControlBorder: '#FFFFFF38',
   headerCircleLarge: '#10B9811F',
   headerCircleSmall: '#FFFFFF0A',
 };
@@ -68,7 +73,9 @@ export const darkColors: ThemeColors = {
   textSecondary: '#9BAAA5',
   iconMuted: '#7F8E89',
   brand: '#5EE0B0',
+  brandContainer: '#1F3830',
   link: '#5EE0B0',
+  error: '#F87171',
   primary: '#0B7A5C',
   inverseSurface: '#33423E',
   backdrop: '#000000A6',
@@ -78,7 +85,7 @@ export const lightTones: Record<Tone, ToneColors> = {
   brand: createTone(lightColors.brand, lightColors.brand),
   green: createTone('#10B981', '#047857'),
   amber: createTone('#F59E0B', '#A84B08'),
-  red: createTone('#EF4444', '#C81E1E'),
+  red: createTone('#EF4444', lightColors.error),
   blue: createTone('#3B82F6', '#1D4ED8'),
   grey: createTone('#8A929B', lightColors.textSecondary),
 };
@@ -87,7 +94,7 @@ export const darkTones: Record<Tone, ToneColors> = {
   brand: createTone(darkColors.brand, darkColors.brand),
   green: { ...lightTones.green, text: '#5EE0B0' },
   amber: { ...lightTones.amber, text: '#FBBF24' },
-  red: { ...lightTones.red, text: '#F87171' },
+  red: { ...lightTones.red, text: darkColors.error },
   blue: { ...lightTones.blue, text: '#93C5FD' },
   grey: { ...lightTones.grey, text: darkColors.textSecondary },
 };

@@ -26,15 +26,16 @@ export function createPaperTheme({ isDark, colors, tones }: Palette): MD3Theme {
   return {
     ...(isDark ? MD3DarkTheme : MD3LightTheme),
     mode: 'exact',
-    fonts: paperFonts,
+    // The calendar sets its day numbers in `bodySmall`.
+    fonts: { ...paperFonts, bodySmall: paperFonts.bodyMedium },
     colors: {
       primary: colors.brand,
       onPrimary: onBrand,
-      primaryContainer: tones.brand.tint,
+      primaryContainer: colors.brandContainer,
       onPrimaryContainer: colors.brand,
       secondary: colors.brand,
       onSecondary: onBrand,
-      secondaryContainer: tones.brand.tint,
+      secondaryContainer: colors.brandContainer,
       onSecondaryContainer: colors.brand,
       tertiary: tones.blue.text,
       onTertiary: onBrand,

@@ -22,3 +22,5 @@ export const shadows = {
 export const DISABLED_OPACITY = 0.4;
 
 export const springConfig = { damping: 20, stiffness: 320, mass: 0.6 } as const;
+
+export const TRANSITION_DURATION_MS = 200;

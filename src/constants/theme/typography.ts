@@ -2,9 +2,22 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { TextStyle } from 'react-native';
 
-export const fontAssets = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+export const fontAssets = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...Ionicons.font,
+};
+
+/** Upper limit on the system text size multiplier. */
+export const MAX_FONT_SCALE = 2;
+
+/** The limit for text in headers and controls whose width is fixed. */
+export const MAX_CONTROL_FONT_SCALE = 1.3;
 
 /** Each weight is its own family, so styles set `fontFamily` and never `fontWeight`. */
 export const fontFamilies = {

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { Banner } from './banner';
+import { Button, type ButtonProps } from './button';
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Sheet, type SheetControlProps } from './sheet';
+import { Text } from './text';
+
+interface ConfirmationSheetProps extends SheetControlProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** The confirming button. Pressing it does not close the sheet. */
+  action: ButtonProps;
+  isDestructive?: boolean;
+  cancelLabel?: string;
+  /** Why the action failed. */
+  error?: string;
+  /** Details between the message and the buttons. */
+  children?: ReactNode;
+}
+
+export function ConfirmationSheet({
+  isOpen,
+  onClose,
+  icon,
+  title,
+  message,
+  action,
+  isDestructive = false,
+  cancelLabel,
+  error,
+  children,
+}: ConfirmationSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose}>
+      <View style={styles.summary}>
+        <IconTile icon={icon} tone={isDestructive ? 'red' : 'brand'} size={64} isRound />
+        <Text role="heading" variant="title" align="center" style={styles.title}>
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+      {error ? <Banner tone="red" message={error} /> : null}
+      <View style={styles.buttons}>
+        <Button variant={isDestructive ? 'danger' : 'filled'} {...action} />
+        <Button variant="outline" label={cancelLabel ?? t('ui.cancel')} onPress={onClose} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.sm, paddingBottom: 2 },
+  title: { marginTop: spacing.xs },
+  buttons: { gap: spacing.sm, paddingTop: 2 },
+});

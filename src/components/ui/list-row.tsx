@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { sizes, spacing, type Tone } from '@/constants/theme';
+
+import { Icon } from './icon';
+import { PressableScale } from './pressable-scale';
+import { Text } from './text';
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  titleTone?: Tone;
+  subtitle?: string | null;
+  /** 0 removes the limit. */
+  subtitleLineCount?: number;
+  left?: ReactNode;
+  right?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row without `right`. */
+  hasChevron?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ListRow({
+  title,
+  titleTone,
+  subtitle,
+  subtitleLineCount = 1,
+  left,
+  right,
+  onPress,
+  hasChevron = Boolean(onPress) && !right,
+  disabled,
+  style,
+  ...accessibilityProps
+}: ListRowProps) {
+  const content = (
+    <>
+      {left}
+      <View style={styles.text}>
+        <Text variant="rowTitle" tone={titleTone} numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {right}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="iconMuted" />}
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <PressableScale
+        onPress={onPress}
+        disabled={disabled}
+        style={[styles.row, style]}
+        {...accessibilityProps}
+      >
+        {content}
+      </PressableScale>
+    );
+  }
+  return (
+    <View style={[styles.row, style]} {...accessibilityProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { spacing } from '@/constants/theme';
+
+import { Banner } from './banner';
+import type { QueryResult } from './query-state';
+
+/** The paging members are absent when the result is from `useQuery`. */
+export interface PagedQueryResult extends QueryResult<unknown> {
+  hasNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
+  isFetchingNextPage?: boolean;
+}
+
+export function fetchNextPage(query: PagedQueryResult) {
+  if (query.hasNextPage) {
+    void query.fetchNextPage?.({ cancelRefetch: !query.isFetchingNextPage });
+  }
+}
+
+export function NextPageStatus({ query }: { query: PagedQueryResult }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator aria-label={t('ui.loading')} style={styles.footer} />;
+  }
+  if (query.isFetchNextPageError) {
+    const action = { label: t('ui.retry'), onPress: () => fetchNextPage(query) };
+    return <Banner message={t('ui.nextPageFailed')} action={action} style={styles.footer} />;
+  }
+  return null;
+}
+
+const styles = StyleSheet.create({
+  footer: { marginTop: spacing.md },
+});

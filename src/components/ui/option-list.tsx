@@ -1,0 +1,132 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+
+import type { Tone } from '@/constants/theme';
+
+import { DividedRows } from './card-group';
+import { EmptyState } from './empty-state';
+import { Icon, type IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { ListRow } from './list-row';
+import { fetchNextPage, NextPageStatus, type PagedQueryResult } from './next-page-status';
+import { QueryState } from './query-state';
+import { SearchField } from './search-field';
+import { SkeletonRow } from './skeleton';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  /** A photo or an avatar, instead of `icon`. */
+  left?: ReactNode;
+  disabled?: boolean;
+}
+
+export interface OptionSearch {
+  placeholder: string;
+  /** Searches on the server: the caller holds the text and derives `options` from `query`. */
+  remote?: { text: string; onChangeText: (text: string) => void; query: PagedQueryResult };
+}
+
+interface OptionListProps<Value> {
+  options: readonly Option<Value>[];
+  selectedValues: readonly (Value | undefined)[];
+  role: 'radio' | 'checkbox';
+  onPress: (option: Option<Value>) => void;
+  search?: OptionSearch;
+}
+
+const SELECTION_ICONS = {
+  radio: { selected: 'checkmark-circle', unselected: 'ellipse-outline' },
+  checkbox: { selected: 'checkbox', unselected: 'square-outline' },
+} as const;
+
+function filterOptions<Value>(options: readonly Option<Value>[], searchText: string) {
+  const term = searchText.trim().toLowerCase();
+  return options.filter(({ label, description }) =>
+    `${label} ${description ?? ''}`.toLowerCase().includes(term),
+  );
+}
+
+function RowDivider() {
+  return <Divider bold />;
+}
+
+export function OptionList<Value extends string | number | null>({
+  options,
+  selectedValues,
+  role,
+  onPress,
+  search,
+}: OptionListProps<Value>) {
+  const { t } = useTranslation();
+  const [localText, setLocalText] = useState('');
+
+  function renderOption(option: Option<Value>) {
+    const isSelected = selectedValues.includes(option.value);
+    const selectionIcon = SELECTION_ICONS[role][isSelected ? 'selected' : 'unselected'];
+    return (
+      <ListRow
+        key={String(option.value)}
+        role={role}
+        aria-checked={isSelected}
+        title={option.label}
+        subtitle={option.description}
+        left={
+          option.icon ? <IconTile icon={option.icon} tone={option.tone} size={36} /> : option.left
+        }
+        right={<Icon name={selectionIcon} size={24} color={isSelected ? 'brand' : 'iconMuted'} />}
+        disabled={option.disabled}
+        onPress={() => onPress(option)}
+      />
+    );
+  }
+
+  if (!search) {
+    return <DividedRows>{options.map(renderOption)}</DividedRows>;
+  }
+
+  const { placeholder, remote } = search;
+  const searchText = remote?.text ?? localText;
+  const list = (
+    <FlashList
+      data={remote ? options : filterOptions(options, searchText)}
+      keyExtractor={(option) => String(option.value)}
+      renderItem={({ item }) => renderOption(item)}
+      ItemSeparatorComponent={RowDivider}
+      ListEmptyComponent={
+        <EmptyState
+          compact
+          icon="search-outline"
+          title={t(searchText ? 'ui.noMatches' : 'ui.noOptions')}
+        />
+      }
+      ListFooterComponent={remote && <NextPageStatus query={remote.query} />}
+      onEndReached={remote && (() => fetchNextPage(remote.query))}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+    />
+  );
+
+  return (
+    <>
+      <SearchField
+        placeholder={placeholder}
+        value={searchText}
+        onChangeText={remote?.onChangeText ?? setLocalText}
+      />
+      {remote ? (
+        <QueryState compact query={remote.query} skeleton={<SkeletonRow />}>
+          {() => list}
+        </QueryState>
+      ) : (
+        list
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+
+import { Field, useFieldStyles, type FieldProps } from './field';
+import { Icon, type IconName } from './icon';
+import { PressableScale } from './pressable-scale';
+import { Text } from './text';
+
+interface SelectFieldProps extends FieldProps {
+  /** The selection as the user reads it. */
+  valueLabel?: string | null;
+  placeholder?: string;
+  icon?: IconName;
+  /** Opens the picker: an `OptionSheet` or a `DateSheet`. */
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function SelectField({
+  valueLabel,
+  placeholder,
+  icon,
+  onPress,
+  disabled,
+  ...fieldProps
+}: SelectFieldProps) {
+  const fieldStyles = useFieldStyles();
+  const text = valueLabel || placeholder;
+  return (
+    <Field {...fieldProps}>
+      <PressableScale
+        aria-label={fieldProps.label}
+        aria-valuetext={text}
+        disabled={disabled}
+        onPress={onPress}
+        style={[fieldStyles.box, Boolean(fieldProps.error) && fieldStyles.invalidBox]}
+      >
+        {icon && <Icon name={icon} color="textSecondary" />}
+        <Text
+          variant="input"
+          color={valueLabel ? 'text' : 'textSecondary'}
+          numberOfLines={1}
+          style={styles.value}
+        >
+          {text}
+        </Text>
+        <Icon name="chevron-down" size={18} color="iconMuted" />
+      </PressableScale>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import range from 'lodash/range';
+import { useEffect } from 'react';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { radii, sizes, spacing } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/use-app-theme';
+
+import { Card } from './card';
+import { CardGroup } from './card-group';
+
+const PULSE_DURATION_MS = 800;
+const PULSE_MIN_OPACITY = 0.45;
+
+interface SkeletonProps {
+  width?: DimensionValue;
+  height?: number;
+  radius?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Skeleton({ width, height = 14, radius = radii.small, style }: SkeletonProps) {
+  const backgroundColor = useAppTheme().colors.divider;
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(
+      withRepeat(withTiming(PULSE_MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true),
+    );
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[{ width, height, borderRadius: radius, backgroundColor }, style, pulseStyle]}
+    />
+  );
+}
+
+/** In the shape of a `ListRow`. */
+export function SkeletonRow({ tileSize = sizes.tile }: { tileSize?: number }) {
+  return (
+    <View style={styles.row}>
+      <Skeleton width={tileSize} height={tileSize} radius={radii.tile} />
+      <View style={styles.lines}>
+        <Skeleton width="55%" />
+        <Skeleton width="80%" height={10} />
+      </View>
+    </View>
+  );
+}
+
+/** In the shape of a `CardGroup`. */
+export function SkeletonGroup({ count = 6 }: { count?: number }) {
+  return (
+    <CardGroup>
+      {range(count).map((index) => (
+        <SkeletonRow key={index} />
+      ))}
+    </CardGroup>
+  );
+}
+
+/** In the shape of a list of cards with thumbnails. */
+export function SkeletonCards({ count = 5 }: { count?: number }) {
+  return (
+    <View style={styles.cards}>
+      {range(count).map((index) => (
+        <Card key={index} style={styles.card}>
+          <SkeletonRow tileSize={64} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+  cards: { gap: spacing.md },
+  card: { paddingHorizontal: spacing.md, paddingVertical: 0 },
+});

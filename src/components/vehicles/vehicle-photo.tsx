@@ -1,0 +1,80 @@
+import { Image } from 'expo-image';
+import { useMemo } from 'react';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { radii } from '@/constants/theme';
+import { makeStyles, useAppTheme } from '@/hooks/use-app-theme';
+import { buildImageSource } from '@/services/api-client';
+
+const FADE_DURATION_MS = 150;
+const VAN_BODY_PATH =
+  'M16 16h29c2 0 3.4.9 4.4 2.5l4.4 7.5 3.8 1.4c1.5.6 2.4 1.8 2.4 3.4V37a2 2 0 0 1-2 2H14a2 2 0 0 1-2-2V20a4 4 0 0 1 4-4Z';
+const VAN_WINDOW_PATH = 'M40 19.5h4.8c.8 0 1.4.4 1.8 1l3.4 6H40Z';
+const WHEEL_CENTERS_X = [22, 50];
+
+function VanSilhouette() {
+  const { colors } = useAppTheme();
+  return (
+    <Svg width="100%" height="100%" viewBox="0 0 72 56" opacity={0.4}>
+      <Path d={VAN_BODY_PATH} fill={colors.brand} />
+      <Path d={VAN_WINDOW_PATH} fill={colors.brandContainer} />
+      {WHEEL_CENTERS_X.map((centerX) => (
+        <Circle
+          key={centerX}
+          cx={centerX}
+          cy={39}
+          r={5}
+          fill={colors.brand}
+          stroke={colors.brandContainer}
+          strokeWidth={2}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+interface VehiclePhotoProps {
+  photoUrl: string | null | undefined;
+  width?: DimensionValue;
+  height?: DimensionValue;
+  radius?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The silhouette shows while the photo loads, if loading fails, and if there is no photo. */
+export function VehiclePhoto({
+  photoUrl,
+  width = 72,
+  height = 56,
+  radius = radii.tile,
+  style,
+}: VehiclePhotoProps) {
+  const styles = useStyles();
+  const source = useMemo(() => (photoUrl ? buildImageSource(photoUrl) : null), [photoUrl]);
+  return (
+    <View aria-hidden style={[styles.frame, { width, height, borderRadius: radius }, style]}>
+      <VanSilhouette />
+      {source ? (
+        <Image
+          source={source}
+          recyclingKey={photoUrl}
+          cachePolicy="memory-disk"
+          contentFit="cover"
+          transition={FADE_DURATION_MS}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.brandContainer },
+}));

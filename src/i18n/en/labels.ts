@@ -1,0 +1,13 @@
+/** Names of API enum values that several features show. */
+export const labels = {
+  vehicleStatus: { online: 'Online', idle: 'Idle', parked: 'Parked', offline: 'Offline' },
+  severity: { critical: 'Critical', warning: 'Warning', info: 'Info' },
+  role: {
+    admin: 'Administrator',
+    manager: 'Fleet manager',
+    dispatcher: 'Dispatcher',
+    operator: 'Operator',
+    custodian: 'Custodian',
+    inspector: 'Inspector',
+  },
+} as const;

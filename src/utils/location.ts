@@ -1,0 +1,25 @@
+import { t } from 'i18next';
+
+const COORDINATE_DECIMALS = 4;
+
+interface Location {
+  address?: string | null;
+  geofenceName?: string | null;
+  lat?: number | null;
+  lon?: number | null;
+}
+
+/** The address, else the geofence name, else the coordinates. */
+export function formatLocation(location: Location | null | undefined): string {
+  const { address, geofenceName, lat, lon } = location ?? {};
+  if (address) return address;
+  if (geofenceName) return geofenceName;
+  if (typeof lat !== 'number' || typeof lon !== 'number') return t('format.noPosition');
+  return `${lat.toFixed(COORDINATE_DECIMALS)}, ${lon.toFixed(COORDINATE_DECIMALS)}`;
+}
+
+/** The nearest compass point to `heading`, in degrees clockwise from north: "NNW". */
+export function formatCompassPoint(heading: number): string {
+  const points = t('format.compassPoints', { returnObjects: true });
+  return points[Math.round((heading / 360) * points.length) % points.length];
+}

@@ -1,0 +1,21 @@
+/** Joins the parts that are present with a middle dot: "Van 07 · Dev Raman". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function splitWords(text: string): string[] {
+  return text.trim().split(/\s+/);
+}
+
+export function getFirstName(name: string): string {
+  return splitWords(name)[0];
+}
+
+/** Returns the first character of the first and of the last word of `name`. */
+export function getInitials(name: string): string {
+  const [firstWord, ...otherWords] = splitWords(name);
+  return [firstWord, ...otherWords.slice(-1)]
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}

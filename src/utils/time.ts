@@ -1,0 +1,70 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { t } from 'i18next';
+
+import {
+  formatDayLabel,
+  formatDayRange,
+  ISO_DAY_PATTERN,
+  shiftDay,
+  type Day,
+  type DayRange,
+  type Instant,
+} from './days';
+
+/** Formats instants and resolves days in `timeZone`, whatever the phone's own zone is. */
+export function createTimeFormatters(timeZone: string) {
+  const zoneOptions = { in: tz(timeZone) };
+
+  function getDay(instant: Instant): Day {
+    return format(instant, ISO_DAY_PATTERN, zoneOptions);
+  }
+
+  function getToday(): Day {
+    return getDay(Date.now());
+  }
+
+  /** The UTC timestamp of the wall-clock `time` (HH:mm) on `day`. */
+  function getTimestamp(day: Day, time = '00:00'): string {
+    return new Date(parseISO(`${day}T${time}`, zoneOptions).getTime()).toISOString();
+  }
+
+  /** The half-open UTC interval that covers the days, as the API takes it. */
+  function getDayBounds({ firstDay, lastDay }: DayRange): { from: string; to: string } {
+    return { from: getTimestamp(firstDay), to: getTimestamp(shiftDay(lastDay, 1)) };
+  }
+
+  function formatTime(instant: Instant, { hasSeconds = false } = {}): string {
+    const pattern = t(hasSeconds ? 'format.pattern.timeWithSeconds' : 'format.pattern.time');
+    return format(instant, pattern, zoneOptions);
+  }
+
+  /** "Today, 14:13" or "Fri 8 Jan, 14:13". */
+  function formatDateTime(instant: Instant, options?: { hasSeconds: boolean }): string {
+    const day = formatDayLabel(getDay(instant), getToday());
+    return t('format.dayAndTime', { day, time: formatTime(instant, options) });
+  }
+
+  /** The time alone if `instant` is today, otherwise with its day. */
+  function formatRecentTime(instant: Instant): string {
+    return getDay(instant) === getToday() ? formatTime(instant) : formatDateTime(instant);
+  }
+
+  function formatTimeRange(start: Instant, end: Instant): string {
+    return t('format.range', { start: formatTime(start), end: formatTime(end) });
+  }
+
+  return {
+    getDay,
+    getToday,
+    getTimestamp,
+    getDayBounds,
+    formatTime,
+    formatDateTime,
+    formatRecentTime,
+    formatTimeRange,
+    formatDayLabel: (day: Day) => formatDayLabel(day, getToday()),
+    formatDayRange: (range: DayRange) => formatDayRange(range, getToday()),
+  };
+}

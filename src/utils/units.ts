@@ -1,0 +1,70 @@
+import { t } from 'i18next';
+
+import type { DistanceUnit } from '@/types/api';
+
+import { formatMeasurement, formatNumber, type Measurement } from './numbers';
+
+const METRES_PER_KM = 1000;
+const KM_PER_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 1.609344 };
+const METRES_PER_SHORT_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 0.3048 };
+const MAX_SHORT_LENGTH = 999;
+const MIN_INTEGER_DISTANCE = 100;
+
+/** The API is metric; these convert to and from the user's `distanceUnit`. */
+export function createUnitFormatters(distanceUnit: DistanceUnit) {
+  const distanceUnitLabel = t(`format.distanceUnit.${distanceUnit}`);
+  const speedUnitLabel = t(`format.speedUnit.${distanceUnit}`);
+
+  /** Converts km or km/h to the user's unit. */
+  function convertFromKm(valueKm: number): number {
+    return valueKm / KM_PER_UNIT[distanceUnit];
+  }
+
+  /** Converts a distance or speed in the user's unit to km or km/h. */
+  function convertToKm(value: number): number {
+    return value * KM_PER_UNIT[distanceUnit];
+  }
+
+  function getDistanceFigure(distanceKm: number): Measurement {
+    const distance = convertFromKm(distanceKm);
+    const maxFractionDigits = distance < MIN_INTEGER_DISTANCE ? 1 : 0;
+    return { value: formatNumber(distance, maxFractionDigits), unit: distanceUnitLabel };
+  }
+
+  function getSpeedFigure(speedKmh: number): Measurement {
+    return { value: formatNumber(convertFromKm(speedKmh)), unit: speedUnitLabel };
+  }
+
+  function formatDistance(distanceKm: number): string {
+    return formatMeasurement(getDistanceFigure(distanceKm));
+  }
+
+  function formatSpeed(speedKmh: number): string {
+    return formatMeasurement(getSpeedFigure(speedKmh));
+  }
+
+  /** Metres or feet up to `MAX_SHORT_LENGTH`, then kilometres or miles. */
+  function formatLength(lengthM: number): string {
+    const shortLength = Math.round(lengthM / METRES_PER_SHORT_UNIT[distanceUnit]);
+    if (shortLength > MAX_SHORT_LENGTH) {
+      return formatDistance(lengthM / METRES_PER_KM);
+    }
+    return formatMeasurement({
+      value: String(shortLength),
+      unit: t(`format.shortUnit.${distanceUnit}`),
+    });
+  }
+
+  return {
+    distanceUnit,
+    distanceUnitLabel,
+    speedUnitLabel,
+    convertFromKm,
+    convertToKm,
+    getDistanceFigure,
+    getSpeedFigure,
+    formatDistance,
+    formatSpeed,
+    formatLength,
+  };
+}
