@@ -1,0 +1,22 @@
+import '@/i18n/intl-polyfills';
+
+import { registerRootComponent } from 'expo';
+import SqliteStorage from 'expo-sqlite/kv-store';
+import { createElement } from 'react';
+
+import { App } from '@/app';
+import { createYandexMapView } from '@/components/map/yandex/yandex-map-view';
+import type { AppServices } from '@/context/services';
+import { getAppConfig } from '@/services/app-config';
+import { createBugsnagReporter } from '@/services/crash-reporter';
+
+const config = getAppConfig();
+
+const services: AppServices = {
+  apiBaseUrl: config.apiBaseUrl,
+  crashReporter: createBugsnagReporter(config.bugsnagApiKey),
+  MapView: createYandexMapView(config.yandexMapsApiKey),
+  cacheStorage: SqliteStorage,
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,23 @@
+/** Keyed by `ApiError.code`. */
+export const errors = {
+  unknown: 'Something went wrong. Try again.',
+  network_error: "Can't reach the server. Check your connection and try again.",
+  timeout: 'The server took too long to answer. Try again.',
+  service_unavailable: 'The server is unavailable right now. Try again in a minute.',
+  unauthorized: 'Your session has ended. Sign in again.',
+  forbidden: "Your role doesn't allow this. Ask your fleet admin if you need it.",
+  not_found: "This no longer exists, or you don't have access to it.",
+  validation_error: "Some details aren't valid. Check them and try again.",
+  body_too_large: 'This is too large to send.',
+} as const;
+
+/** Keyed by `FieldError.code`. A key `<code>_<field>` takes precedence for that field. */
+export const fieldErrors = {
+  unknown: "This value isn't valid.",
+  missing: 'Fill in this field.',
+  duplicate: 'This is already in use.',
+  string_too_short: 'This is too short.',
+  string_too_long: 'This is too long.',
+  greater_than_equal: 'This is too low.',
+  less_than_equal: 'This is too high.',
+} as const;

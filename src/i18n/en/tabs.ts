@@ -1,0 +1,12 @@
+export const tabs = {
+  Dashboard: 'Dashboard',
+  Alerts: 'Alerts',
+  LiveMap: 'Map',
+  Assets: 'Assets',
+  More: 'More',
+  Trips: 'Trips',
+  Profile: 'Profile',
+  Compliance: 'Compliance',
+  Behavior: 'Behavior',
+  alertsWithCount: 'Alerts, {{count}} unacknowledged',
+} as const;

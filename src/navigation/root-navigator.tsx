@@ -1,0 +1,50 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useCurrentUser, useSession } from '@/context/session';
+import { useSessionSync } from '@/hooks/use-session-sync';
+import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
+import type { RootStackParams, ScreenName } from '@/types/navigation';
+
+import { getStackRoutes } from './routes';
+import { SCREENS } from './screens';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+export function RootNavigator() {
+  const { user } = useSession();
+  // Modal sheets render at this provider, so it sits inside every context that they use.
+  return (
+    <BottomSheetModalProvider>
+      {user ? <SignedInStack /> : <SignedOutStack />}
+    </BottomSheetModalProvider>
+  );
+}
+
+function SignedOutStack() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function SignedInStack() {
+  const user = useCurrentUser();
+  useSessionSync();
+
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {getStackRoutes(user).map(({ name }) => renderStackScreen(name))}
+    </Stack.Navigator>
+  );
+}
+
+function renderStackScreen<Name extends ScreenName>(name: Name) {
+  const getComponent = SCREENS[name];
+  return getComponent && <Stack.Screen key={name} name={name} getComponent={getComponent} />;
+}

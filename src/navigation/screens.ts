@@ -1,0 +1,9 @@
+import type { ComponentType } from 'react';
+
+import type { ScreenName, ScreenProps } from '@/types/navigation';
+
+type ScreenRegistry = { [Name in ScreenName]?: () => ComponentType<ScreenProps<Name>> };
+
+/** Each entry is a `getComponent` function. Paths and permissions are in `routes.ts`. */
+export const SCREENS: ScreenRegistry = {
+};

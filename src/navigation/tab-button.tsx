@@ -1,0 +1,116 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, PressableScale, Text, type IconName } from '@/components/ui';
+import { applyOpacity, radii, shadows } from '@/constants/theme';
+import { makeStyles } from '@/hooks/use-app-theme';
+import type { TabName } from '@/types/navigation';
+
+const MAX_BADGE_COUNT = 99;
+
+const TAB_ICONS = {
+  Dashboard: 'grid',
+  Alerts: 'notifications',
+  LiveMap: 'map',
+  Assets: 'car',
+  More: 'menu',
+  Trips: 'trail-sign',
+  Profile: 'person',
+  Compliance: 'document-text',
+  Behavior: 'speedometer',
+} as const satisfies Record<TabName, IconName>;
+
+interface TabButtonProps {
+  name: TabName;
+  isSelected: boolean;
+  isRaised: boolean;
+  badgeCount: number;
+  accessibilityLabel?: string;
+  onPress: () => void;
+}
+
+/** As in the system tab bars, the text does not scale: five labels share the screen's width. */
+export function TabButton({ name, isSelected, isRaised, badgeCount, accessibilityLabel, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`tabs.${name}`);
+  const icon = TAB_ICONS[name];
+  const color = isSelected ? 'brand' : 'textSecondary';
+
+  return (
+    <PressableScale
+      accessibilityRole="tab"
+      accessibilityLabel={accessibilityLabel ?? label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      aria-selected={isSelected}
+      style={styles.button}
+      onPress={onPress}
+    >
+      {isRaised ? (
+        <View style={styles.halo}>
+          <View style={styles.raisedCircle}>
+            <Icon name={icon} size={26} color="onPrimary" />
+          </View>
+        </View>
+      ) : (
+        <>
+          {isSelected && <View style={styles.indicator} />}
+          <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+        </>
+      )}
+      <Text allowFontScaling={false} color={color} weight={isSelected ? 'bold' : 'medium'} style={styles.label}>
+        {label}
+      </Text>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <Text allowFontScaling={false} color="onPrimary" weight="bold" style={styles.badgeText}>
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
+        </View>
+      )}
+    </PressableScale>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  button: { flex: 1, height: 54, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  label: { width: 80, fontSize: 11, lineHeight: 16, textAlign: 'center' },
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    width: 20,
+    height: 3,
+    borderRadius: radii.round,
+    backgroundColor: colors.brand,
+  },
+  halo: {
+    position: 'absolute',
+    top: -32,
+    padding: 6,
+    borderRadius: radii.round,
+    backgroundColor: applyOpacity(colors.primary, 0.12),
+  },
+  raisedCircle: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.floating,
+  },
+  badge: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    minWidth: 19,
+    marginLeft: 4,
+    paddingHorizontal: 4,
+    borderWidth: 2,
+    borderRadius: radii.round,
+    borderColor: colors.surface,
+    backgroundColor: colors.danger,
+  },
+  badgeText: { fontSize: 10, lineHeight: 15, textAlign: 'center' },
+}));

@@ -1,0 +1,37 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '@/context/session';
+import { useUnacknowledgedAlertCount } from '@/hooks/use-unacknowledged-alert-count';
+import type { RootStackParams, TabName } from '@/types/navigation';
+
+import { getTabNames } from './routes';
+import { SCREENS } from './screens';
+import { TabBar } from './tab-bar';
+
+const Tabs = createBottomTabNavigator<RootStackParams>();
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const tabNames = getTabNames(useCurrentUser());
+  const alertCount = useUnacknowledgedAlertCount();
+
+  function getOptions(name: TabName): BottomTabNavigationOptions {
+    if (name !== 'Alerts' || alertCount === 0) return {};
+    return {
+      tabBarBadge: alertCount,
+      tabBarAccessibilityLabel: t('tabs.alertsWithCount', { count: alertCount }),
+    };
+  }
+
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabNames={tabNames} />}>
+      {tabNames.map((name) => renderTabScreen(name, getOptions(name)))}
+    </Tabs.Navigator>
+  );
+}
+
+function renderTabScreen<Name extends TabName>(name: Name, options: BottomTabNavigationOptions) {
+  const getComponent = SCREENS[name];
+  return getComponent && <Tabs.Screen key={name} name={name} getComponent={getComponent} options={options} />;
+}

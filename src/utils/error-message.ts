@@ -1,0 +1,16 @@
+import { i18n } from '@/i18n';
+import { ApiError } from '@/services/api-error';
+import type { FieldError } from '@/types/api';
+
+/** Words any error for the user. The server's `message` is technical and is never shown. */
+export function getErrorMessage(error: unknown): string {
+  const code = error instanceof ApiError ? error.code : 'unknown';
+  return i18n.t(`errors.${code}`, { defaultValue: i18n.t('errors.unknown') });
+}
+
+export function getFieldErrorMessage({ field, code }: FieldError): string {
+  return i18n.t(`fieldErrors.${code}`, {
+    context: field,
+    defaultValue: i18n.t('fieldErrors.unknown'),
+  });
+}
