@@ -33,9 +33,6 @@ def upgrade() -> None:
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_position_outbox")),
     )
-    op.create_index(
-        op.f("ix_position_outbox_vehicle_id"), "position_outbox", ["vehicle_id"], unique=False
-    )
     op.create_table(
         "positions",
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
@@ -95,6 +92,7 @@ def upgrade() -> None:
             sa.Enum("km", "mi", name="distanceunit", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("geofence_revision", sa.Integer(), server_default="0", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workspaces")),
     )
     op.create_table(
@@ -307,6 +305,11 @@ def upgrade() -> None:
         sa.Column("max_speed_kmh", sa.Double(), nullable=False),
         sa.Column("first_start_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_stop_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alert_count", sa.Integer(), nullable=False),
+        sa.Column("harsh_brake_count", sa.Integer(), nullable=False),
+        sa.Column("harsh_accel_count", sa.Integer(), nullable=False),
+        sa.Column("speeding_count", sa.Integer(), nullable=False),
+        sa.Column("critical_speeding_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["operator_id"], ["operators.id"], name=op.f("fk_daily_totals_operator_id")
         ),
@@ -324,6 +327,7 @@ def upgrade() -> None:
             name=op.f("uq_daily_totals_vehicle_id"),
             postgresql_nulls_not_distinct=True,
         ),
+        postgresql_with={"fillfactor": 70},
     )
     op.create_index(
         "ix_daily_totals_operator_day", "daily_totals", ["operator_id", "day"], unique=False
@@ -419,7 +423,10 @@ def upgrade() -> None:
         sa.Column("duration_s", sa.Double(), nullable=False),
         sa.Column("idle_s", sa.Double(), nullable=False),
         sa.Column("max_speed_kmh", sa.Double(), nullable=False),
-        sa.Column("outline", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("outline", postgresql.ARRAY(sa.Double(), dimensions=2), nullable=False),
+        sa.Column("checkpoint", sa.LargeBinary(), nullable=True),
+        sa.Column("checkpoint_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("day_totals", sa.LargeBinary(), nullable=True),
         sa.Column("protected_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("protected_by_id", sa.Uuid(), nullable=True),
         sa.Column("protection_reason", sa.Text(), nullable=True),
@@ -434,6 +441,7 @@ def upgrade() -> None:
             ["workspace_id"], ["workspaces.id"], name=op.f("fk_trips_workspace_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+        postgresql_with={"fillfactor": 70},
     )
     op.create_index("ix_trips_operator_time", "trips", ["operator_id", "started_at"], unique=False)
     op.create_index(
@@ -484,10 +492,42 @@ def upgrade() -> None:
         sa.Column("ignition", sa.Boolean(), nullable=True),
         sa.Column("address", sa.Text(), nullable=True),
         sa.Column("geofence_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("rule_state", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "position_status",
+            sa.Enum(
+                "online",
+                "idle",
+                "parked",
+                "offline",
+                name="vehiclestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("position_status_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_recorded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("trip_id", sa.Uuid(), nullable=True),
+        sa.Column("trip_operator_id", sa.Uuid(), nullable=True),
+        sa.Column("trip_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("offline_timeout_s", sa.Double(), nullable=True),
+        sa.Column("offline_alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reset_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["vehicle_id"], ["vehicles.id"], name=op.f("fk_vehicle_states_vehicle_id")
         ),
         sa.PrimaryKeyConstraint("vehicle_id", name=op.f("pk_vehicle_states")),
+        postgresql_with={"fillfactor": 40},
+    )
+    op.create_index(
+        "ix_vehicle_states_retry",
+        "vehicle_states",
+        ["retry_at"],
+        unique=False,
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
     )
     op.create_table(
         "alerts",
@@ -635,7 +675,7 @@ def upgrade() -> None:
             ["workspace_id"], ["workspaces.id"], name=op.f("fk_commands_workspace_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_commands")),
-        sa.UniqueConstraint("created_by", "idempotency_key", name=op.f("uq_commands_created_by")),
+        sa.UniqueConstraint("vehicle_id", "idempotency_key", name=op.f("uq_commands_vehicle_id")),
     )
     op.create_index(
         "ix_commands_device_id", "commands", ["device_id", "sequence_number"], unique=False
@@ -672,6 +712,11 @@ def downgrade() -> None:
     op.drop_index("ix_alerts_severity_time", table_name="alerts")
     op.drop_index("ix_alerts_operator_time", table_name="alerts")
     op.drop_table("alerts")
+    op.drop_index(
+        "ix_vehicle_states_retry",
+        table_name="vehicle_states",
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
     op.drop_table("vehicle_states")
     op.drop_table("vehicle_photos")
     op.drop_index("ix_trips_workspace_time", table_name="trips")
@@ -710,7 +755,6 @@ def downgrade() -> None:
     op.drop_index("ix_street_segments_box", table_name="street_segments", postgresql_using="gist")
     op.drop_table("street_segments")
     op.drop_table("positions")
-    op.drop_index(op.f("ix_position_outbox_vehicle_id"), table_name="position_outbox")
     op.drop_table("position_outbox")
     op.drop_index("ix_districts_center", table_name="districts", postgresql_using="gist")
     op.drop_table("districts")

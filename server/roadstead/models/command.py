@@ -12,7 +12,7 @@ from roadstead.models.user import User
 class Command(Base):
     __tablename__ = "commands"
     __table_args__ = (
-        UniqueConstraint("created_by", "idempotency_key"),
+        UniqueConstraint("vehicle_id", "idempotency_key"),
         Index("ix_commands_vehicle_id", "vehicle_id", "sequence_number"),
         Index("ix_commands_device_id", "device_id", "sequence_number"),
         Index("ix_commands_open", "state", postgresql_where=text("state IN ('queued', 'sent')")),

@@ -15,6 +15,7 @@ class DailyTotal(Base):
         UniqueConstraint("vehicle_id", "day", "operator_id", postgresql_nulls_not_distinct=True),
         Index("ix_daily_totals_workspace_day", "workspace_id", "day"),
         Index("ix_daily_totals_operator_day", "operator_id", "day"),
+        {"postgresql_with": {"fillfactor": 70}},
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
@@ -30,3 +31,9 @@ class DailyTotal(Base):
     max_speed_kmh: Mapped[float] = mapped_column(default=0)
     first_start_at: Mapped[datetime | None]
     last_stop_at: Mapped[datetime | None]
+    alert_count: Mapped[int] = mapped_column(default=0)
+    harsh_brake_count: Mapped[int] = mapped_column(default=0)
+    harsh_accel_count: Mapped[int] = mapped_column(default=0)
+    # speeding_count includes critical_speeding_count.
+    speeding_count: Mapped[int] = mapped_column(default=0)
+    critical_speeding_count: Mapped[int] = mapped_column(default=0)

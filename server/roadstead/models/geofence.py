@@ -32,8 +32,8 @@ class Geofence(Base):
     speed_limit_kmh: Mapped[float | None]
     notify_on: Mapped[list[GeofenceEvent]] = mapped_column(ARRAY(build_enum_type(GeofenceEvent)))
     active: Mapped[bool] = mapped_column(default=True)
-    # Incremented by reshaping or reactivating, which resets each vehicle's inside state.
-    revision: Mapped[int] = mapped_column(default=1)
+    # The workspace's geofence_revision at creation, or at the last reshaping or reactivation.
+    revision: Mapped[int] = mapped_column(default=0)
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
     )

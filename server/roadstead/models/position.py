@@ -33,5 +33,5 @@ class OutboxEntry(Base):
     __tablename__ = "position_outbox"
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    vehicle_id: Mapped[UUID] = mapped_column(index=True)
+    vehicle_id: Mapped[UUID]
     recorded_at: Mapped[datetime]

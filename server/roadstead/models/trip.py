@@ -1,8 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import Double, ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from roadstead.models.base import Base, PrimaryKey, VehicleId, WorkspaceId
@@ -25,6 +25,7 @@ class Trip(Base):
             "protected_at",
             postgresql_where=text("protected_at IS NOT NULL"),
         ),
+        {"postgresql_with": {"fillfactor": 70}},
     )
 
     id: Mapped[PrimaryKey]
@@ -44,7 +45,13 @@ class Trip(Base):
     idle_s: Mapped[float] = mapped_column(default=0)
     max_speed_kmh: Mapped[float] = mapped_column(default=0)
     # A few [latitude, longitude] pairs for the thumbnail in lists.
-    outline: Mapped[list[list[float]]] = mapped_column(JSONB, default=list)
+    outline: Mapped[list[list[float]]] = mapped_column(ARRAY(Double, dimensions=2), default=list)
+
+    # The encoded `RuleState` after the position at `checkpoint_at`, which confirmed the trip.
+    checkpoint: Mapped[bytes | None] = mapped_column(deferred=True)
+    checkpoint_at: Mapped[datetime | None]
+    # The ended trip's encoded `DayTotal`s, from which replay rebuilds `daily_totals`.
+    day_totals: Mapped[bytes | None] = mapped_column(deferred=True)
 
     protected_at: Mapped[datetime | None]
     protected_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

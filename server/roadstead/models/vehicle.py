@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from roadstead.enums import VehicleStatus
 from roadstead.models.base import Base, PrimaryKey, VehicleId, WorkspaceId
 from roadstead.models.device import Device
 from roadstead.models.operator import Operator
@@ -38,6 +39,14 @@ class Vehicle(Base):
     custodian: Mapped[Operator | None] = relationship(foreign_keys=custodian_id)
     device: Mapped[Device | None] = relationship(back_populates="vehicle")
     state: Mapped[VehicleState] = relationship()
+
+    @property
+    def device_id(self) -> UUID | None:
+        return self.device.id if self.device else None
+
+    @property
+    def status(self) -> VehicleStatus:
+        return self.state.status
 
 
 class VehiclePhoto(Base):

@@ -11,3 +11,5 @@ class Workspace(Base):
     name: Mapped[str]
     timezone: Mapped[str]
     distance_unit: Mapped[DistanceUnit] = mapped_column(default=DistanceUnit.KM)
+    # Incremented by every geofence change, which invalidates the workers' geofence caches.
+    geofence_revision: Mapped[int] = mapped_column(server_default="0")
