@@ -132,3 +132,11 @@ def encode_state(state: RuleState) -> bytes:
 
 def decode_state(encoded_state: bytes) -> RuleState:
     return _state_decoder.decode(encoded_state)
+
+
+def encode_day_totals(day_totals: tuple[DayTotal, ...]) -> bytes:
+    return _state_encoder.encode(day_totals)
+
+
+def decode_day_totals(encoded_day_totals: bytes) -> tuple[DayTotal, ...]:
+    return msgpack.decode(encoded_day_totals, type=tuple[DayTotal, ...])

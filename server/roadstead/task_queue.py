@@ -1,0 +1,14 @@
+"""The Celery app, shared by the processes that enqueue tasks and those that run them."""
+
+from celery import Celery
+
+from roadstead.config import get_settings
+
+celery_app = Celery("roadstead")
+# A callable is evaluated on first use, so importing a task requires no settings.
+celery_app.add_defaults(lambda: {"broker_url": get_settings().redis_url})
+celery_app.conf.update(
+    task_ignore_result=True,
+    broker_connection_retry_on_startup=True,
+    broker_connection_max_retries=None,
+)

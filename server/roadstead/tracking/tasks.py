@@ -1,0 +1,22 @@
+from roadstead.database import open_session
+from roadstead.task_queue import celery_app
+from roadstead.tracking.service import process_outbox
+from roadstead.tracking.timers import run_timers
+
+# The tasks take no arguments and beat repeats them, so a queued one that is this old is redundant.
+OUTBOX_TASK_EXPIRY_S = 5
+TIMER_TASK_EXPIRY_S = 30
+
+
+@celery_app.task(expires=OUTBOX_TASK_EXPIRY_S)
+def process_outbox_task() -> None:
+    with open_session() as session:
+        has_backlog = process_outbox(session)
+    if has_backlog:
+        process_outbox_task.apply_async()
+
+
+@celery_app.task(expires=TIMER_TASK_EXPIRY_S)
+def run_timers_task() -> None:
+    with open_session() as session:
+        run_timers(session)
