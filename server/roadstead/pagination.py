@@ -1,7 +1,7 @@
 """Keyset pagination: a cursor holds the sort key of the last row of the previous page."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
@@ -51,19 +51,16 @@ def fetch_page(
     query: PageQuery,
     *,
     sort_key: SortKey,
-    build_item: Callable[[Record], Item],
     descending: bool = False,
-) -> Page[Item]:
-    """Return one page of `statement`. The columns of `sort_key` must be unique together."""
+) -> tuple[list[Record], str | None]:
+    """Return one page of records and the next cursor. `sort_key` must be unique."""
     if query.cursor:
         last_key = decode_cursor(query.cursor, [column.type.python_type for column in sort_key])
         row_key = tuple_(*sort_key)
         statement = statement.where(row_key < last_key if descending else row_key > last_key)
     ordering = [column.desc() if descending else column.asc() for column in sort_key]
-    records = session.scalars(statement.order_by(*ordering).limit(query.limit + 1)).all()
-
-    page_records = records[: query.limit]
-    next_cursor = None
-    if len(records) > query.limit:
-        next_cursor = encode_cursor([getattr(page_records[-1], column.key) for column in sort_key])
-    return Page(items=[build_item(record) for record in page_records], next_cursor=next_cursor)
+    records = list(session.scalars(statement.order_by(*ordering).limit(query.limit + 1)))
+    if len(records) <= query.limit:
+        return records, None
+    records.pop()
+    return records, encode_cursor([getattr(records[-1], column.key) for column in sort_key])

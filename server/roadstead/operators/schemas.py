@@ -1,0 +1,54 @@
+import re
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator
+from pydantic_core import PydanticCustomError
+
+from roadstead.enums import OperatorRole, OperatorStatus
+from roadstead.pagination import PageQuery
+from roadstead.schemas import ApiModel, Name, SearchText
+from roadstead.search import remove_separators
+from roadstead.vehicles.schemas import OperatorContact, VehicleSummary
+
+
+def check_phone_number(text: str) -> str:
+    """Accept local numbers too: the workspace has no country to resolve them against."""
+    if not re.fullmatch(r"\+?[0-9]{3,15}", remove_separators(text)):
+        raise PydanticCustomError("invalid_phone", "phone must have 3 to 15 digits")
+    return text
+
+
+PhoneNumber = Annotated[Name, AfterValidator(check_phone_number)]
+
+
+class OperatorQuery(PageQuery):
+    search: SearchText = ""
+    role: OperatorRole | None = None
+    status: OperatorStatus | None = None
+    assigned: bool | None = None
+
+
+class OperatorCreate(ApiModel):
+    name: Name
+    phone: PhoneNumber | None = None
+    role: OperatorRole = OperatorRole.OPERATOR
+    user_id: UUID | None = None
+
+
+class OperatorUpdate(ApiModel):
+    """An omitted field keeps its value. A null `phone` or `userId` removes it."""
+
+    name: Name | None = None
+    phone: PhoneNumber | None = None
+    role: OperatorRole | None = None
+    status: OperatorStatus | None = None
+    user_id: UUID | None = None
+
+
+class OperatorRead(OperatorContact):
+    role: OperatorRole
+    status: OperatorStatus
+    user_id: UUID | None
+    vehicle_ids: list[UUID]
+    vehicles: list[VehicleSummary]

@@ -1,0 +1,85 @@
+from uuid import UUID
+
+from sqlalchemy import Select, exists, select, update
+from sqlalchemy.orm import Session, selectinload
+
+from roadstead.auth.scopes import build_operator_scope, build_vehicle_scope
+from roadstead.enums import OperatorStatus
+from roadstead.errors import NotFoundError
+from roadstead.models import Operator, User, Vehicle
+from roadstead.operators.schemas import OperatorCreate, OperatorQuery, OperatorRead, OperatorUpdate
+from roadstead.pagination import Page, fetch_page
+from roadstead.search import match_code, match_text
+from roadstead.websocket.publisher import Topic, publish_change
+
+
+def select_operators(user: User) -> Select[Operator]:
+    visible_vehicles = Operator.vehicles.and_(build_vehicle_scope(user))
+    return (
+        select(Operator).where(build_operator_scope(user)).options(selectinload(visible_vehicles))
+    )
+
+
+def get_operator(session: Session, user: User, operator_id: UUID) -> Operator:
+    operator = session.scalar(select_operators(user).where(Operator.id == operator_id))
+    if operator is None:
+        raise NotFoundError("operator", operator_id)
+    return operator
+
+
+def list_operators(session: Session, user: User, query: OperatorQuery) -> Page[OperatorRead]:
+    statement = select_operators(user)
+    if query.search:
+        statement = statement.where(
+            match_text(Operator.name, query.search) | match_code(Operator.phone, query.search)
+        )
+    if query.role:
+        statement = statement.where(Operator.role == query.role)
+    if query.status:
+        statement = statement.where(Operator.status == query.status)
+    if query.assigned is not None:
+        is_driver = exists().where(Vehicle.operator_id == Operator.id)
+        is_custodian = exists().where(Vehicle.custodian_id == Operator.id)
+        statement = statement.where((is_driver | is_custodian) == query.assigned)
+
+    sort_key = [Operator.name, Operator.id]
+    operators, next_cursor = fetch_page(session, statement, query, sort_key=sort_key)
+    items = [OperatorRead.model_validate(operator) for operator in operators]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def create_operator(session: Session, user: User, request: OperatorCreate) -> Operator:
+    _check_workspace_user(session, user.workspace_id, request.user_id)
+    operator = Operator(workspace_id=user.workspace_id, **dict(request))
+    session.add(operator)
+    session.flush()
+    publish_change(session, user.workspace_id, Topic.ASSETS)
+    return operator
+
+
+def update_operator(session: Session, operator: Operator, request: OperatorUpdate) -> None:
+    operator.name = request.name or operator.name
+    operator.role = request.role or operator.role
+    operator.status = request.status or operator.status
+    if "phone" in request.model_fields_set:
+        operator.phone = request.phone
+    if "user_id" in request.model_fields_set:
+        _check_workspace_user(session, operator.workspace_id, request.user_id)
+        operator.user_id = request.user_id
+    if operator.status is OperatorStatus.INACTIVE:
+        _unassign_vehicles(session, operator)
+    session.flush()
+    publish_change(session, operator.workspace_id, Topic.ASSETS)
+
+
+def _unassign_vehicles(session: Session, operator: Operator) -> None:
+    for column in (Vehicle.operator_id, Vehicle.custodian_id):
+        session.execute(update(Vehicle).where(column == operator.id).values({column: None}))
+    session.expire(operator, ["vehicles"])
+
+
+def _check_workspace_user(session: Session, workspace_id: UUID, user_id: UUID | None) -> None:
+    if user_id and not session.scalar(
+        select(User.id).filter_by(id=user_id, workspace_id=workspace_id)
+    ):
+        raise NotFoundError("user", user_id)

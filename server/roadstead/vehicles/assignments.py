@@ -1,0 +1,55 @@
+"""Links a vehicle to its device, operator and custodian."""
+
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from roadstead.devices.service import get_device, unassign_device
+from roadstead.enums import OperatorStatus
+from roadstead.errors import ConflictError, InvalidFieldError
+from roadstead.models import Device, Operator, User, Vehicle
+from roadstead.operators.service import get_operator
+from roadstead.vehicles.schemas import VehicleUpdate
+
+
+def update_assignments(
+    session: Session, user: User, vehicle: Vehicle, request: VehicleUpdate
+) -> None:
+    if vehicle.archived and (request.device_id or request.operator_id or request.custodian_id):
+        raise ConflictError("vehicle_archived", f"vehicle {vehicle.id} is archived")
+    if "device_id" in request.model_fields_set and request.device_id != vehicle.device_id:
+        device = get_device(session, user, request.device_id) if request.device_id else None
+        _replace_device(session, vehicle, device)
+    if "operator_id" in request.model_fields_set:
+        vehicle.operator = _find_active_operator(session, user, request.operator_id, "operatorId")
+    if "custodian_id" in request.model_fields_set:
+        vehicle.custodian = _find_active_operator(
+            session, user, request.custodian_id, "custodianId"
+        )
+
+
+def clear_assignments(session: Session, vehicle: Vehicle) -> None:
+    _replace_device(session, vehicle, None)
+    vehicle.operator = None
+    vehicle.custodian = None
+
+
+def _replace_device(session: Session, vehicle: Vehicle, device: Device | None) -> None:
+    if device and device.archived:
+        raise InvalidFieldError("deviceId", "device_archived", f"device {device.id} is archived")
+    if vehicle.device:
+        unassign_device(session, vehicle.device)
+    if device:
+        unassign_device(session, device)
+        device.vehicle = vehicle
+
+
+def _find_active_operator(
+    session: Session, user: User, operator_id: UUID | None, field: str
+) -> Operator | None:
+    if operator_id is None:
+        return None
+    operator = get_operator(session, user, operator_id)
+    if operator.status is OperatorStatus.INACTIVE:
+        raise InvalidFieldError(field, "operator_inactive", f"operator {operator_id} is inactive")
+    return operator

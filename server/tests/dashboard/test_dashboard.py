@@ -1,0 +1,60 @@
+from datetime import UTC, date, datetime
+
+import pytest
+
+from roadstead.enums import Severity, VehicleStatus
+from roadstead.models import DailyTotal
+
+# 00:30 on 9 January in the workspace's time zone.
+pytestmark = pytest.mark.time_machine(datetime(2027, 1, 8, 23, 30, tzinfo=UTC))
+
+
+def test_vehicles_are_counted_by_status(client, create_located_vehicle, create_vehicle):
+    create_located_vehicle(VehicleStatus.ONLINE)
+    create_located_vehicle(VehicleStatus.PARKED, archived=True)
+    create_vehicle()
+
+    counts = client.get("/dashboard").json()["fleet"]["statusCounts"]
+
+    assert counts == {"online": 1, "idle": 0, "parked": 0, "offline": 1}
+
+
+def test_alerts_are_counted_from_local_midnight(client, create_alert, vehicle):
+    create_alert(
+        vehicle, severity=Severity.INFO, recorded_at=datetime(2027, 1, 8, 22, 59, tzinfo=UTC)
+    )
+    create_alert(
+        vehicle, severity=Severity.CRITICAL, recorded_at=datetime(2027, 1, 8, 23, tzinfo=UTC)
+    )
+
+    counts = client.get("/dashboard").json()["alerts"]["todayCounts"]
+
+    assert counts == {"critical": 1, "warning": 0, "info": 0}
+
+
+def test_latest_alerts_are_limited_to_ten(client, create_alert, vehicle):
+    for _ in range(11):
+        create_alert(vehicle)
+
+    assert len(client.get("/dashboard").json()["alerts"]["latest"]) == 10
+
+
+def test_operator_distance_counts_only_own_driving(
+    create_client, create_user, create_operator, save_record, vehicle
+):
+    user = create_user("operator")
+    key = {"workspace_id": vehicle.workspace_id, "vehicle_id": vehicle.id, "day": date(2027, 1, 9)}
+    save_record(
+        DailyTotal(**key, operator_id=create_operator(user=user).id, distance_km=12, trip_count=1)
+    )
+    save_record(DailyTotal(**key, distance_km=30, trip_count=2))
+
+    today = create_client(user).get("/dashboard").json()["days"][-1]
+
+    assert today == {"day": "2027-01-09", "distanceKm": 12, "tripCount": 1}
+
+
+def test_inspector_gets_no_live_sections(create_client, create_user):
+    dashboard = create_client(create_user("inspector")).get("/dashboard").json()
+
+    assert (dashboard["fleet"], dashboard["alerts"]) == (None, None)

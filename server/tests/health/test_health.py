@@ -1,0 +1,32 @@
+from datetime import timedelta
+
+import pytest
+from redis import Redis
+
+from roadstead.clock import get_current_time
+from roadstead.models import OutboxEntry
+
+
+def test_healthy_server_reports_both_services(create_client):
+    body = create_client().get("/health").json()
+
+    assert body == {"database": True, "redis": True, "oldestUnprocessedAgeS": 0}
+
+
+def test_backlog_reports_its_age(create_client, save_record, vehicle):
+    key = {"vehicle_id": vehicle.id, "recorded_at": get_current_time() - timedelta(hours=1)}
+    save_record(Position(**key, received_at=get_current_time() - timedelta(minutes=10)))
+    save_record(OutboxEntry(**key))
+
+    age_s = create_client().get("/health").json()["oldestUnprocessedAgeS"]
+
+    assert age_s == pytest.approx(600, abs=30)
+
+
+def test_unreachable_redis_gives_503(create_client, monkeypatch, tmp_path):
+    unreachable_redis = Redis(unix_socket_path=str(tmp_path / "missing.sock"), retry=None)
+    monkeypatch.setattr("roadstead.health.service.get_redis", lambda: unreachable_redis)
+
+    response = create_client().get("/health")
+
+    assert (response.status_code, response.json()["redis"]) == (503, False)
