@@ -1,9 +1,13 @@
 import type { ComponentType } from 'react';
 
+import { DashboardScreen } from '@/screens/dashboard/dashboard-screen';
+import { MoreScreen } from '@/screens/more/more-screen';
 import type { ScreenName, ScreenProps } from '@/types/navigation';
 
 type ScreenRegistry = { [Name in ScreenName]?: () => ComponentType<ScreenProps<Name>> };
 
 /** Each entry is a `getComponent` function. Paths and permissions are in `routes.ts`. */
 export const SCREENS: ScreenRegistry = {
+  Dashboard: () => DashboardScreen,
+  More: () => MoreScreen,
 };

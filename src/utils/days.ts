@@ -2,7 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { t } from 'i18next';
+
+import { i18n } from '@/i18n';
 
 /** An ISO 8601 timestamp, epoch milliseconds or a date. */
 export type Instant = string | number | Date;
@@ -44,7 +45,7 @@ export function getTrailingDayRange(lastDay: Day, dayCount: number): DayRange {
 
 /** "20 Jan 2027" with the default pattern. */
 export function formatDay(day: Day, pattern: DayPattern = 'date'): string {
-  return format(parseISO(day), t(`format.pattern.${pattern}`));
+  return format(parseISO(day), i18n.t(`format.pattern.${pattern}`));
 }
 
 function isSameYear(firstDay: Day, secondDay: Day): boolean {
@@ -53,20 +54,20 @@ function isSameYear(firstDay: Day, secondDay: Day): boolean {
 
 /** "Today", "Yesterday", "Fri 8 Jan", or "29 Dec 2026" in another year. */
 export function formatDayLabel(day: Day, today: Day): string {
-  if (day === today) return t('format.today');
-  if (day === shiftDay(today, -1)) return t('format.yesterday');
+  if (day === today) return i18n.t('format.today');
+  if (day === shiftDay(today, -1)) return i18n.t('format.yesterday');
   return formatDay(day, isSameYear(day, today) ? 'weekdayDayMonth' : 'date');
 }
 
 /** "8 Jan", "2 – 8 Jan", "28 Jan – 3 Feb" or "28 Dec 2026 – 3 Jan 2027". */
 export function formatDayRange({ firstDay, lastDay }: DayRange, today: Day): string {
   if (!isSameYear(firstDay, lastDay)) {
-    return t('format.range', { start: formatDay(firstDay), end: formatDay(lastDay) });
+    return i18n.t('format.range', { start: formatDay(firstDay), end: formatDay(lastDay) });
   }
   const end = formatDay(lastDay, isSameYear(lastDay, today) ? 'dayMonth' : 'date');
   if (firstDay === lastDay) return end;
   const isSameMonth = parseISO(firstDay).getMonth() === parseISO(lastDay).getMonth();
-  return t('format.range', {
+  return i18n.t('format.range', {
     start: formatDay(firstDay, isSameMonth ? 'dayOfMonth' : 'dayMonth'),
     end,
   });

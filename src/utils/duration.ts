@@ -1,6 +1,7 @@
 import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { t } from 'i18next';
+
+import { i18n } from '@/i18n';
 
 import type { Instant } from './days';
 import { formatMeasurement, formatNumber, type Measurement } from './numbers';
@@ -20,7 +21,7 @@ function getLargestUnit(durationS: number) {
 function getLargestUnitFigure(durationS: number): Measurement {
   const { name, lengthS } = getLargestUnit(durationS);
   const count = Math.max(0, Math.floor(durationS / lengthS));
-  return { value: formatNumber(count), unit: t(`format.durationUnit.${name}`) };
+  return { value: formatNumber(count), unit: i18n.t(`format.durationUnit.${name}`) };
 }
 
 function formatLargestUnit(durationS: number): string {
@@ -49,17 +50,19 @@ export function getDurationFigure(durationS: number): Measurement {
     hours < MIN_INTEGER_HOURS
       ? `${hours}:${String(minutes).padStart(2, '0')}`
       : formatNumber(hours);
-  return { value, unit: t('format.durationUnit.hour') };
+  return { value, unit: i18n.t('format.durationUnit.hour') };
 }
 
 /** "now" for the first minute, then "2 min", "22 h" or "3 d". */
 export function formatAge(instant: Instant, now: Instant): string {
   const ageS = differenceInSeconds(now, instant);
-  return ageS < secondsInMinute ? t('format.now') : formatLargestUnit(ageS);
+  return ageS < secondsInMinute ? i18n.t('format.now') : formatLargestUnit(ageS);
 }
 
 /** "now", "4 s ago", "3 min ago" or "22 h ago". */
 export function formatRelativeTime(instant: Instant, now: Instant): string {
   const ageS = differenceInSeconds(now, instant);
-  return ageS < 1 ? t('format.now') : t('format.ago', { duration: formatLargestUnit(ageS) });
+  return ageS < 1
+    ? i18n.t('format.now')
+    : i18n.t('format.ago', { duration: formatLargestUnit(ageS) });
 }

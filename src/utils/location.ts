@@ -1,4 +1,5 @@
-import { t } from 'i18next';
+import { i18n } from '@/i18n';
+import type { VehicleRead } from '@/types/api';
 
 const COORDINATE_DECIMALS = 4;
 
@@ -14,12 +15,17 @@ export function formatLocation(location: Location | null | undefined): string {
   const { address, geofenceName, lat, lon } = location ?? {};
   if (address) return address;
   if (geofenceName) return geofenceName;
-  if (typeof lat !== 'number' || typeof lon !== 'number') return t('format.noPosition');
+  if (typeof lat !== 'number' || typeof lon !== 'number') return i18n.t('format.noPosition');
   return `${lat.toFixed(COORDINATE_DECIMALS)}, ${lon.toFixed(COORDINATE_DECIMALS)}`;
 }
 
 /** The nearest compass point to `heading`, in degrees clockwise from north: "NNW". */
 export function formatCompassPoint(heading: number): string {
-  const points = t('format.compassPoints', { returnObjects: true });
+  const points = i18n.t('format.compassPoints', { returnObjects: true });
   return points[Math.round((heading / 360) * points.length) % points.length];
+}
+
+/** The vehicle's location, or the reason why it has none. */
+export function formatVehicleLocation({ position, deviceId }: VehicleRead): string {
+  return position || deviceId ? formatLocation(position) : i18n.t('labels.noTracker');
 }

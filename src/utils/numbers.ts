@@ -1,5 +1,6 @@
-import { t } from 'i18next';
 import memoize from 'lodash/memoize';
+
+import { i18n } from '@/i18n';
 
 /** A formatted number and its unit, kept apart so that a `Figure` can size them differently. */
 export interface Measurement {
@@ -20,7 +21,7 @@ export function formatNumber(value: number, maxFractionDigits = 0): string {
 }
 
 export function formatMeasurement({ value, unit }: Measurement): string {
-  return t('format.measurement', { value, unit });
+  return i18n.t('format.measurement', { value, unit });
 }
 
 /**

@@ -1,7 +1,8 @@
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { t } from 'i18next';
+
+import { i18n } from '@/i18n';
 
 import {
   formatDayLabel,
@@ -36,14 +37,14 @@ export function createTimeFormatters(timeZone: string) {
   }
 
   function formatTime(instant: Instant, { hasSeconds = false } = {}): string {
-    const pattern = t(hasSeconds ? 'format.pattern.timeWithSeconds' : 'format.pattern.time');
+    const pattern = i18n.t(hasSeconds ? 'format.pattern.timeWithSeconds' : 'format.pattern.time');
     return format(instant, pattern, zoneOptions);
   }
 
   /** "Today, 14:13" or "Fri 8 Jan, 14:13". */
   function formatDateTime(instant: Instant, options?: { hasSeconds: boolean }): string {
     const day = formatDayLabel(getDay(instant), getToday());
-    return t('format.dayAndTime', { day, time: formatTime(instant, options) });
+    return i18n.t('format.dayAndTime', { day, time: formatTime(instant, options) });
   }
 
   /** The time alone if `instant` is today, otherwise with its day. */
@@ -52,7 +53,7 @@ export function createTimeFormatters(timeZone: string) {
   }
 
   function formatTimeRange(start: Instant, end: Instant): string {
-    return t('format.range', { start: formatTime(start), end: formatTime(end) });
+    return i18n.t('format.range', { start: formatTime(start), end: formatTime(end) });
   }
 
   return {

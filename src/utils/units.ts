@@ -1,5 +1,4 @@
-import { t } from 'i18next';
-
+import { i18n } from '@/i18n';
 import type { DistanceUnit } from '@/types/api';
 
 import { formatMeasurement, formatNumber, type Measurement } from './numbers';
@@ -12,8 +11,8 @@ const MIN_INTEGER_DISTANCE = 100;
 
 /** The API is metric; these convert to and from the user's `distanceUnit`. */
 export function createUnitFormatters(distanceUnit: DistanceUnit) {
-  const distanceUnitLabel = t(`format.distanceUnit.${distanceUnit}`);
-  const speedUnitLabel = t(`format.speedUnit.${distanceUnit}`);
+  const distanceUnitLabel = i18n.t(`format.distanceUnit.${distanceUnit}`);
+  const speedUnitLabel = i18n.t(`format.speedUnit.${distanceUnit}`);
 
   /** Converts km or km/h to the user's unit. */
   function convertFromKm(valueKm: number): number {
@@ -51,7 +50,7 @@ export function createUnitFormatters(distanceUnit: DistanceUnit) {
     }
     return formatMeasurement({
       value: String(shortLength),
-      unit: t(`format.shortUnit.${distanceUnit}`),
+      unit: i18n.t(`format.shortUnit.${distanceUnit}`),
     });
   }
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import type { Tone } from '@/constants/theme';
+import { sizes, type Tone } from '@/constants/theme';
 
 import { DividedRows } from './card-group';
 import { EmptyState } from './empty-state';
@@ -77,7 +77,11 @@ export function OptionList<Value extends string | number | null>({
         title={option.label}
         subtitle={option.description}
         left={
-          option.icon ? <IconTile icon={option.icon} tone={option.tone} size={36} /> : option.left
+          option.icon ? (
+            <IconTile icon={option.icon} tone={option.tone} size={sizes.menuTile} />
+          ) : (
+            option.left
+          )
         }
         right={<Icon name={selectionIcon} size={24} color={isSelected ? 'brand' : 'iconMuted'} />}
         disabled={option.disabled}

@@ -42,6 +42,8 @@ function VanSilhouette() {
 
 interface VehiclePhotoProps {
   photoUrl: string | null | undefined;
+  /** The resolution to download. */
+  size?: 'list' | 'full';
   width?: DimensionValue;
   height?: DimensionValue;
   radius?: number;
@@ -51,13 +53,18 @@ interface VehiclePhotoProps {
 /** The silhouette shows while the photo loads, if loading fails, and if there is no photo. */
 export function VehiclePhoto({
   photoUrl,
+  size = 'list',
   width = 72,
   height = 56,
   radius = radii.tile,
   style,
 }: VehiclePhotoProps) {
   const styles = useStyles();
-  const source = useMemo(() => (photoUrl ? buildImageSource(photoUrl) : null), [photoUrl]);
+  // `photoUrl` always has a query string, which holds the photo's version.
+  const source = useMemo(
+    () => (photoUrl ? buildImageSource(`${photoUrl}&size=${size}`) : null),
+    [photoUrl, size],
+  );
   return (
     <View aria-hidden style={[styles.frame, { width, height, borderRadius: radius }, style]}>
       <VanSilhouette />

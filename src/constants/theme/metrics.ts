@@ -10,7 +10,14 @@ export const radii = {
   round: 999,
 } as const;
 
-export const sizes = { pill: 24, chip: 36, tile: 40, touchTarget: 44, control: 52 } as const;
+export const sizes = {
+  pill: 24,
+  chip: 36,
+  menuTile: 36,
+  tile: 40,
+  touchTarget: 44,
+  control: 52,
+} as const;
 
 /** Values for the `boxShadow` style, which renders the same on iOS and Android. */
 export const shadows = {

@@ -4,3 +4,7 @@ export { tabs } from './tabs';
 export { format } from './format';
 export { labels } from './labels';
 export { ui } from './ui';
+export { more } from './more';
+export { signIn, signOut } from './sign-in';
+export { alertKinds } from './alert-kinds';
+export { dashboard } from './dashboard';

@@ -1,7 +1,9 @@
-/** Names of API enum values that several features show. */
+/** Names and states that several features show. */
 export const labels = {
   vehicleStatus: { online: 'Online', idle: 'Idle', parked: 'Parked', offline: 'Offline' },
   severity: { critical: 'Critical', warning: 'Warning', info: 'Info' },
+  acknowledged: 'Acknowledged',
+  noTracker: 'No tracker yet',
   role: {
     admin: 'Administrator',
     manager: 'Fleet manager',

@@ -1,0 +1,3 @@
+export { authHandlers } from './auth';
+export { alertHandlers } from './alerts';
+export { dashboardHandlers } from './dashboard';

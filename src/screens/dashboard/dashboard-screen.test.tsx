@@ -1,0 +1,140 @@
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { buildAlert, mockAlerts } from '@dev/mock-api/data/alerts';
+import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/data/vehicles';
+import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { pullToRefresh, setNetworkConnected } from '@test/device-events';
+import { emitSocketMessage } from '@test/fake-web-socket';
+import { mockServer } from '@test/mock-server';
+import { renderScreen } from '@test/render-screen';
+
+function failDashboardRequests() {
+  mockServer.use(
+    http.get('/dashboard', ({ response }) =>
+      response.untyped(buildErrorResponse(403, 'forbidden')),
+    ),
+  );
+}
+
+it('counts online and idle vehicles as active', async () => {
+  await renderScreen('Dashboard');
+
+  expect(await screen.findByText('2 of 3')).toBeVisible();
+});
+
+it.each([
+  ['km', '1,284 km'],
+  ['mi', '798 mi'],
+] as const)("shows today's distance in %s", async (distanceUnit, expectedText) => {
+  await renderScreen('Dashboard', { deviceSettings: { distanceUnit } });
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+it.each([
+  ['manager', 'Alerts today'],
+  ['dispatcher', /\d alerts need attention/],
+  ['operator', 'Trips today'],
+  ['custodian', 'Your vehicles'],
+  ['inspector', '8,384 km'],
+] as const)('shows the widgets of role %s', async (role, expectedText) => {
+  await renderScreen('Dashboard', { role });
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+it('shows an alert from the socket without a refresh', async () => {
+  await renderScreen('Dashboard');
+  await screen.findByText('Entered Rail Yard');
+  const alert = buildAlert({ id: 'alert-new', kind: 'sos' });
+  mockAlerts.value.unshift(alert);
+
+  await emitSocketMessage({ type: 'alerts', alerts: [alert] });
+
+  expect(await screen.findByText('SOS button pressed')).toBeVisible();
+});
+
+it.each([
+  ['newer', '2100-01-01T00:00:00Z', 'Laird Dr, Leaside'],
+  ['older', '2000-01-01T00:00:00Z', 'Spadina Ave, Downtown'],
+])(
+  'shows the latest address when the socket position is %s',
+  async (_, updatedAt, expectedAddress) => {
+    await renderScreen('Dashboard');
+    await screen.findByText('Spadina Ave, Downtown');
+    const position = buildLatestPosition({ updatedAt, address: 'Laird Dr, Leaside' });
+
+    await emitSocketMessage({ type: 'positions', positions: [position] });
+
+    expect(screen.getByText(expectedAddress)).toBeVisible();
+  },
+);
+
+it('opens the snapshot from a vehicle card', async () => {
+  const { navigation } = await renderScreen('Dashboard');
+
+  await fireEventAsync.press(await screen.findByText('Spadina Ave, Downtown'));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'LiveMap',
+    params: { vehicleId: 'vehicle-1' },
+  });
+});
+
+it('opens the map from the search button', async () => {
+  const { navigation } = await renderScreen('Dashboard');
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Search vehicles' }));
+
+  expect(navigation.getCurrentRoute()?.name).toBe('LiveMap');
+});
+
+it('invites a manager to add the first vehicle', async () => {
+  mockVehicles.value = [];
+
+  await renderScreen('Dashboard');
+
+  expect(await screen.findByText('No vehicles yet — add one in Assets')).toBeVisible();
+});
+
+it('reloads on pull-to-refresh', async () => {
+  await renderScreen('Dashboard');
+  await screen.findByText('2 of 3');
+  mockVehicles.value = [buildVehicle()];
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('1 of 1')).toBeVisible();
+});
+
+it('loads the content on Retry after a failure', async () => {
+  failDashboardRequests();
+  await renderScreen('Dashboard');
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  mockServer.resetHandlers();
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('2 of 3')).toBeVisible();
+});
+
+it('keeps the content when a refresh fails', async () => {
+  await renderScreen('Dashboard');
+  await screen.findByText('2 of 3');
+  failDashboardRequests();
+
+  await pullToRefresh();
+
+  await screen.findByText(/Couldn't refresh/);
+  expect(screen.getByText('2 of 3')).toBeVisible();
+});
+
+it('shows the offline banner above cached content', async () => {
+  await renderScreen('Dashboard');
+  await screen.findByText('2 of 3');
+
+  await setNetworkConnected(false);
+
+  expect(screen.getByText(/^Offline — data from \d\d:\d\d$/)).toBeVisible();
+  expect(screen.getByText('2 of 3')).toBeVisible();
+});

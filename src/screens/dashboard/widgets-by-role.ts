@@ -1,0 +1,36 @@
+import type { ComponentType } from 'react';
+
+import type { Role } from '@/types/api';
+
+import { ActiveVehiclesWidget } from './widgets/active-vehicles-widget';
+import { AssignedVehiclesWidget } from './widgets/assigned-vehicles-widget';
+import { FleetTodayWidget } from './widgets/fleet-today-widget';
+import { LatestEventsWidget } from './widgets/latest-events-widget';
+import { OperatorTodayWidget } from './widgets/operator-today-widget';
+import { OwnVehicleWidget } from './widgets/own-vehicle-widget';
+import { UnacknowledgedAlertsWidget } from './widgets/unacknowledged-alerts-widget';
+import { VehiclesWidget } from './widgets/vehicles-widget';
+import { WeeklyDistanceWidget } from './widgets/weekly-distance-widget';
+import type { WidgetProps } from './widgets/widget-props';
+
+const MANAGER_WIDGETS = [
+  ActiveVehiclesWidget,
+  FleetTodayWidget,
+  VehiclesWidget,
+  LatestEventsWidget,
+];
+
+/** In display order. */
+export const WIDGETS_BY_ROLE: Record<Role, ComponentType<WidgetProps>[]> = {
+  admin: MANAGER_WIDGETS,
+  manager: MANAGER_WIDGETS,
+  dispatcher: [
+    UnacknowledgedAlertsWidget,
+    ActiveVehiclesWidget,
+    VehiclesWidget,
+    LatestEventsWidget,
+  ],
+  operator: [OwnVehicleWidget, OperatorTodayWidget, LatestEventsWidget],
+  custodian: [AssignedVehiclesWidget, LatestEventsWidget],
+  inspector: [WeeklyDistanceWidget],
+};

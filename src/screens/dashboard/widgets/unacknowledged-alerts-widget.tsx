@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { CardGroup, IconTile, ListRow } from '@/components/ui';
+import { useUnacknowledgedAlertCount } from '@/hooks/use-unacknowledged-alert-count';
+import { useOpenScreen } from '@/hooks/use-open-screen';
+
+/** The server stops counting just above this. */
+const MAX_EXACT_COUNT = 999;
+
+export function UnacknowledgedAlertsWidget() {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const count = useUnacknowledgedAlertCount();
+  if (count === undefined) return null;
+
+  const title =
+    count > MAX_EXACT_COUNT
+      ? t('dashboard.unacknowledged.overflow', { maxCount: MAX_EXACT_COUNT })
+      : t('dashboard.unacknowledged.count', { count });
+
+  return (
+    <CardGroup>
+      <ListRow
+        title={title}
+        subtitle={t(
+          count > 0 ? 'dashboard.unacknowledged.pending' : 'dashboard.unacknowledged.done',
+        )}
+        left={
+          <IconTile
+            size={48}
+            icon={count > 0 ? 'notifications' : 'checkmark-done'}
+            tone={count > 0 ? 'red' : 'green'}
+          />
+        }
+        onPress={() => openScreen('Alerts')}
+      />
+    </CardGroup>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Dashboard } from '@/types/api';
+
+export interface WidgetProps {
+  dashboard: Dashboard;
+}

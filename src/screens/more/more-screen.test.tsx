@@ -1,0 +1,42 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { renderScreen } from '@test/render-screen';
+
+it.each([
+  ['admin', 'Users'],
+  ['manager', 'Geofences'],
+  ['inspector', 'Reports'],
+] as const)('offers role %s the %s row', async (role, name) => {
+  await renderScreen('More', { role });
+
+  expect(screen.getByRole('button', { name })).toBeVisible();
+});
+
+it.each([
+  ['manager', 'Users'],
+  ['dispatcher', 'Geofences'],
+  ['custodian', 'Operations'],
+] as const)('hides from role %s the %s entry', async (role, text) => {
+  await renderScreen('More', { role });
+
+  expect(screen.queryByText(text)).toBeNull();
+});
+
+it('signs out after confirmation', async () => {
+  await renderScreen('More');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  fireEvent.press(within(screen.getByTestId('sheet')).getByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByText('Use your work account')).toBeVisible();
+});
+
+it('stays signed in when the confirmation is cancelled', async () => {
+  await renderScreen('More');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(screen.queryByText('Sign out of Roadstead?')).toBeNull();
+  expect(screen.getByText('Maya Okafor')).toBeVisible();
+});

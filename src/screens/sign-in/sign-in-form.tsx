@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { Banner, Button, FormTextField } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useSession } from '@/context/session';
+import { applyServerErrors } from '@/utils/form-errors';
+
+function createSignInSchema(t: TFunction) {
+  return z.object({
+    email: z
+      .string()
+      .trim()
+      .min(1, t('signIn.emailRequired'))
+      .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: t('signIn.emailInvalid') })),
+    password: z.string().min(1, t('signIn.passwordRequired')),
+  });
+}
+
+export function SignInForm() {
+  const { t } = useTranslation();
+  const { signIn, hasExpired } = useSession();
+  const form = useForm({
+    resolver: zodResolver(createSignInSchema(t)),
+    defaultValues: { email: '', password: '' },
+  });
+  const { errors, isSubmitted, isSubmitting } = form.formState;
+  const serverError = errors.root?.server?.message;
+
+  const submitForm = form.handleSubmit(async (credentials) => {
+    try {
+      await signIn(credentials);
+    } catch (error) {
+      applyServerErrors(error, form);
+    }
+  });
+
+  return (
+    <>
+      {hasExpired && !isSubmitted && (
+        <Banner icon="time-outline" message={t('errors.unauthorized')} />
+      )}
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('signIn.email')}
+        placeholder={t('signIn.emailPlaceholder')}
+        icon="mail-outline"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="username"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('signIn.password')}
+        icon="lock-closed-outline"
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={() => void submitForm()}
+      />
+      {serverError ? <Banner tone="red" message={serverError} /> : null}
+      <Button
+        label={t('signIn.submit')}
+        loading={isSubmitting}
+        onPress={() => void submitForm()}
+        style={styles.submitButton}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  submitButton: { marginTop: spacing.sm },
+});
