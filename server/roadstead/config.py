@@ -1,9 +1,10 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from functools import cache
+from ipaddress import IPv4Address
 from typing import Literal
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, FilePath, IPvAnyAddress, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 
@@ -14,6 +15,13 @@ class Settings(BaseSettings):
     retention_days: int = Field(default=400, ge=1)
     cors_origin_regex: str | None = None
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+
+    gateway_host: IPvAnyAddress = IPv4Address("127.0.0.1")
+    teltonika_port: int = Field(default=5027, ge=1, le=65535)
+    gt06_port: int = Field(default=5023, ge=1, le=65535)
+    gateway_tls_certificate_file: FilePath | None = None
+    gateway_tls_key_file: FilePath | None = None
+    gateway_allow_plain_tcp: bool = False
 
 
 @cache

@@ -15,7 +15,12 @@ from roadstead.auth.passwords import password_context
 from roadstead.database import get_engine
 from roadstead.models import Base
 
-pytest_plugins = ["tests.fixtures.accounts", "tests.fixtures.assets", "tests.fixtures.history"]
+pytest_plugins = [
+    "tests.fixtures.accounts",
+    "tests.fixtures.assets",
+    "tests.fixtures.history",
+    "tests.fixtures.tracker",
+]
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 ENVIRONMENT = dotenv_values(SERVER_DIRECTORY.parent / "dev" / "server.env") | dict(os.environ)

@@ -1,0 +1,12 @@
+from roadstead.commands.queue import time_out_commands
+from roadstead.database import open_session
+from roadstead.task_queue import celery_app
+
+# Beat repeats the task, so a queued one that is this old is redundant.
+TASK_EXPIRY_S = 30
+
+
+@celery_app.task(expires=TASK_EXPIRY_S)
+def time_out_commands_task() -> None:
+    with open_session() as session:
+        time_out_commands(session)

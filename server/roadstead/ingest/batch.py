@@ -1,0 +1,69 @@
+"""Stores a batch of submissions in one transaction."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from roadstead.config import get_settings
+from roadstead.database import get_engine
+from roadstead.enums import RejectionReason
+from roadstead.ingest.normalization import PositionRow, ReportNormalizer
+from roadstead.ingest.storage import DeviceRow, insert_positions, lock_devices, update_devices
+from roadstead.ingest.submission import (
+    DeviceIdentity,
+    ImeiIdentity,
+    Receipt,
+    Submission,
+    TokenIdentity,
+)
+from roadstead.protocols.osmand import convert_speed
+
+
+def store_submissions(submissions: Sequence[Submission]) -> list[Receipt | None]:
+    """Commit `submissions` and return a receipt for each, or None if its device is unknown."""
+    receipts: list[Receipt | None] = []
+    batch_rows: list[PositionRow] = []
+    with get_engine().begin() as connection:
+        devices = lock_devices(connection, [submission.identity for submission in submissions])
+        devices_by_identity = _index_devices(devices)
+        for submission in submissions:
+            device = devices_by_identity.get(submission.identity)
+            if device is None:
+                receipts.append(None)
+                continue
+            rows, rejections_by_index = _normalize_submission(submission, device)
+            batch_rows += rows
+            device.last_seen_at = submission.received_at
+            for reason in rejections_by_index.values():
+                device.rejection_counts[reason.value] = device.rejection_counts.get(reason, 0) + 1
+                device.last_rejected_at = submission.received_at
+            receipts.append(Receipt(device.id, rejections_by_index, device.has_queued_commands))
+        insert_positions(connection, batch_rows)
+        update_devices(connection, devices)
+    return receipts
+
+
+def _index_devices(devices: Sequence[DeviceRow]) -> dict[DeviceIdentity, DeviceRow]:
+    devices_by_identity: dict[DeviceIdentity, DeviceRow] = {}
+    for device in devices:
+        devices_by_identity[TokenIdentity(device.ingest_token_hash)] = device
+        devices_by_identity[ImeiIdentity(device.imei, device.protocol)] = device
+    return devices_by_identity
+
+
+def _normalize_submission(
+    submission: Submission, device: DeviceRow
+) -> tuple[list[PositionRow], dict[int, RejectionReason]]:
+    reports = submission.reports
+    if device.vehicle_id is None:
+        return [], dict.fromkeys(range(len(reports)), RejectionReason.DEVICE_UNASSIGNED)
+    if submission.uses_device_speed_unit:
+        reports = [report and convert_speed(report, device.speed_unit) for report in reports]
+    normalizer = ReportNormalizer(
+        vehicle_id=device.vehicle_id,
+        state=device.report_state,
+        unassigned_at=device.unassigned_at,
+        received_at=submission.received_at,
+        retention=timedelta(days=get_settings().retention_days),
+    )
+    normalizer.add_reports(reports)
+    return normalizer.rows, normalizer.rejections_by_index

@@ -1,0 +1,79 @@
+"""Groups the submissions of many trackers into one transaction."""
+
+import asyncio
+import logging
+from collections import deque
+from concurrent.futures import ThreadPoolExecutor
+from typing import NamedTuple
+
+from sqlalchemy.exc import OperationalError
+
+from roadstead.ingest.batch import store_submissions
+from roadstead.ingest.outbox_trigger import trigger_outbox_processing
+from roadstead.ingest.submission import Receipt, Submission
+
+logger = logging.getLogger(__name__)
+
+COLLECTION_INTERVAL_S = 0.005
+MAX_BATCH_REPORT_COUNT = 2000
+
+
+class PendingSubmission(NamedTuple):
+    submission: Submission
+    receipt: asyncio.Future[Receipt | None]
+
+
+class BatchWriter:
+    """Writes one batch at a time, in a thread, while the event loop collects the next."""
+
+    def __init__(self) -> None:
+        self._queue: deque[PendingSubmission] = deque()
+        self._drain_task: asyncio.Task[None] | None = None
+        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="batch-writer")
+
+    async def submit(self, submission: Submission) -> Receipt | None:
+        """Return after `submission` is committed. The result is None for an unknown device."""
+        pending = PendingSubmission(submission, asyncio.get_running_loop().create_future())
+        self._queue.append(pending)
+        if self._drain_task is None or self._drain_task.done():
+            self._drain_task = asyncio.create_task(self._drain_queue())
+        return await pending.receipt
+
+    async def _drain_queue(self) -> None:
+        await asyncio.sleep(COLLECTION_INTERVAL_S)
+        while self._queue:
+            await self._write_batch(self._take_batch())
+
+    def _take_batch(self) -> list[PendingSubmission]:
+        batch = []
+        report_count = 0
+        while self._queue and report_count < MAX_BATCH_REPORT_COUNT:
+            pending = self._queue.popleft()
+            batch.append(pending)
+            report_count += len(pending.submission.reports)
+        return batch
+
+    async def _write_batch(self, batch: list[PendingSubmission]) -> None:
+        submissions = [pending.submission for pending in batch]
+        loop = asyncio.get_running_loop()
+        try:
+            receipts = await loop.run_in_executor(self._executor, store_submissions, submissions)
+        except Exception as error:
+            await self._handle_failure(batch, error)
+            return
+        trigger_outbox_processing()
+        for pending, receipt in zip(batch, receipts, strict=True):
+            if not pending.receipt.cancelled():
+                pending.receipt.set_result(receipt)
+
+    async def _handle_failure(self, batch: list[PendingSubmission], error: Exception) -> None:
+        if isinstance(error, OperationalError) or len(batch) == 1:
+            for pending in batch:
+                if not pending.receipt.cancelled():
+                    pending.receipt.set_exception(error)
+            return
+        # The database is up, so the data caused the error. Only its own submission may fail.
+        logger.warning("batch of %d submissions failed; retrying each half", len(batch))
+        middle_index = len(batch) // 2
+        await self._write_batch(batch[:middle_index])
+        await self._write_batch(batch[middle_index:])

@@ -1,0 +1,43 @@
+"""The input and output of the batch writer."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from roadstead.clock import get_current_time
+from roadstead.enums import DeviceProtocol, RejectionReason
+from roadstead.protocols.messages import Report
+
+
+class TokenIdentity(NamedTuple):
+    token_hash: str
+
+
+class ImeiIdentity(NamedTuple):
+    imei: str
+    protocol: DeviceProtocol
+
+
+DeviceIdentity = TokenIdentity | ImeiIdentity
+
+
+@dataclass(slots=True)
+class Submission:
+    """The reports of one HTTP request or TCP read, from a device that is not yet authenticated."""
+
+    identity: DeviceIdentity
+    # In wire order. None stands for a report that could not be decoded.
+    reports: Sequence[Report | None]
+    # OsmAnd query reports do not state their speed unit, so it comes from the device record.
+    uses_device_speed_unit: bool = False
+    received_at: datetime = field(default_factory=get_current_time)
+
+
+class Receipt(NamedTuple):
+    """The result of a committed submission."""
+
+    device_id: UUID
+    rejections_by_index: dict[int, RejectionReason]
+    has_queued_commands: bool

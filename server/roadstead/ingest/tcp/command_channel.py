@@ -1,0 +1,82 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from roadstead.clock import get_current_time
+from roadstead.commands.delivery import claim_next_command
+from roadstead.commands.results import confirm_unanswered_lock, record_reply
+from roadstead.enums import CommandType
+from roadstead.ingest.tcp.queries import retry_during_outage, run_transaction
+from roadstead.ingest.tcp.stream import TrackerStream
+from roadstead.protocols.messages import CommandReply, Message
+from roadstead.protocols.tcp_codecs import TcpCodec
+
+# A tracker uploads its records right after the login, and would read a command as their receipt.
+LOGIN_COMMAND_DELAY = timedelta(seconds=2)
+REPLY_TIMEOUT = timedelta(seconds=30)
+# A vehicle that waits at a traffic light is moving seconds later, so a lock directly follows a
+# report and is not retransmitted for long.
+MAX_LOCK_DELAY_AFTER_REPORT = timedelta(seconds=3)
+LOCK_RETRANSMISSION_TIMEOUT = timedelta(seconds=5)
+
+
+class CommandChannel:
+    """Sends the commands of one connection, one at a time, and records the replies."""
+
+    def __init__(self, device_id: UUID, codec: TcpCodec, stream: TrackerStream) -> None:
+        self.has_queued_commands = False
+        self._device_id = device_id
+        self._codec = codec
+        self._stream = stream
+        self._logged_in_at = get_current_time()
+        self._last_report_at: datetime | None = None
+        self._reply_deadline: datetime | None = None
+        self._engine_locked = False
+
+    async def handle_message(self, message: Message) -> None:
+        """Take note of `message`, whose reports are already committed."""
+        if message.reports:
+            self._last_report_at = self._stream.last_received_at
+        if message.command_reply:
+            await self._record_reply(message.command_reply)
+        if message.engine_locked is not None:
+            if message.engine_locked and not self._engine_locked:
+                await run_transaction(confirm_unanswered_lock, self._device_id)
+            self._engine_locked = message.engine_locked
+
+    async def send_next_command(self) -> None:
+        if not self.has_queued_commands or not self._is_ready():
+            return
+        self.has_queued_commands = False
+        follows_report = (
+            self._last_report_at is not None
+            and get_current_time() - self._last_report_at < MAX_LOCK_DELAY_AFTER_REPORT
+        )
+        command = await run_transaction(
+            claim_next_command, self._device_id, allow_lock=follows_report
+        )
+        if command is None:
+            return
+        if command.type is CommandType.ENGINE_LOCK:
+            self._stream.limit_retransmission(LOCK_RETRANSMISSION_TIMEOUT)
+        payload = self._codec.command_payloads[command.type]
+        self._stream.write(self._codec.encode_command(payload, command.sequence_number))
+        self._reply_deadline = get_current_time() + REPLY_TIMEOUT
+
+    def _is_ready(self) -> bool:
+        # Unread data may hold a newer fix than the stored ones.
+        if self._stream.buffer or not self._stream.is_open:
+            return False
+        now = get_current_time()
+        if self._reply_deadline is not None and now < self._reply_deadline:
+            return False
+        return self._last_report_at is not None or now - self._logged_in_at >= LOGIN_COMMAND_DELAY
+
+    async def _record_reply(self, reply: CommandReply) -> None:
+        is_answer = await retry_during_outage(
+            lambda: run_transaction(record_reply, self._device_id, reply, self._codec)
+        )
+        if is_answer:
+            self._reply_deadline = None
+            self._stream.limit_retransmission(timedelta(0))
+            # The reply to a deferred lock has just queued an unlock.
+            self.has_queued_commands = True
