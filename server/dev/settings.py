@@ -1,0 +1,22 @@
+"""Settings of the development tools. The server's own are in `roadstead.config`."""
+
+from dotenv import load_dotenv
+from pydantic_settings import BaseSettings
+
+from dev.paths import APP_DEV_DIRECTORY
+
+
+class DevSettings(BaseSettings):
+    api_host: str
+    api_port: int
+
+    @property
+    def api_url(self) -> str:
+        host = "127.0.0.1" if self.api_host == "0.0.0.0" else self.api_host
+        return f"http://{host}:{self.api_port}"
+
+
+def load_dev_settings() -> DevSettings:
+    """Add the defaults of dev/server.env to the environment, which child processes inherit."""
+    load_dotenv(APP_DEV_DIRECTORY / "server.env")
+    return DevSettings()
