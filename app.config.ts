@@ -46,8 +46,12 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
-    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 96, backgroundColor: BRAND_COLOR }],
+    // MapKit needs Android 8.
+    ['expo-build-properties', { android: { usesCleartextTraffic: false, minSdkVersion: 26 } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 96, backgroundColor: BRAND_COLOR },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     [
       'expo-image-picker',

@@ -27,7 +27,9 @@ export function DeviceSettingsProvider({ children }: PropsWithChildren) {
   const [settings, setSettings] = useState<DeviceSettings | null>(null);
 
   useEffect(() => {
-    void storedDeviceSettings.load().then((stored) => setSettings({ ...DEFAULT_SETTINGS, ...stored }));
+    void storedDeviceSettings
+      .load()
+      .then((stored) => setSettings({ ...DEFAULT_SETTINGS, ...stored }));
   }, []);
 
   const value = useMemo(

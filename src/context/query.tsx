@@ -4,7 +4,11 @@ import { Image } from 'expo-image';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { startConnectivityMonitor } from '@/services/connectivity';
-import { buildPersistOptions, createCachePersister, createQueryClient } from '@/services/query-cache';
+import {
+  buildPersistOptions,
+  createCachePersister,
+  createQueryClient,
+} from '@/services/query-cache';
 
 import { useServices } from './services';
 import { useSession } from './session';
@@ -46,7 +50,10 @@ function ScopedQueryProvider({ persister, scope, children }: ScopedQueryProvider
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={buildPersistOptions(persister, scope)}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={buildPersistOptions(persister, scope)}
+    >
       {children}
     </PersistQueryClientProvider>
   );

@@ -7,7 +7,10 @@ import type { SocketMessage } from '@/types/api';
 type MessageType = SocketMessage['type'];
 type MessageOfType<Type extends MessageType> = Extract<SocketMessage, { type: Type }>;
 
-function hasType<Type extends MessageType>(message: SocketMessage, type: Type): message is MessageOfType<Type> {
+function hasType<Type extends MessageType>(
+  message: SocketMessage,
+  type: Type,
+): message is MessageOfType<Type> {
   return message.type === type;
 }
 

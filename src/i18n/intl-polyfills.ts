@@ -14,7 +14,10 @@ import '@formatjs/intl-datetimeformat/add-all-tz.js';
 
 // The polyfill defaults to UTC, in which a date picker names the wrong month east of Greenwich.
 const { DateTimeFormat } = Intl;
-if ('__setDefaultTimeZone' in DateTimeFormat && typeof DateTimeFormat.__setDefaultTimeZone === 'function') {
+if (
+  '__setDefaultTimeZone' in DateTimeFormat &&
+  typeof DateTimeFormat.__setDefaultTimeZone === 'function'
+) {
   try {
     DateTimeFormat.__setDefaultTimeZone(deviceTimeZone);
   } catch {

@@ -13,7 +13,12 @@ export function AppNavigation({ onReady }: { onReady: () => void }) {
   const linking = useMemo(() => buildLinking(user), [user]);
 
   return (
-    <NavigationContainer theme={theme.navigation} linking={linking} documentTitle={{ enabled: false }} onReady={() => onReady()}>
+    <NavigationContainer
+      theme={theme.navigation}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={() => onReady()}
+    >
       <RootNavigator />
     </NavigationContainer>
   );

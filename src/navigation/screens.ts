@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { DashboardScreen } from '@/screens/dashboard/dashboard-screen';
+import { LiveMapScreen } from '@/screens/live-map/live-map-screen';
 import { MoreScreen } from '@/screens/more/more-screen';
 import type { ScreenName, ScreenProps } from '@/types/navigation';
 
@@ -9,5 +10,6 @@ type ScreenRegistry = { [Name in ScreenName]?: () => ComponentType<ScreenProps<N
 /** Each entry is a `getComponent` function. Paths and permissions are in `routes.ts`. */
 export const SCREENS: ScreenRegistry = {
   Dashboard: () => DashboardScreen,
+  LiveMap: () => LiveMapScreen,
   More: () => MoreScreen,
 };

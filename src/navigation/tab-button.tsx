@@ -30,7 +30,14 @@ interface TabButtonProps {
 }
 
 /** As in the system tab bars, the text does not scale: five labels share the screen's width. */
-export function TabButton({ name, isSelected, isRaised, badgeCount, accessibilityLabel, onPress }: TabButtonProps) {
+export function TabButton({
+  name,
+  isSelected,
+  isRaised,
+  badgeCount,
+  accessibilityLabel,
+  onPress,
+}: TabButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`tabs.${name}`);
@@ -59,7 +66,12 @@ export function TabButton({ name, isSelected, isRaised, badgeCount, accessibilit
           <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
         </>
       )}
-      <Text allowFontScaling={false} color={color} weight={isSelected ? 'bold' : 'medium'} style={styles.label}>
+      <Text
+        allowFontScaling={false}
+        color={color}
+        weight={isSelected ? 'bold' : 'medium'}
+        style={styles.label}
+      >
         {label}
       </Text>
       {badgeCount > 0 && (

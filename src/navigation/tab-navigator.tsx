@@ -1,4 +1,7 @@
-import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '@/context/session';
@@ -17,7 +20,7 @@ export function TabNavigator() {
   const alertCount = useUnacknowledgedAlertCount();
 
   function getOptions(name: TabName): BottomTabNavigationOptions {
-    if (name !== 'Alerts' || alertCount === 0) return {};
+    if (name !== 'Alerts' || !alertCount) return {};
     return {
       tabBarBadge: alertCount,
       tabBarAccessibilityLabel: t('tabs.alertsWithCount', { count: alertCount }),
@@ -25,7 +28,10 @@ export function TabNavigator() {
   }
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabNames={tabNames} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} tabNames={tabNames} />}
+    >
       {tabNames.map((name) => renderTabScreen(name, getOptions(name)))}
     </Tabs.Navigator>
   );
@@ -33,5 +39,9 @@ export function TabNavigator() {
 
 function renderTabScreen<Name extends TabName>(name: Name, options: BottomTabNavigationOptions) {
   const getComponent = SCREENS[name];
-  return getComponent && <Tabs.Screen key={name} name={name} getComponent={getComponent} options={options} />;
+  return (
+    getComponent && (
+      <Tabs.Screen key={name} name={name} getComponent={getComponent} options={options} />
+    )
+  );
 }

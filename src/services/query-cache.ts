@@ -49,7 +49,10 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Invalidates each query whose `meta.resources` includes one of `resources`. */
-export function invalidateResources(queryClient: QueryClient, resources: Resource[]): Promise<void> {
+export function invalidateResources(
+  queryClient: QueryClient,
+  resources: Resource[],
+): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({ meta }) => resources.some((resource) => meta?.resources?.includes(resource)),
   });
@@ -87,7 +90,8 @@ export function buildPersistOptions(
     maxAge: MAX_CACHE_AGE_MS,
     dehydrateOptions: {
       // The default drops a query whose last refetch failed, which would empty the cache offline.
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && meta?.persist !== false,
     },
   };
 }

@@ -5,7 +5,10 @@ import { ApiError } from '@/services/api-error';
 
 import { getErrorMessage, getFieldErrorMessage } from './error-message';
 
-function isFormField<Values extends FieldValues>(values: Values, name: string): name is FieldPath<Values> {
+function isFormField<Values extends FieldValues>(
+  values: Values,
+  name: string,
+): name is FieldPath<Values> {
   return has(values, name);
 }
 
@@ -24,7 +27,11 @@ export function applyServerErrors<Values extends FieldValues>(
   for (const fieldError of fieldErrors) {
     const { field, code } = fieldError;
     if (isFormField(values, field)) {
-      form.setError(field, { type: code, message: getFieldErrorMessage(fieldError) }, { shouldFocus: true });
+      form.setError(
+        field,
+        { type: code, message: getFieldErrorMessage(fieldError) },
+        { shouldFocus: true },
+      );
     } else {
       hasRootError = true;
     }

@@ -5,7 +5,8 @@ export const errors = {
   timeout: 'The server took too long to answer. Try again.',
   service_unavailable: 'The server is unavailable right now. Try again in a minute.',
   unauthorized: 'Your session has ended. Sign in again.',
-  access_denied: "That e-mail and password don't match an account. Ask your fleet admin for access.",
+  access_denied:
+    "That e-mail and password don't match an account. Ask your fleet admin for access.",
   too_many_attempts: 'Too many failed attempts. Wait 15 minutes and try again.',
   forbidden: "Your role doesn't allow this. Ask your fleet admin if you need it.",
   not_found: "This no longer exists, or you don't have access to it.",

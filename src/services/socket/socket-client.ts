@@ -31,7 +31,11 @@ function getRetryDelayMs(failureCount: number): number {
   return maxDelayMs * (0.5 + Math.random() / 2);
 }
 
-export function createSocketClient({ apiBaseUrl, token, onSessionEnded }: SocketClientOptions): SocketClient {
+export function createSocketClient({
+  apiBaseUrl,
+  token,
+  onSessionEnded,
+}: SocketClientOptions): SocketClient {
   const url = `${apiBaseUrl.replace(/^http/, 'ws')}/ws`;
   const status = createObservable<SocketStatus>('disconnected');
   const listeners = new Set<(message: SocketMessage) => void>();
@@ -42,7 +46,12 @@ export function createSocketClient({ apiBaseUrl, token, onSessionEnded }: Socket
   function connect(): void {
     clearTimeout(retryTimeoutId);
     status.set('connecting');
-    closeConnection = openConnection({ url, token, onMessage: handleMessage, onClose: handleClose });
+    closeConnection = openConnection({
+      url,
+      token,
+      onMessage: handleMessage,
+      onClose: handleClose,
+    });
   }
 
   function handleMessage(message: SocketMessage): void {

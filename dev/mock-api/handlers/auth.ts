@@ -1,0 +1,25 @@
+import accounts from '@dev/accounts.json';
+
+import { buildCurrentUser, createMockSession, findRequestUser, ROLES } from '../data/sessions';
+import { buildErrorResponse, http } from '../http';
+
+export const authHandlers = [
+  http.post('/auth/login', async ({ request, response }) => {
+    const { email, password } = await request.json();
+    const user = ROLES.map(buildCurrentUser).find(
+      (candidate) => candidate.email === email.trim().toLowerCase(),
+    );
+    return user && password === accounts.password
+      ? response(200).json(createMockSession(user))
+      : response.untyped(buildErrorResponse(403, 'access_denied'));
+  }),
+
+  http.post('/auth/logout', ({ response }) => response(204).empty()),
+
+  http.get('/auth/me', ({ request, response }) => {
+    const user = findRequestUser(request);
+    return user
+      ? response(200).json(user)
+      : response.untyped(buildErrorResponse(401, 'unauthorized'));
+  }),
+];

@@ -1,0 +1,3 @@
+import * as handlersByFeature from './handlers';
+
+export const handlers = Object.values(handlersByFeature).flat();

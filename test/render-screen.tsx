@@ -1,0 +1,69 @@
+import './app-environment';
+
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  type InitialState,
+} from '@react-navigation/native';
+import { renderAsync } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
+
+import { AppProviders } from '@/app';
+import { isTabOfRole, TABS_BY_ROLE } from '@/constants/tabs';
+import { fontAssets } from '@/constants/theme';
+import { storedDeviceSettings, type DeviceSettings } from '@/context/device-settings';
+import type { AppServices } from '@/context/services';
+import { RootNavigator } from '@/navigation/root-navigator';
+import { storedSession } from '@/services/session-store';
+import type { CurrentUserRead, Role } from '@/types/api';
+import type { RootStackParams, ScreenName } from '@/types/navigation';
+import { buildCurrentUser, createMockSession } from '@dev/mock-api/data/sessions';
+
+import { createTestServices } from './services';
+
+interface RenderScreenOptions<Params> {
+  params?: Params;
+  /** Defaults to `manager`. */
+  role?: Role;
+  user?: Partial<CurrentUserRead>;
+  deviceSettings?: Partial<DeviceSettings>;
+  services?: Partial<AppServices>;
+}
+
+/** A pushed screen opens above the role's last tab, so that Back has a destination. */
+function buildInitialState(name: ScreenName, params: object | undefined, role: Role): InitialState {
+  if (isTabOfRole(name, role)) {
+    return { routes: [{ name: 'Tabs', state: { routes: [{ name, params }] } }] };
+  }
+  const [lastTabName] = TABS_BY_ROLE[role].slice(-1);
+  return {
+    routes: [
+      { name: 'Tabs', state: { routes: [{ name: lastTabName }] } },
+      { name, params },
+    ],
+  };
+}
+
+/** Mounts the app's providers and navigators at screen `name`. `SignIn` starts signed out. */
+export async function renderScreen<Name extends ScreenName | 'SignIn'>(
+  name: Name,
+  { params, role = 'manager', ...overrides }: RenderScreenOptions<RootStackParams[Name]> = {},
+) {
+  const services = { ...createTestServices(), ...overrides.services };
+  const user = { ...buildCurrentUser(role), ...overrides.user };
+  const navigation = createNavigationContainerRef<RootStackParams>();
+  const initialState = name === 'SignIn' ? undefined : buildInitialState(name, params, role);
+
+  if (name !== 'SignIn') await storedSession.save(createMockSession(user));
+  if (overrides.deviceSettings) await storedDeviceSettings.save(overrides.deviceSettings);
+  await loadAsync(fontAssets);
+  await renderAsync(
+    <AppProviders services={services}>
+      <NavigationContainer ref={navigation} initialState={initialState}>
+        <RootNavigator />
+      </NavigationContainer>
+    </AppProviders>,
+  );
+
+  return { navigation, services, user };
+}
