@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.orm import Session
 
 from roadstead.clock import get_current_time
@@ -48,6 +48,25 @@ def claim_next_command(
             publish_change(session, command.workspace_id, Topic.COMMANDS)
             return command
     return None
+
+
+def release_claim(session: Session, command: Command) -> None:
+    """Queue a claimed command again, because it was not sent after all."""
+    device = lock_device_row(session, Device.id == command.device_id)
+    session.execute(
+        update(Command)
+        .where(Command.id == command.id, Command.state == CommandState.SENT)
+        .values(state=CommandState.QUEUED, sent_at=None)
+    )
+    later_unlock = exists().where(
+        Command.device_id == command.device_id,
+        Command.sequence_number > command.sequence_number,
+        Command.type == CommandType.ENGINE_UNLOCK,
+    )
+    if device and command.type is CommandType.ENGINE_LOCK and session.scalar(select(later_unlock)):
+        reason = CommandFailureReason.CANCELLED_BY_UNLOCK
+        fail_queued_commands(session, device, reason, Command.id == command.id)
+    publish_change(session, command.workspace_id, Topic.COMMANDS)
 
 
 def _mark_as_sent(session: Session, command: Command) -> bool:

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from roadstead.clock import get_current_time
-from roadstead.commands.delivery import claim_next_command
+from roadstead.commands.delivery import claim_next_command, release_claim
 from roadstead.commands.results import confirm_unanswered_lock, record_reply
 from roadstead.enums import CommandType
 from roadstead.ingest.tcp.queries import retry_during_outage, run_transaction
@@ -40,27 +40,37 @@ class CommandChannel:
             await self._record_reply(message.command_reply)
         if message.engine_locked is not None:
             if message.engine_locked and not self._engine_locked:
-                await run_transaction(confirm_unanswered_lock, self._device_id)
+                await retry_during_outage(
+                    lambda: run_transaction(confirm_unanswered_lock, self._device_id)
+                )
             self._engine_locked = message.engine_locked
 
     async def send_next_command(self) -> None:
         if not self.has_queued_commands or not self._is_ready():
             return
         self.has_queued_commands = False
-        follows_report = (
-            self._last_report_at is not None
-            and get_current_time() - self._last_report_at < MAX_LOCK_DELAY_AFTER_REPORT
-        )
         command = await run_transaction(
-            claim_next_command, self._device_id, allow_lock=follows_report
+            claim_next_command, self._device_id, allow_lock=self._has_just_reported()
         )
         if command is None:
             return
-        if command.type is CommandType.ENGINE_LOCK:
+        # During the claim, time passed and more data may have arrived.
+        is_lock = command.type is CommandType.ENGINE_LOCK
+        if not self._is_ready() or (is_lock and not self._has_just_reported()):
+            await run_transaction(release_claim, command)
+            return
+        if is_lock:
             self._stream.limit_retransmission(LOCK_RETRANSMISSION_TIMEOUT)
+            self._engine_locked = False
         payload = self._codec.command_payloads[command.type]
         self._stream.write(self._codec.encode_command(payload, command.sequence_number))
         self._reply_deadline = get_current_time() + REPLY_TIMEOUT
+
+    def _has_just_reported(self) -> bool:
+        return (
+            self._last_report_at is not None
+            and get_current_time() - self._last_report_at < MAX_LOCK_DELAY_AFTER_REPORT
+        )
 
     def _is_ready(self) -> bool:
         # Unread data may hold a newer fix than the stored ones.

@@ -115,11 +115,10 @@ class TrackerConnection:
         receipt = await retry_during_outage(lambda: self._batch_writer.submit(submission))
         if receipt is None:
             raise LoginError(f"the device with IMEI {identity.imei} is no longer registered")
-        self._acknowledge_frames(frames)
-
         command_channel.has_queued_commands = receipt.has_queued_commands
         for message in messages:
             await command_channel.handle_message(message)
+        self._acknowledge_frames(frames)
 
     def _acknowledge_frames(self, frames: list[bytes]) -> None:
         now = get_current_time()

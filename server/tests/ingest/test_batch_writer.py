@@ -1,0 +1,66 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from sqlalchemy import text
+
+from roadstead.ingest.batch import store_submissions
+from roadstead.ingest.batch_writer import BatchWriter
+from roadstead.ingest.submission import Submission, TokenIdentity
+from roadstead.protocols.messages import Report
+
+NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
+FIX = Report(NOW, 52, 13)
+
+pytestmark = pytest.mark.time_machine(NOW, tick=False)
+
+
+@pytest.fixture
+def identities(create_device, create_vehicle):
+    devices = [create_device(vehicle=create_vehicle()) for _ in range(3)]
+    return [TokenIdentity(device.ingest_token_hash) for device in devices]
+
+
+def submit_concurrently(identities, reports):
+    async def submit_all():
+        writer = BatchWriter()
+        submissions = map(Submission, identities, [[report] for report in reports])
+        return await asyncio.gather(*map(writer.submit, submissions), return_exceptions=True)
+
+    return [type(result).__name__ for result in asyncio.run(submit_all())]
+
+
+def test_concurrent_submissions_share_one_transaction(identities, session):
+    submit_concurrently(identities, [FIX] * 3)
+
+    statement = text("SELECT count(*), count(DISTINCT xmin::text) FROM positions")
+    assert session.execute(statement).one() == (3, 1)
+
+
+def test_report_that_the_database_refuses_fails_alone(identities):
+    unstorable_report = Report(NOW, 52, 13, ignition="unknown")
+
+    result_types = submit_concurrently(identities, [FIX, unstorable_report, FIX])
+
+    assert result_types == ["Receipt", "DataError", "Receipt"]
+
+
+def test_writers_with_opposite_device_order_do_not_deadlock(identities, list_stored_positions):
+    def write_batches(ordered_identities):
+        for age_s in range(20):
+            reports = [Report(NOW - timedelta(seconds=age_s), 52, 13)]
+            store_submissions([Submission(identity, reports) for identity in ordered_identities])
+
+    with ThreadPoolExecutor() as executor:
+        list(executor.map(write_batches, [identities, identities[::-1]]))
+
+    assert len(list_stored_positions()) == 60
+
+
+def test_database_outage_is_not_acknowledged(tracker, fail_next_commit, list_stored_positions):
+    fail_next_commit()
+
+    response = tracker.post_body({"positions": [{"ts": NOW, "lat": 52, "lon": 13}]})
+
+    assert (response.status_code, list_stored_positions()) == (503, [])
