@@ -8,3 +8,6 @@ export { more } from './more';
 export { signIn, signOut } from './sign-in';
 export { alertKinds } from './alert-kinds';
 export { dashboard } from './dashboard';
+export { call } from './call';
+export { liveMap, snapshot } from './live-map';
+export { map } from './map';

@@ -1,0 +1,18 @@
+import { buildRunningTrip } from '../data/trips';
+import { mockVehicles } from '../data/vehicles';
+import { buildErrorResponse, http } from '../http';
+
+export const positionHandlers = [
+  http.get('/positions/latest', ({ response }) => {
+    const items = mockVehicles.value.flatMap(({ position }) => position ?? []);
+    return response(200).json({ items, nextCursor: null });
+  }),
+
+  http.get('/vehicles/{vehicle_id}/snapshot', ({ params, response }) => {
+    const vehicle = mockVehicles.value.find(({ id }) => id === params.vehicle_id);
+    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const currentTrip = vehicle.status === 'online' ? buildRunningTrip() : null;
+    const trail = currentTrip?.outline ?? [];
+    return response(200).json({ vehicle, distanceTodayKm: 86, currentTrip, trail });
+  }),
+];

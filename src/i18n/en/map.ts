@@ -1,0 +1,4 @@
+export const map = {
+  unavailable: 'Map unavailable',
+  reload: 'Reload',
+} as const;

@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
+
+import { AppMap, UNAVAILABLE_NOTE_HEIGHT } from '@/components/map/app-map';
+import { FocusedStatusBar } from '@/components/ui';
+import { useLatestPositions } from '@/hooks/use-positions';
+import type { MapViewport } from '@/types/map';
+import type { ScreenProps } from '@/types/navigation';
+
+import { FleetHeader, useFleetHeaderHeight } from './fleet-header';
+import { MapButtons } from './map-buttons';
+import { SnapshotHeader } from './snapshot/snapshot-header';
+import { SnapshotPanel } from './snapshot/snapshot-panel';
+import { useFleetFilter } from './use-fleet-filter';
+import { useFleetMarkers } from './use-fleet-markers';
+import { useFleetCamera, useFollowCamera } from './use-live-camera';
+import { useGeofenceLayer, useTrailPolylines } from './use-live-overlays';
+import { useVehicleSelection } from './use-vehicle-selection';
+import { COLLAPSED_LIST_HEIGHT, LIST_SNAP_INDEXES, VehicleListPanel } from './vehicle-list-panel';
+
+/** Vehicles that still share a cluster at this zoom are listed instead of zoomed to. */
+const MAX_CLUSTER_ZOOM = 18;
+
+export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
+  const { vehicleId, focusSearch = false } = route.params ?? {};
+  const insets = useSafeAreaInsets();
+  const headerHeight = useFleetHeaderHeight();
+  const [viewport, setViewport] = useState<MapViewport>();
+  const [isMapAvailable, setIsMapAvailable] = useState(true);
+  const [listSnapIndex, setListSnapIndex] = useState(LIST_SNAP_INDEXES.collapsed);
+  const [snapshotHeight, setSnapshotHeight] = useState(0);
+
+  const positionsQuery = useLatestPositions();
+  const filter = useFleetFilter(positionsQuery.data);
+  const selection = useVehicleSelection(vehicleId, positionsQuery.data);
+  const fleetCamera = useFleetCamera(positionsQuery.data);
+  const followCamera = useFollowCamera(selection.position, viewport?.zoom);
+  const fleetMarkers = useFleetMarkers(filter.positions, selection.position, viewport);
+  const geofenceLayer = useGeofenceLayer();
+  const polylines = useTrailPolylines(selection.query.data?.trail, selection.position);
+  const fleetPadding = { top: headerHeight, right: 0, bottom: COLLAPSED_LIST_HEIGHT, left: 0 };
+
+  const openSnapshot = useLatestCallback((id: string) => {
+    if (viewport) fleetCamera.saveViewport(viewport, fleetPadding);
+    selection.selectVehicle(id);
+  });
+
+  function handleMarkerPress(markerId: string): void {
+    const members = fleetMarkers.clustersByMarkerId.get(markerId)?.getItems();
+    if (!members) {
+      openSnapshot(markerId);
+    } else if (viewport && Math.round(viewport.zoom) < MAX_CLUSTER_ZOOM) {
+      fleetCamera.fitCoordinates(members, MAX_CLUSTER_ZOOM);
+    } else {
+      filter.setVehicleIds(new Set(members.map((member) => member.vehicleId)));
+      setListSnapIndex(LIST_SNAP_INDEXES.half);
+    }
+  }
+
+  function fitMatchingVehicles(): void {
+    fleetCamera.fitCoordinates(filter.positions);
+    if (isMapAvailable) setListSnapIndex(LIST_SNAP_INDEXES.collapsed);
+  }
+
+  function handleAvailabilityChange(isAvailable: boolean): void {
+    if (isAvailable === isMapAvailable) return;
+    setIsMapAvailable(isAvailable);
+    setListSnapIndex(isAvailable ? LIST_SNAP_INDEXES.collapsed : LIST_SNAP_INDEXES.expanded);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar />
+      <AppMap
+        target={followCamera.target ?? fleetCamera.target}
+        padding={vehicleId ? { top: insets.top, bottom: snapshotHeight } : fleetPadding}
+        markers={fleetMarkers.markers}
+        polylines={polylines}
+        {...geofenceLayer.overlays}
+        onMarkerPress={selection.position ? followCamera.resumeFollowing : handleMarkerPress}
+        onGestureStart={followCamera.stopFollowing}
+        onViewportChange={setViewport}
+        onAvailabilityChange={handleAvailabilityChange}
+      />
+      {vehicleId ? (
+        <>
+          <SnapshotHeader
+            followCamera={selection.position && isMapAvailable ? followCamera : undefined}
+            onBack={selection.clearSelection}
+          />
+          <SnapshotPanel selection={selection} onHeightChange={setSnapshotHeight} />
+        </>
+      ) : (
+        <>
+          <FleetHeader
+            filter={filter}
+            shouldFocusSearch={focusSearch}
+            onSearchFocus={() => setListSnapIndex(LIST_SNAP_INDEXES.expanded)}
+            onSearchSubmit={fitMatchingVehicles}
+          />
+          {isMapAvailable && (
+            <MapButtons geofenceLayer={geofenceLayer} onFitAll={fitMatchingVehicles} />
+          )}
+          <VehicleListPanel
+            query={positionsQuery}
+            filter={filter}
+            snapIndex={listSnapIndex}
+            topInset={headerHeight + (isMapAvailable ? 0 : UNAVAILABLE_NOTE_HEIGHT)}
+            onSnapIndexChange={setListSnapIndex}
+            onSelect={openSnapshot}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+});

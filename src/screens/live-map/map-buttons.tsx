@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RoundButton } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+
+import type { GeofenceLayer } from './use-live-overlays';
+
+interface MapButtonsProps {
+  geofenceLayer: GeofenceLayer;
+  onFitAll: () => void;
+}
+
+export function MapButtons({ geofenceLayer, onFitAll }: MapButtonsProps) {
+  const { t } = useTranslation();
+  const { hasGeofences, isVisible, toggleVisibility } = geofenceLayer;
+
+  return (
+    <View style={styles.column}>
+      {hasGeofences && (
+        <RoundButton
+          variant={isVisible ? 'floating' : 'filled'}
+          icon="layers-outline"
+          label={t(isVisible ? 'liveMap.hideGeofences' : 'liveMap.showGeofences')}
+          onPress={toggleVisibility}
+        />
+      )}
+      <RoundButton
+        variant="floating"
+        icon="scan-outline"
+        label={t('liveMap.fitAll')}
+        onPress={onFitAll}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignSelf: 'flex-end', gap: 10, marginTop: 14, marginRight: spacing.lg },
+});

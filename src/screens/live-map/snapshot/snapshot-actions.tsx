@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCallOperator } from '@/components/operators/use-call-operator';
+import { Button } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { usePermission } from '@/context/session';
+import { useOpenScreen } from '@/hooks/use-open-screen';
+import type { VehicleRead } from '@/types/api';
+
+export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const callOperator = useCallOperator();
+  const canViewTrips = usePermission('view_trips');
+  const canSendCommands = usePermission('request_status');
+
+  return (
+    <View style={styles.row}>
+      {canViewTrips && (
+        <Button
+          compact
+          variant="tonal"
+          icon="trail-sign-outline"
+          label={t('snapshot.actions.trips')}
+          style={styles.button}
+          onPress={() => openScreen('Trips', { vehicleId: vehicle.id })}
+        />
+      )}
+      {canSendCommands && (
+        <Button
+          compact
+          variant="tonal"
+          icon="key-outline"
+          label={t('snapshot.actions.commands')}
+          style={styles.button}
+          onPress={() => openScreen('Commands', { vehicleId: vehicle.id })}
+        />
+      )}
+      <Button
+        compact
+        icon="call"
+        label={t('snapshot.actions.call')}
+        style={styles.button}
+        onPress={() => callOperator(vehicle.operator)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { PlateBadge } from '@/components/vehicles/plate-badge';
+import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
+import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useNow } from '@/hooks/use-now';
+import type { LatestPosition } from '@/types/api';
+
+const PHOTO_WIDTH = 88;
+export const PHOTO_HEIGHT = 68;
+
+interface VehicleSummaryProps {
+  vehicle: Pick<LatestPosition, 'name' | 'plate' | 'photoUrl'> & { operatorName?: string | null };
+  position: LatestPosition | undefined;
+}
+
+export function VehicleSummary({ vehicle, position }: VehicleSummaryProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <VehiclePhoto photoUrl={vehicle.photoUrl} width={PHOTO_WIDTH} height={PHOTO_HEIGHT} />
+      <View style={styles.identity}>
+        <Text role="heading" variant="title" numberOfLines={1} style={styles.name}>
+          {vehicle.name}
+        </Text>
+        <View style={styles.details}>
+          <PlateBadge plate={vehicle.plate} />
+          <Text variant="secondary" numberOfLines={1} style={styles.operator}>
+            {vehicle.operatorName ?? t('snapshot.unassigned')}
+          </Text>
+        </View>
+      </View>
+      {position && <StatusWithDuration position={position} />}
+    </View>
+  );
+}
+
+function StatusWithDuration({ position }: { position: LatestPosition }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const durationS = Math.max(useNow() - Date.parse(position.statusSince), 0) / 1000;
+
+  return (
+    <View accessible style={styles.status}>
+      <VehicleStatusPill status={position.status} />
+      <Text variant="caption" tabular>
+        {t('snapshot.statusDuration', { duration: formatDuration(durationS) })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  identity: { flex: 1, gap: spacing.xs },
+  name: { fontSize: 22, lineHeight: 28 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  operator: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+  status: { alignItems: 'flex-end', gap: spacing.xs },
+});

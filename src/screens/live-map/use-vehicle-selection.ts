@@ -1,0 +1,61 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { useIsTabScreen } from '@/hooks/use-is-tab-screen';
+import { useVehicleSnapshot } from '@/hooks/use-positions';
+import { ApiError } from '@/services/api-error';
+import type { LatestPosition } from '@/types/api';
+import type { TabParams } from '@/types/navigation';
+import { selectNewerPosition } from '@/utils/positions';
+
+export type VehicleSelection = ReturnType<typeof useVehicleSelection>;
+
+/** The selection is the `vehicleId` route param, so other screens and links can open a snapshot. */
+export function useVehicleSelection(
+  vehicleId: string | undefined,
+  positions: LatestPosition[] | undefined,
+) {
+  const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'LiveMap'>>();
+  const isTabScreen = useIsTabScreen();
+  const [isPushedSnapshot] = useState(!isTabScreen && vehicleId !== undefined);
+  const query = useVehicleSnapshot(vehicleId);
+
+  const clearSelection = useCallback(() => {
+    if (isPushedSnapshot) navigation.goBack();
+    else navigation.setParams({ vehicleId: undefined });
+  }, [isPushedSnapshot, navigation]);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display: vehicleId ? 'none' : 'flex' } });
+  }, [navigation, vehicleId]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!vehicleId) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        clearSelection();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [vehicleId, clearSelection]),
+  );
+
+  const isNotFound = query.error instanceof ApiError && query.error.status === 404;
+
+  function findPosition(): LatestPosition | undefined {
+    if (!vehicleId || isNotFound) return undefined;
+    const livePosition = positions?.find((position) => position.vehicleId === vehicleId);
+    const snapshotPosition = query.data?.vehicle.position;
+    return snapshotPosition ? selectNewerPosition(livePosition, snapshotPosition) : livePosition;
+  }
+
+  return {
+    query,
+    position: findPosition(),
+    isNotFound,
+    selectVehicle: (id: string) => navigation.setParams({ vehicleId: id }),
+    clearSelection,
+  };
+}

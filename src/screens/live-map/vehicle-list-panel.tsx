@@ -1,0 +1,160 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import range from 'lodash/range';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  Dot,
+  EmptyState,
+  MapPanel,
+  QueryState,
+  SkeletonRow,
+  Text,
+  TextLink,
+} from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { usePermission } from '@/context/session';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenScreen } from '@/hooks/use-open-screen';
+import { useSocketStatus } from '@/hooks/use-socket';
+import type { LatestPosition } from '@/types/api';
+
+import type { FleetFilter } from './use-fleet-filter';
+import { VehicleRow } from './vehicle-row';
+
+export const COLLAPSED_LIST_HEIGHT = 146;
+export const LIST_SNAP_INDEXES = { collapsed: 0, half: 1, expanded: 2 };
+const SNAP_POINTS = [COLLAPSED_LIST_HEIGHT, '60%', '100%'];
+const SKELETON_ROW_COUNT = 6;
+const CONNECTION_TONES = { connected: 'green', connecting: 'amber', disconnected: 'grey' } as const;
+
+interface VehicleListPanelProps {
+  query: UseQueryResult<LatestPosition[]>;
+  filter: FleetFilter;
+  snapIndex: number;
+  topInset: number;
+  onSnapIndexChange: (snapIndex: number) => void;
+  onSelect: (vehicleId: string) => void;
+}
+
+export function VehicleListPanel({
+  query,
+  filter,
+  snapIndex,
+  topInset,
+  onSnapIndexChange,
+  onSelect,
+}: VehicleListPanelProps) {
+  // The error and empty states do not fit the collapsed panel.
+  const hasMessage = query.data ? filter.positions.length === 0 : query.errorUpdateCount > 0;
+
+  return (
+    <MapPanel
+      index={hasMessage ? Math.max(snapIndex, LIST_SNAP_INDEXES.half) : snapIndex}
+      snapPoints={SNAP_POINTS}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      topInset={topInset}
+      onChange={hasMessage ? undefined : onSnapIndexChange}
+    >
+      <View style={styles.content}>
+        {query.data && <ListTitle filter={filter} />}
+        <QueryState
+          compact
+          query={query}
+          skeleton={range(SKELETON_ROW_COUNT).map((index) => (
+            <SkeletonRow key={index} />
+          ))}
+          isEmpty={(positions) => positions.length === 0}
+          empty={<EmptyFleet />}
+        >
+          {() => <VehicleList filter={filter} onSelect={onSelect} />}
+        </QueryState>
+      </View>
+    </MapPanel>
+  );
+}
+
+function ListTitle({ filter }: { filter: FleetFilter }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const socketStatus = useSocketStatus();
+  const count = filter.positions.length;
+  const titleKey = filter.vehicleIds ? 'liveMap.clusterCount' : 'liveMap.vehicleCount';
+
+  return (
+    <View style={styles.titleRow}>
+      <Text role="heading" variant="section" style={styles.title}>
+        {t(titleKey, { count, total: formatNumber(count) })}
+      </Text>
+      {filter.vehicleIds ? (
+        <TextLink label={t('liveMap.showAll')} onPress={filter.clearFilters} />
+      ) : (
+        <>
+          <Dot tone={CONNECTION_TONES[socketStatus]} />
+          <Text variant="secondary">{t(`liveMap.connection.${socketStatus}`)}</Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+function VehicleList({ filter, onSelect }: Pick<VehicleListPanelProps, 'filter' | 'onSelect'>) {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xxxl;
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+  const renderRow = useCallback(
+    ({ item }: { item: LatestPosition }) => <VehicleRow position={item} onSelect={onSelect} />,
+    [onSelect],
+  );
+
+  return (
+    <FlashList
+      data={filter.positions}
+      keyExtractor={({ vehicleId }) => vehicleId}
+      renderItem={renderRow}
+      renderScrollComponent={renderScrollComponent}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      ListEmptyComponent={
+        <EmptyState
+          compact
+          icon="search-outline"
+          title={t('ui.noMatches')}
+          message={t('liveMap.noMatches.message')}
+          action={{ label: t('liveMap.noMatches.action'), onPress: filter.clearFilters }}
+        />
+      }
+    />
+  );
+}
+
+function EmptyFleet() {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const canEditAssets = usePermission('edit_assets');
+  const action = { label: t('liveMap.empty.action'), onPress: () => openScreen('Assets') };
+
+  return (
+    <EmptyState
+      compact
+      icon="car-outline"
+      title={t(canEditAssets ? 'liveMap.empty.title' : 'liveMap.empty.readOnlyTitle')}
+      message={t('liveMap.empty.message')}
+      action={canEditAssets ? action : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingHorizontal: spacing.xl },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: spacing.xs },
+  title: { flex: 1 },
+});

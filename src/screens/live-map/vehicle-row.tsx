@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ListRow, Text } from '@/components/ui';
+import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
+import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { LatestPosition } from '@/types/api';
+
+interface VehicleRowProps {
+  position: LatestPosition;
+  onSelect: (vehicleId: string) => void;
+}
+
+export const VehicleRow = memo(function VehicleRow({ position, onSelect }: VehicleRowProps) {
+  const { formatLocation, getSpeedFigure } = useFormatters();
+  const speed = getSpeedFigure(position.speedKmh);
+
+  return (
+    <ListRow
+      title={position.name}
+      subtitle={formatLocation(position)}
+      left={<VehiclePhoto photoUrl={position.photoUrl} width={56} height={44} />}
+      right={
+        position.status === 'online' ? (
+          <Text variant="rowTitle" tabular>
+            {speed.value}
+            <Text variant="secondary" weight="medium">{` ${speed.unit}`}</Text>
+          </Text>
+        ) : (
+          <VehicleStatusPill status={position.status} />
+        )
+      }
+      style={styles.row}
+      onPress={() => onSelect(position.vehicleId)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 10 },
+});

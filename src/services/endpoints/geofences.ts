@@ -1,0 +1,12 @@
+import { apiClient } from '@/services/api-client';
+import type { GeofenceRead, PageGeofenceRead } from '@/types/api';
+
+const MAX_PAGE_SIZE = 500;
+
+/** Returns the geofences of all pages. */
+export async function listGeofences(signal: AbortSignal, cursor?: string): Promise<GeofenceRead[]> {
+  const params = { cursor, limit: MAX_PAGE_SIZE };
+  const response = await apiClient.get<PageGeofenceRead>('/geofences', { params, signal });
+  const { items, nextCursor } = response.data;
+  return nextCursor ? [...items, ...(await listGeofences(signal, nextCursor))] : items;
+}
