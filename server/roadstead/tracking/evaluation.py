@@ -7,9 +7,10 @@ from zoneinfo import ZoneInfo
 
 from msgspec import Struct
 
+from roadstead.enums import VehicleStatus
 from roadstead.rules.events import AlertEvent, Checkpoint, RuleEvents
 from roadstead.rules.pipeline import RuleContext, evaluate_positions
-from roadstead.rules.state import PositionRecord, RuleState, TripState
+from roadstead.rules.state import Fix, PositionRecord, RuleState, TripState
 from roadstead.rules.trips import get_confirmed_trip
 from roadstead.tracking.geofence_cache import WorkspaceGeofences
 
@@ -23,7 +24,8 @@ class TrackedVehicle(Struct):
     timezone: ZoneInfo
     geofences: WorkspaceGeofences
     state: RuleState
-    stored_coordinates: tuple[float | None, float | None]
+    stored_fix: Fix | None
+    stored_status: VehicleStatus
     stored_trip_id: UUID | None
     stored_trip_operator_id: UUID | None
     # The timer closes the trip's row but leaves `state` alone, so that it changes no rule result.

@@ -12,7 +12,7 @@ from roadstead.clock import get_current_time
 from roadstead.models import OutboxEntry, Position, VehicleState
 from roadstead.rules.state import PositionRecord
 from roadstead.tracking.positions import POSITION_RECORD_COLUMNS
-from roadstead.tracking.sql import ANY_VEHICLE_ID, extract_timestamp, format_uuid_array
+from roadstead.tracking.sql import ANY_VEHICLE_ID, extract_timestamp, force_index_lookups
 
 MAX_PASS_ENTRY_COUNT = 20_000
 ALL_ENTRY_IDS = range(2**63 - 1)
@@ -85,6 +85,7 @@ TAKE_QUERY = (
 
 
 def read_outbox_head(session: Session) -> OutboxHead | None:
+    force_index_lookups(session)
     parameters = {"now": get_current_time(), "entry_count": MAX_PASS_ENTRY_COUNT}
     rows = session.connection().execute(HEAD_QUERY, parameters).all()
     if not rows:
@@ -121,9 +122,9 @@ def take_pending_positions(
     return pending_by_vehicle
 
 
-def _build_selection(vehicle_ids: Collection[UUID], entry_ids: range) -> dict[str, str | int]:
+def _build_selection(vehicle_ids: Collection[UUID], entry_ids: range) -> dict[str, object]:
     return {
-        "vehicle_ids": format_uuid_array(vehicle_ids),
+        "vehicle_ids": list(vehicle_ids),
         "start_id": entry_ids.start,
         "stop_id": entry_ids.stop,
     }

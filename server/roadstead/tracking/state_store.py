@@ -13,7 +13,7 @@ from roadstead.clock import get_current_time
 from roadstead.enums import VehicleStatus
 from roadstead.models import Vehicle, VehicleState, Workspace
 from roadstead.rules.offline import get_offline_timeout_s
-from roadstead.rules.state import RuleState, decode_state, encode_state
+from roadstead.rules.state import Fix, RuleState, decode_state, encode_state
 from roadstead.rules.trips import get_confirmed_trip, get_trip_timeout_s
 from roadstead.tracking.evaluation import Evaluation, TrackedVehicle
 from roadstead.tracking.geocoding import assign_addresses
@@ -23,9 +23,15 @@ from roadstead.tracking.sql import (
     convert_to_datetime,
     execute_bulk,
     extract_timestamp,
+    force_index_lookups,
     format_bytea,
-    format_uuid_array,
 )
+
+# A lookup costs as much as all other writes for a vehicle, so consecutive fixes in the same grid
+# cell (about 100 m) and time interval share an address.
+ADDRESS_CELL_DEGREES = 0.001
+ADDRESS_INTERVAL_S = 300
+UNCHANGED_ADDRESS = ""
 
 STATE_QUERY = (
     select(
@@ -35,8 +41,6 @@ STATE_QUERY = (
         Workspace.timezone,
         Workspace.geofence_revision,
         VehicleState.rule_state,
-        VehicleState.latitude,
-        VehicleState.longitude,
         VehicleState.trip_id,
         VehicleState.trip_operator_id,
         VehicleState.trip_deadline,
@@ -70,7 +74,7 @@ UPDATE_STATES = text("""
         fix_recorded_at = coalesce(new.fix_recorded_at, stored.fix_recorded_at),
         latitude = coalesce(new.latitude, stored.latitude),
         longitude = coalesce(new.longitude, stored.longitude),
-        address = CASE WHEN new.latitude IS NULL THEN stored.address ELSE new.address END,
+        address = CASE WHEN new.address = '' THEN stored.address ELSE new.address END,
         heading = coalesce(new.heading, stored.heading),
         satellite_count = new.satellite_count,
         geofence_ids = coalesce(new.geofence_ids, stored.geofence_ids),
@@ -95,10 +99,9 @@ class StateRow(Struct, omit_defaults=True):
     trip_operator_id: UUID | None = None
     trip_deadline: datetime | None = None
     fix_recorded_at: datetime | None = None
-    # The coordinates and the address are omitted unless the vehicle has moved.
     latitude: float | None = None
     longitude: float | None = None
-    address: str | None = None
+    address: str | None = UNCHANGED_ADDRESS
     heading: int | None = None
     satellite_count: int | None = None
     geofence_ids: list[UUID] | None = None
@@ -108,31 +111,50 @@ def lock_vehicles(
     session: Session, vehicle_ids: Iterable[UUID], *, skip_locked: bool = False
 ) -> list[TrackedVehicle]:
     query = SKIPPING_LOCK_QUERY if skip_locked else WAITING_LOCK_QUERY
-    rows = session.connection().execute(query, {"vehicle_ids": format_uuid_array(vehicle_ids)})
-    return [
-        TrackedVehicle(
+    force_index_lookups(session)
+    rows = session.connection().execute(query, {"vehicle_ids": list(vehicle_ids)})
+    vehicles = []
+    for row in rows.all():
+        state = RuleState() if row.rule_state is None else decode_state(row.rule_state)
+        vehicle = TrackedVehicle(
             id=row.id,
             workspace_id=row.workspace_id,
             operator_id=row.operator_id,
             timezone=ZoneInfo(row.timezone),
             geofences=get_workspace_geofences(session, row.workspace_id, row.geofence_revision),
-            state=RuleState() if row.rule_state is None else decode_state(row.rule_state),
-            stored_coordinates=(row.latitude, row.longitude),
+            state=state,
+            stored_fix=state.outlier_filter.last_fix,
+            stored_status=state.status,
             stored_trip_id=row.trip_id,
             stored_trip_operator_id=row.trip_operator_id,
             is_trip_timed_out=row.trip_id is not None and row.trip_deadline is None,
             last_received_at=row.last_received_at or 0.0,
             reset_at=row.reset_at or 0.0,
         )
-        for row in rows.all()
-    ]
+        vehicles.append(vehicle)
+    return vehicles
 
 
 def store_states(session: Session, evaluations: Sequence[Evaluation]) -> None:
     now = get_current_time()
     rows = [_build_state_row(evaluation, now) for evaluation in evaluations]
-    assign_addresses(session, rows)
+    assign_addresses(session, [row for row in rows if row.address != UNCHANGED_ADDRESS])
     execute_bulk(session, UPDATE_STATES, rows)
+
+
+def _needs_address(vehicle: TrackedVehicle, fix: Fix) -> bool:
+    stored_fix = vehicle.stored_fix
+    if stored_fix is None or vehicle.state.status is not vehicle.stored_status:
+        return True
+    return _get_address_key(fix) != _get_address_key(stored_fix)
+
+
+def _get_address_key(fix: Fix) -> tuple[float, float, float]:
+    return (
+        fix.latitude // ADDRESS_CELL_DEGREES,
+        fix.longitude // ADDRESS_CELL_DEGREES,
+        fix.timestamp // ADDRESS_INTERVAL_S,
+    )
 
 
 def _build_state_row(evaluation: Evaluation, now: datetime) -> StateRow:
@@ -159,8 +181,9 @@ def _build_state_row(evaluation: Evaluation, now: datetime) -> StateRow:
     if fix := state.outlier_filter.last_fix:
         row.fix_recorded_at = convert_to_datetime(fix.timestamp)
         row.heading, row.satellite_count = fix.heading, fix.satellite_count
-        if (fix.latitude, fix.longitude) != vehicle.stored_coordinates:
-            row.latitude, row.longitude = fix.latitude, fix.longitude
+        row.latitude, row.longitude = fix.latitude, fix.longitude
+        if _needs_address(vehicle, fix):
+            row.address = None
         # Visits that predate a geofence change must not overwrite the ids set by that change.
         if state.geofence_revision == vehicle.geofences.index.revision:
             row.geofence_ids = list(state.geofence_visits)

@@ -17,7 +17,7 @@ from roadstead.tracking.alert_store import store_alerts
 from roadstead.tracking.daily_totals import DailyIncrements
 from roadstead.tracking.evaluation import Evaluation, TrackedVehicle, evaluate_vehicle
 from roadstead.tracking.offline_status import update_offline_statuses
-from roadstead.tracking.sql import ANY_VEHICLE_ID, extract_timestamp, format_uuid_array
+from roadstead.tracking.sql import ANY_VEHICLE_ID, extract_timestamp
 from roadstead.tracking.state_store import lock_vehicles
 from roadstead.tracking.storage import publish_vehicles, store_evaluations
 
@@ -30,7 +30,9 @@ SETTLED_VEHICLE_QUERY = (
 
 def run_timers(session: Session) -> None:
     _close_overdue_trips(session)
+    session.commit()
     _raise_offline_alerts(session)
+    session.commit()
     publish_vehicles(session, update_offline_statuses(session))
     session.commit()
 
@@ -74,5 +76,5 @@ def _raise_offline_alerts(session: Session) -> None:
         update(VehicleState)
         .where(VehicleState.vehicle_id == ANY_VEHICLE_ID)
         .values(offline_alerted_at=now),
-        {"vehicle_ids": format_uuid_array(last_seen_times)},
+        {"vehicle_ids": list(last_seen_times)},
     )
