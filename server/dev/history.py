@@ -1,5 +1,6 @@
 """Stores the reports that the fleet sent while the server was not running, and runs the rules."""
 
+import os
 import time
 from concurrent.futures import ProcessPoolExecutor
 from datetime import UTC, datetime, timedelta
@@ -18,11 +19,14 @@ from roadstead.database import get_engine, open_session
 from roadstead.enums import AlertKind
 from roadstead.models import Alert, Device, Trip, User
 from roadstead.tracking.service import evaluate_stored_positions
+from roadstead.tracking.timers import run_timers
 from roadstead.users.service import get_user_by_email
 
 # The simulator sends the reports of a shorter gap itself.
 MIN_GAP_S = 600
-UNACKNOWLEDGED_ALERT_PERIOD = timedelta(hours=5)
+# Each process computes the routes of the street graph again, so more would gain little.
+MAX_PROCESS_COUNT = 4
+UNACKNOWLEDGED_ALERT_PERIOD = timedelta(hours=6)
 ACKNOWLEDGEMENT_DELAY = timedelta(minutes=12)
 PROTECTION_REASONS = {
     AlertKind.HARSH_BRAKE: "Insurance claim for damaged cargo",
@@ -52,11 +56,12 @@ def fill_history(day_count: int) -> None:
 
     # Forked processes must not inherit open connections.
     get_engine().dispose()
-    with ProcessPoolExecutor() as executor:
+    with ProcessPoolExecutor(min(MAX_PROCESS_COUNT, os.cpu_count() or 1)) as executor:
         counts = executor.map(partial(fill_vehicle_history, until=now), installations)
         position_count = sum(track(counts, "Computing the history", total=len(installations)))
     with open_session() as session:
-        manager = get_user_by_email(session, load_accounts().workspaces[0].users[0].email)
+        run_timers(session)
+        manager = get_user_by_email(session, load_accounts().manager_email)
         _acknowledge_old_alerts(session, manager, datetime.fromtimestamp(gap_start, UTC))
         _protect_trips(session, manager)
         session.execute(text("ANALYZE"))
@@ -78,6 +83,12 @@ def fill_vehicle_history(installation: Installation, until: int) -> int:
             .values(last_seen_at=reports[-1].recorded_at)
         )
         evaluate_stored_positions(session, vehicle_id)
+        # Backdated, so that the app does not notify of the history's alerts as if they were new.
+        session.execute(
+            update(Alert)
+            .where(Alert.vehicle_id == vehicle_id, Alert.recorded_at >= reports[0].recorded_at)
+            .values(raised_at=Alert.recorded_at)
+        )
     return len(reports)
 
 
@@ -87,7 +98,6 @@ def _acknowledge_old_alerts(session: Session, manager: User, after: datetime) ->
         .filter_by(workspace_id=manager.workspace_id, acknowledged_at=None)
         .where(Alert.recorded_at.between(after, get_current_time() - UNACKNOWLEDGED_ALERT_PERIOD))
         .values(
-            raised_at=Alert.recorded_at,
             acknowledged_at=Alert.recorded_at + ACKNOWLEDGEMENT_DELAY,
             acknowledged_by_id=manager.id,
         )

@@ -24,7 +24,7 @@ from roadstead.geofences.service import create_geofence
 from roadstead.models import ComplianceItem, Device, Operator, User, Vehicle, Workspace
 from roadstead.photos.service import save_photo
 from roadstead.users.schemas import UserCreate, WorkspaceCreate
-from roadstead.users.service import create_user, create_workspace
+from roadstead.users.service import create_user, create_workspace, get_user_by_email
 from roadstead.vehicles.schemas import VehicleCreate
 from roadstead.vehicles.service import create_vehicle
 
@@ -55,7 +55,7 @@ def seed_demo(history_days: int) -> None:
 def create_demo_records(session: Session) -> None:
     _create_addresses(session)
     users = _create_users(session)
-    manager = users[0]
+    manager = get_user_by_email(session, load_accounts().manager_email)
     operators = _create_operators(session, manager.workspace, users)
     for demo_vehicle in load_fleet():
         vehicle = _create_vehicle(session, manager, demo_vehicle, operators)

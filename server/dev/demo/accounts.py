@@ -22,6 +22,10 @@ class DemoAccounts(BaseModel):
     password: str
     workspaces: list[DemoWorkspace]
 
+    @property
+    def manager_email(self) -> str:
+        return next(user.email for user in self.workspaces[0].users if user.role is Role.MANAGER)
+
 
 def load_accounts() -> DemoAccounts:
     return DemoAccounts.model_validate_json((APP_DEV_DIRECTORY / "accounts.json").read_bytes())

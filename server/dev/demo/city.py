@@ -5,6 +5,7 @@ from functools import cache
 from typing import NamedTuple
 
 from dev.paths import APP_DEV_DIRECTORY
+from roadstead.rules import geometry
 
 STREET_KINDS = ("highway", "major", "secondary")
 
@@ -12,6 +13,9 @@ STREET_KINDS = ("highway", "major", "secondary")
 class Point(NamedTuple):
     lat: float
     lon: float
+
+    def get_distance_m(self, other: "Point") -> float:
+        return geometry.get_distance_m(self.lat, self.lon, other.lat, other.lon)
 
 
 class CityStreet(NamedTuple):

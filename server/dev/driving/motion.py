@@ -14,7 +14,7 @@ from roadstead.rules.fixes import KMH_PER_METER_PER_SECOND
 NORMAL_ACCELERATION_MPS2 = 1.4
 TURN_SPEED_KMH = 18
 MIN_TURN_ANGLE = 40
-RED_LIGHT_PROBABILITY = 0.22
+RED_LIGHT_PROBABILITY = 0.16
 # A smaller speed change is spread over the whole step and gets no waypoint of its own.
 MIN_RAMP_SPEED_CHANGE_KMH = 15
 # From or to standstill in 2 s, which is 0.54 g.
@@ -22,6 +22,8 @@ HARSH_SPEED_KMH = 38
 HARSH_DISTANCE_M = 10.5
 HARSH_ACCELERATION_MPS2 = 6.0
 MIN_HARSH_ROAD_LENGTH_M = 150
+DOWNSAMPLE_INTERVAL_S = 120
+DOWNSAMPLE_ANGLE = 20
 
 
 class Incident(Enum):
@@ -32,7 +34,10 @@ class Incident(Enum):
     LONG_IDLE = auto()
 
 
-EXCESS_SPEED_KMH = {Incident.SPEEDING: (8, 16), Incident.SEVERE_SPEEDING: (22, 28)}
+EXCESS_SPEED_KMH: dict[Incident | None, tuple[int, int]] = {
+    Incident.SPEEDING: (8, 16),
+    Incident.SEVERE_SPEEDING: (22, 28),
+}
 COMPLIANT_EXCESS_SPEED_KMH = (-6, 0)
 
 
@@ -60,7 +65,9 @@ class Step:
 
     def get_reachable_speed(self, speed_kmh: float) -> float:
         """Return the speed after accelerating from `speed_kmh` over the whole step."""
-        gain = 2 * self.acceleration_mps2 * (self.end_m - self.start_m) * KMH_PER_METER_PER_SECOND**2
+        gain = (
+            2 * self.acceleration_mps2 * (self.end_m - self.start_m) * KMH_PER_METER_PER_SECOND**2
+        )
         return math.sqrt(speed_kmh**2 + gain)
 
     def get_ramp_length(self, low_speed_kmh: float, high_speed_kmh: float) -> float:
@@ -84,7 +91,22 @@ def drive_route(route: list[Road], incident: Incident | None, random: Random) ->
     return waypoints
 
 
-def get_heading_change(first_heading: int, second_heading: int) -> float:
+def downsample_waypoints(waypoints: list[Waypoint]) -> list[Waypoint]:
+    """Keep the stops and the corners, and about one waypoint per DOWNSAMPLE_INTERVAL_S."""
+    samples = [waypoints[0]]
+    heading = waypoints[0].heading
+    for waypoint, next_waypoint in pairwise(waypoints[1:]):
+        if (
+            0 in (waypoint.speed_kmh, samples[-1].speed_kmh)
+            or _get_heading_change(heading, next_waypoint.heading) >= DOWNSAMPLE_ANGLE
+            or waypoint.timestamp - samples[-1].timestamp >= DOWNSAMPLE_INTERVAL_S
+        ):
+            samples.append(waypoint)
+            heading = next_waypoint.heading
+    return [*samples, waypoints[-1]]
+
+
+def _get_heading_change(first_heading: int, second_heading: int) -> float:
     return abs(math.remainder(second_heading - first_heading, 360))
 
 
@@ -103,7 +125,7 @@ def _plan_steps(route: list[Road], incident: Incident | None, random: Random) ->
         if step.road.ends_at_traffic_light and random.random() < RED_LIGHT_PROBABILITY:
             step.end_speed_kmh = 0
             step.wait_s = random.randint(8, 35)
-        elif get_heading_change(step.road.heading, next_step.road.heading) >= MIN_TURN_ANGLE:
+        elif _get_heading_change(step.road.heading, next_step.road.heading) >= MIN_TURN_ANGLE:
             step.end_speed_kmh = TURN_SPEED_KMH
     return steps
 

@@ -23,7 +23,9 @@ class ReportIntervals(NamedTuple):
 
 
 LIVE_INTERVALS = ReportIntervals(moving_s=3, idle_s=6, parked_s=15)
-HISTORY_INTERVALS = ReportIntervals(moving_s=600, idle_s=60, parked_s=600)
+HISTORY_INTERVALS = ReportIntervals(moving_s=840, idle_s=180, parked_s=840)
+# Older shifts are downsampled, which halves the time to seed.
+FULL_DETAIL_PERIOD = timedelta(days=1)
 
 
 def list_reports(
@@ -48,9 +50,10 @@ def list_reports(
 def list_shift_waypoints(vehicle: DemoVehicle, after: int, until: int) -> list[Waypoint]:
     """Return the waypoints of every shift that can overlap (`after`, `until`]."""
     day = datetime.fromtimestamp(after, FLEET_TIMEZONE).date() - timedelta(days=1)
+    last_day = datetime.fromtimestamp(until, FLEET_TIMEZONE).date()
     waypoints: list[Waypoint] = []
-    while day <= datetime.fromtimestamp(until, FLEET_TIMEZONE).date():
-        waypoints += plan_shift(vehicle, day)
+    while day <= last_day:
+        waypoints += plan_shift(vehicle, day, downsample=last_day - day > FULL_DETAIL_PERIOD)
         day += timedelta(days=1)
     return waypoints
 

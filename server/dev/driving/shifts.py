@@ -6,9 +6,14 @@ from random import Random
 
 from dev.demo.city import Point
 from dev.demo.fleet import FLEET_TIMEZONE, DemoVehicle, Duty
-from dev.driving.motion import EXCESS_SPEED_KMH, Incident, Waypoint, drive_route
+from dev.driving.motion import (
+    EXCESS_SPEED_KMH,
+    Incident,
+    Waypoint,
+    downsample_waypoints,
+    drive_route,
+)
 from dev.driving.streets import Road, find_nearest_node, find_route, list_customers
-from roadstead.rules.geometry import get_distance_m
 
 RAIL_YARD_DOCK = Point(43.6408, -79.4163)
 # The two ends of the street through each speed zone.
@@ -28,8 +33,8 @@ INCIDENT_CYCLE = (
 )
 
 # Free-flow travel time between two stops.
-DELIVERY_TRAVEL_RANGE_S = (600, 1200)
-REFRIGERATED_TRAVEL_RANGE_S = (330, 520)
+DELIVERY_TRAVEL_RANGE_S = (780, 1500)
+REFRIGERATED_TRAVEL_RANGE_S = (420, 600)
 PARKING_RANGE_S = (360, 960)
 SHORT_IDLE_RANGE_S = (15, 120)
 LONG_IDLE_RANGE_S = (720, 1260)
@@ -45,8 +50,11 @@ def find_home(vehicle: DemoVehicle) -> Point:
 
 
 @lru_cache(maxsize=128)
-def plan_shift(vehicle: DemoVehicle, day: date) -> list[Waypoint]:
-    """Return the shift that starts on `day`. It starts and ends at home, and may pass midnight."""
+def plan_shift(vehicle: DemoVehicle, day: date, *, downsample: bool = False) -> list[Waypoint]:
+    """Return the shift that starts on `day`. It starts and ends at home, and may pass midnight.
+
+    `downsample` omits most waypoints of the legs that have no incident.
+    """
     if day.weekday() >= vehicle.days_per_week:
         return []
     random = Random(f"{vehicle.imei}/{day}")
@@ -59,6 +67,8 @@ def plan_shift(vehicle: DemoVehicle, day: date) -> list[Waypoint]:
     for index in range(vehicle.leg_count):
         incident = incidents.get(index)
         leg = drive_route(_plan_route(stops[index], stops[index + 1], incident), incident, random)
+        if downsample and incident is None:
+            leg = downsample_waypoints(leg)
         if vehicle.duty is Duty.REFRIGERATED:
             idle_s, parking_s = REFRIGERATED_IDLE_S, WARM_UP_S
             arrival = shift_start + (index + 1) * REFRIGERATED_CYCLE_S - idle_s
@@ -119,7 +129,7 @@ def _plan_route(origin: Point, destination: Point, incident: Incident | None) ->
     directions = [*SPEED_ZONE_STREETS, *((end, start) for start, end in SPEED_ZONE_STREETS)]
     zone_start, zone_end = min(
         directions,
-        key=lambda ends: get_distance_m(*origin, *ends[0]) + get_distance_m(*ends[1], *destination),
+        key=lambda ends: origin.get_distance_m(ends[0]) + ends[1].get_distance_m(destination),
     )
     return [
         *find_route(origin, zone_start),

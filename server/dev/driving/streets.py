@@ -15,9 +15,9 @@ from dev.demo.city import CityStreet, Point, load_city
 from dev.demo.geofences import build_shape, load_geofences
 from roadstead.enums import GeofenceType
 from roadstead.rules.fixes import KMH_PER_METER_PER_SECOND
-from roadstead.rules.geometry import get_bearing, get_distance_m
+from roadstead.rules.geometry import get_bearing
 
-SPEED_KMH_BY_STREET_KIND = {"highway": 88, "major": 46, "secondary": 37}
+SPEED_KMH_BY_STREET_KIND = {"highway": 84, "major": 39, "secondary": 31}
 MAX_ROAD_LENGTH_M = 280
 # Routes enter a geofence that alerts on entry or exit only to reach a stop inside it.
 GEOFENCE_COST_FACTOR = 50
@@ -48,7 +48,7 @@ def interpolate_point(start: Point, end: Point, fraction: float) -> Point:
 
 @cache
 def find_nearest_node(point: Point) -> Point:
-    return min(_build_graph(), key=lambda node: get_distance_m(*node, *point))
+    return min(_build_graph(), key=lambda node: node.get_distance_m(point))
 
 
 def find_route(origin: Point, destination: Point) -> list[Road]:
@@ -81,7 +81,7 @@ def _choose_customers() -> list[Point]:
         for node in graph
         if len(graph[node]) == 2
         and all(edge["allows_stopping"] for edge in graph[node].values())
-        and get_distance_m(*node, *SERVICE_AREA_CENTER) <= SERVICE_AREA_RADIUS_M
+        and node.get_distance_m(SERVICE_AREA_CENTER) <= SERVICE_AREA_RADIUS_M
     ]
     return Random(0).sample(candidates, CUSTOMER_COUNT)
 
@@ -108,7 +108,7 @@ def _build_graph() -> networkx.DiGraph[Point]:
             road = Road(
                 start=start,
                 end=end,
-                length_m=get_distance_m(*start, *end),
+                length_m=start.get_distance_m(end),
                 heading=get_bearing(*start, *end),
                 speed_kmh=SPEED_KMH_BY_STREET_KIND[street.kind],
                 ends_at_traffic_light=street_counts[end] > 1 and not is_highway,
@@ -137,7 +137,7 @@ def _apply_geofences(graph: networkx.DiGraph[Point]) -> None:
 def _subdivide_street(street: CityStreet) -> list[Point]:
     nodes = [street.points[0]]
     for start, end in pairwise(street.points):
-        count = math.ceil(get_distance_m(*start, *end) / MAX_ROAD_LENGTH_M)
+        count = math.ceil(start.get_distance_m(end) / MAX_ROAD_LENGTH_M)
         nodes += [interpolate_point(start, end, (index + 1) / count) for index in range(count)]
     return nodes
 
