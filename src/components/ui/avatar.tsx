@@ -23,7 +23,11 @@ export function Avatar({ name, size = sizes.tile, variant = 'surface' }: AvatarP
       color={variant === 'header' ? colors.onHeader : colors.brand}
       maxFontSizeMultiplier={1}
       style={styles[variant]}
-      labelStyle={{ fontFamily: fontFamilies.bold, fontSize: Math.round(size * FONT_SIZE_RATIO) }}
+      labelStyle={{
+        fontFamily: fontFamilies.bold,
+        fontSize: Math.round(size * FONT_SIZE_RATIO),
+        lineHeight: size / 2,
+      }}
     />
   );
 }

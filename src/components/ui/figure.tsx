@@ -1,18 +1,24 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE, spacing, type Tone } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
 
 import { Text } from './text';
 
-const VALUE_VARIANTS = { small: 'figure', medium: 'figureMedium', large: 'figureLarge' } as const;
+const VALUE_VARIANTS = {
+  compact: 'section',
+  small: 'figure',
+  medium: 'figureMedium',
+  large: 'figureLarge',
+} as const;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface FigureProps {
   value: string;
   unit?: string;
   /** Shown below the value. */
   label?: string;
-  /** 20, 24 or 32 pt. */
+  /** 16, 20, 24 or 32 pt. */
   size?: keyof typeof VALUE_VARIANTS;
   tone?: Tone;
   style?: StyleProp<ViewStyle>;
@@ -59,15 +65,18 @@ interface FigureRowProps {
 
 export function FigureRow({ figures, style }: FigureRowProps) {
   const styles = useStyles();
-  // Columns are equal, so changing values do not move the dividers, until one needs more room.
-  const minWidth = `${85 / figures.length}%` as const;
+  const isNarrow = useWindowDimensions().width <= NARROW_WINDOW_WIDTH;
+  const dividerStyle = [styles.dividedColumn, isNarrow && styles.narrowColumn];
+  // Keeps the columns nearly equal while letting a long value take more room.
+  const minWidth = `${75 / figures.length}%` as const;
   return (
     <View style={[styles.row, style]}>
       {figures.map((figure, index) => (
         <Figure
           key={figure.label}
+          size={isNarrow ? 'compact' : 'small'}
           {...figure}
-          style={[styles.column, { minWidth }, index > 0 && styles.dividedColumn]}
+          style={[styles.column, { minWidth }, index > 0 && dividerStyle]}
         />
       ))}
     </View>
@@ -79,4 +88,5 @@ const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
   column: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.xs },
   dividedColumn: { paddingLeft: spacing.md, borderLeftWidth: 1, borderLeftColor: colors.divider },
+  narrowColumn: { paddingLeft: spacing.sm },
 }));

@@ -9,16 +9,18 @@ import type { QueryResult } from './query-state';
 
 /** The paging members are absent when the result is from `useQuery`. */
 export interface PagedQueryResult extends QueryResult<unknown> {
+  isRefetching: boolean;
   hasNextPage?: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
   isFetchingNextPage?: boolean;
 }
 
-export function fetchNextPage(query: PagedQueryResult) {
-  if (query.hasNextPage) {
-    void query.fetchNextPage?.({ cancelRefetch: !query.isFetchingNextPage });
-  }
+export async function fetchNextPage(query: PagedQueryResult): Promise<void> {
+  if (!query.hasNextPage) return;
+  // Cancelling a running refetch would drop its changes, so the page is requested after it.
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage?.({ cancelRefetch: false });
 }
 
 export function NextPageStatus({ query }: { query: PagedQueryResult }) {

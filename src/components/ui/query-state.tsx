@@ -15,7 +15,7 @@ export interface QueryResult<Data> {
   error: Error | null;
   dataUpdatedAt: number;
   isRefetchError: boolean;
-  refetch: () => Promise<unknown>;
+  refetch: (options?: { cancelRefetch: boolean }) => Promise<unknown>;
 }
 
 interface QueryStateProps<Data> {

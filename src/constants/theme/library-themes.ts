@@ -50,7 +50,8 @@ export function createPaperTheme({ isDark, colors, tones }: Palette): MD3Theme {
       surface: colors.surface,
       onSurface: colors.text,
       surfaceVariant: colors.background,
-      onSurfaceVariant: colors.textSecondary,
+      // The calendar dims this color for month names; `textSecondary` would fall below 4.5:1.
+      onSurfaceVariant: colors.text,
       surfaceDisabled: colors.divider,
       onSurfaceDisabled: applyOpacity(colors.text, DISABLED_OPACITY),
       outline: colors.control,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBackground, Text } from '@/components/ui';
@@ -7,19 +7,27 @@ import { spacing } from '@/constants/theme';
 
 import { Logo } from './logo';
 
+/** Below this height the full logo would push the Sign in button off the screen. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
+
 export function BrandHeader() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
     <HeaderBackground style={[styles.header, { paddingTop: insets.top }]}>
-      <View style={styles.brand}>
-        <Logo size={68} />
-        <Text variant="figureLarge" color="onHeader" style={styles.name}>
-          {t('signIn.productName')}
-        </Text>
-        <Text variant="rowTitle" weight="regular" color="onHeaderSecondary">
-          {t('signIn.tagline')}
-        </Text>
+      <View style={[styles.brand, !isTall && styles.shortBrand]}>
+        <Logo size={isTall ? 68 : 40} />
+        <View style={styles.text}>
+          <Text variant={isTall ? 'figureLarge' : 'figureMedium'} color="onHeader">
+            {t('signIn.productName')}
+          </Text>
+          {isTall && (
+            <Text variant="rowTitle" weight="regular" color="onHeaderSecondary">
+              {t('signIn.tagline')}
+            </Text>
+          )}
+        </View>
       </View>
     </HeaderBackground>
   );
@@ -29,9 +37,10 @@ const styles = StyleSheet.create({
   header: { flexGrow: 1, justifyContent: 'center' },
   brand: {
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.lg,
     paddingTop: spacing.lg,
     paddingBottom: spacing.xxl,
   },
-  name: { marginTop: spacing.sm },
+  shortBrand: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
+  text: { alignItems: 'center', gap: spacing.sm },
 });

@@ -9,7 +9,7 @@ import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { VehicleRead } from '@/types/api';
 import { formatVehicleLocation } from '@/utils/location';
 
-const CARD_WIDTH = 160;
+const CARD_WIDTH = 166;
 
 export function VehicleCard({ vehicle }: { vehicle: VehicleRead }) {
   const openScreen = useOpenScreen();
