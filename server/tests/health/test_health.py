@@ -4,7 +4,7 @@ import pytest
 from redis import Redis
 
 from roadstead.clock import get_current_time
-from roadstead.models import OutboxEntry
+from roadstead.models import OutboxEntry, Position
 
 
 def test_healthy_server_reports_both_services(create_client):
