@@ -396,6 +396,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
         sa.UniqueConstraint("ingest_token_hash", name=op.f("uq_devices_ingest_token_hash")),
         sa.UniqueConstraint("vehicle_id", name=op.f("uq_devices_vehicle_id")),
+        postgresql_with={"fillfactor": 30},
     )
     op.create_index(op.f("ix_devices_workspace_id"), "devices", ["workspace_id"], unique=False)
     op.create_index(

@@ -18,6 +18,8 @@ class Device(Base):
     __table_args__ = (
         # Unique across workspaces, because TCP trackers identify themselves by IMEI alone.
         Index("uq_devices_imei", "imei", unique=True, postgresql_where=text("NOT archived")),
+        # Every report updates its device. Free space in each page spares the index updates.
+        {"postgresql_with": {"fillfactor": 30}},
     )
 
     id: Mapped[PrimaryKey]
