@@ -9,6 +9,7 @@ from contextlib import suppress
 import uvloop
 
 from roadstead.config import Settings, get_settings
+from roadstead.garbage_collection import configure_garbage_collector
 from roadstead.ingest.tcp.server import TrackerServer
 from roadstead.logs import configure_logging
 from roadstead.protocols.tcp_codecs import GT06_CODEC, TELTONIKA_CODEC
@@ -59,4 +60,5 @@ async def run_gateway(settings: Settings) -> None:
 
 if __name__ == "__main__":
     configure_logging()
+    configure_garbage_collector()
     uvloop.run(run_gateway(get_settings()))

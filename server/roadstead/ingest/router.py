@@ -1,16 +1,18 @@
 from fastapi import APIRouter, Request, Response
 
-from roadstead.auth.dependencies import BearerToken
+from roadstead.auth.dependencies import bearer_scheme, get_bearer_token
 from roadstead.ingest import service
 from roadstead.ingest.schemas import IngestRequest, IngestResponse
 
 router = APIRouter(prefix="/ingest", tags=["ingest"])
 
 
-@router.post("/positions")
-async def ingest_positions(token: BearerToken, request: IngestRequest) -> IngestResponse:
+@router.post("/positions", openapi_extra={"security": [{bearer_scheme.scheme_name: []}]})
+async def ingest_positions(request: Request, body: IngestRequest) -> IngestResponse:
     """Store a device's positions and exchange commands. The bearer token is its ingest token."""
-    return await service.ingest_positions(token, request)
+    # Called directly: FastAPI takes longer to resolve a dependency than to store a position.
+    token = await get_bearer_token(await bearer_scheme(request))
+    return await service.ingest_positions(token, body)
 
 
 @router.get("/osmand/{token}", name="ingest_osmand_query", response_class=Response)
