@@ -51,4 +51,6 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright requires a destructuring pattern even in a fixture without dependencies.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 ]);

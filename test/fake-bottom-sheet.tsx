@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 interface FakeModalProps extends PropsWithChildren {
   ref: Ref<{ present: () => void; dismiss: () => void }>;
@@ -21,10 +21,15 @@ function FakeModal({ ref, onDismiss, children }: FakeModalProps) {
   return isPresented && <View testID="sheet">{children}</View>;
 }
 
+/** FlashList calls its scroll component as a function, which the ScrollView class does not allow. */
+function FakeScrollable(props: ScrollViewProps) {
+  return <ScrollView {...props} />;
+}
+
 export const fakeBottomSheet = {
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
   __esModule: true,
   BottomSheetModal: FakeModal,
   useBottomSheetInternal: () => null,
-  useBottomSheetScrollableCreator: () => ScrollView,
+  useBottomSheetScrollableCreator: () => FakeScrollable,
 };

@@ -47,7 +47,10 @@ interface ScopedQueryProviderProps extends PropsWithChildren {
 function ScopedQueryProvider({ persister, scope, children }: ScopedQueryProviderProps) {
   const [queryClient] = useState(createQueryClient);
 
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  useEffect(() => {
+    // Deferred until the persister has unsubscribed, or it would store the emptied cache.
+    return () => queueMicrotask(() => queryClient.clear());
+  }, [queryClient]);
 
   return (
     <PersistQueryClientProvider

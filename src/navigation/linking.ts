@@ -1,5 +1,4 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
 
 import { isTabOfRole } from '@/constants/tabs';
 import type { CurrentUserRead } from '@/types/api';
@@ -25,7 +24,7 @@ function buildSignedInConfig(user: CurrentUserRead): LinkingConfig {
 
 export function buildLinking(user: CurrentUserRead | null): LinkingOptions<RootStackParams> {
   return {
-    prefixes: [createURL('')],
+    prefixes: ['roadstead://'],
     config: user ? buildSignedInConfig(user) : { screens: { SignIn: '' } },
   };
 }

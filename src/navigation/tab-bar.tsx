@@ -39,7 +39,7 @@ export function TabBar({ tabNames, state, descriptors, navigation, insets }: Tab
             name={name}
             isSelected={index === state.index}
             isRaised={name === centerTabName}
-            badgeCount={Number(options.tabBarBadge ?? 0)}
+            badge={options.tabBarBadge}
             accessibilityLabel={options.tabBarAccessibilityLabel}
             onPress={() => selectTab(index)}
           />

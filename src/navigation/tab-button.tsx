@@ -6,8 +6,6 @@ import { applyOpacity, radii, shadows } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
 import type { TabName } from '@/types/navigation';
 
-const MAX_BADGE_COUNT = 99;
-
 const TAB_ICONS = {
   Dashboard: 'grid',
   Alerts: 'notifications',
@@ -24,7 +22,7 @@ interface TabButtonProps {
   name: TabName;
   isSelected: boolean;
   isRaised: boolean;
-  badgeCount: number;
+  badge?: number | string;
   accessibilityLabel?: string;
   onPress: () => void;
 }
@@ -34,7 +32,7 @@ export function TabButton({
   name,
   isSelected,
   isRaised,
-  badgeCount,
+  badge,
   accessibilityLabel,
   onPress,
 }: TabButtonProps) {
@@ -74,10 +72,10 @@ export function TabButton({
       >
         {label}
       </Text>
-      {badgeCount > 0 && (
+      {badge !== undefined && (
         <View style={styles.badge}>
           <Text allowFontScaling={false} color="onPrimary" weight="bold" style={styles.badgeText}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {badge}
           </Text>
         </View>
       )}

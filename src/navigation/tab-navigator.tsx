@@ -12,6 +12,8 @@ import { getTabNames } from './routes';
 import { SCREENS } from './screens';
 import { TabBar } from './tab-bar';
 
+const MAX_BADGE_COUNT = 99;
+
 const Tabs = createBottomTabNavigator<RootStackParams>();
 
 export function TabNavigator() {
@@ -21,9 +23,10 @@ export function TabNavigator() {
 
   function getOptions(name: TabName): BottomTabNavigationOptions {
     if (name !== 'Alerts' || !alertCount) return {};
+    const badge = alertCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : alertCount;
     return {
-      tabBarBadge: alertCount,
-      tabBarAccessibilityLabel: t('tabs.alertsWithCount', { count: alertCount }),
+      tabBarBadge: badge,
+      tabBarAccessibilityLabel: t('tabs.alertsWithBadge', { badge }),
     };
   }
 

@@ -1,10 +1,11 @@
 import { create, HttpStatusCode, isAxiosError, isCancel, type AxiosError } from 'axios';
 import type { ImageSource } from 'expo-image';
 
-import { convertToApiError } from './api-error';
+import { convertToApiError } from '@/utils/api-error';
+
 import { apiReachability } from './connectivity';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export const apiClient = create({
   timeout: REQUEST_TIMEOUT_MS,

@@ -1,6 +1,7 @@
 import { i18n } from '@/i18n';
-import { ApiError } from '@/services/api-error';
 import type { FieldError } from '@/types/api';
+
+import { ApiError } from './api-error';
 
 /** Words any error for the user. The server's `message` is technical and is never shown. */
 export function getErrorMessage(error: unknown): string {
@@ -9,8 +10,6 @@ export function getErrorMessage(error: unknown): string {
 }
 
 export function getFieldErrorMessage({ field, code }: FieldError): string {
-  return i18n.t(`fieldErrors.${code}`, {
-    context: field,
-    defaultValue: i18n.t('fieldErrors.unknown'),
-  });
+  const keys = [`fieldErrors.${code}_${field}`, `fieldErrors.${code}`];
+  return i18n.t(keys, { defaultValue: i18n.t('fieldErrors.unknown') });
 }

@@ -1,8 +1,7 @@
 import has from 'lodash/has';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { ApiError } from '@/services/api-error';
-
+import { ApiError } from './api-error';
 import { getErrorMessage, getFieldErrorMessage } from './error-message';
 
 function isFormField<Values extends FieldValues>(

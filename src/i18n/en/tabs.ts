@@ -8,5 +8,5 @@ export const tabs = {
   Profile: 'Profile',
   Compliance: 'Compliance',
   Behavior: 'Behavior',
-  alertsWithCount: 'Alerts, {{count}} unacknowledged',
+  alertsWithBadge: 'Alerts, {{badge}} unacknowledged',
 } as const;

@@ -5,7 +5,7 @@ import { BackHandler } from 'react-native';
 
 import { useIsTabScreen } from '@/hooks/use-is-tab-screen';
 import { useVehicleSnapshot } from '@/hooks/use-positions';
-import { ApiError } from '@/services/api-error';
+import { ApiError } from '@/utils/api-error';
 import type { LatestPosition } from '@/types/api';
 import type { TabParams } from '@/types/navigation';
 import { selectNewerPosition } from '@/utils/positions';

@@ -1,0 +1,19 @@
+import { expect, submitSignInForm, test } from './support/fixtures';
+
+test('an unknown account gets the access message and no sign-up option', async ({ page }) => {
+  await submitSignInForm(page, {
+    email: `nobody-${Date.now()}@lakeshore.example`,
+    password: 'any-password',
+  });
+
+  await expect(page.getByText('Ask your fleet admin for access')).toBeVisible();
+  await expect(page.getByText(/sign up|register|create an account/i)).toHaveCount(0);
+});
+
+test('a reload keeps the user signed in', async ({ page, signIn }) => {
+  await signIn('dispatcher');
+
+  await page.reload();
+
+  await expect(page.getByText('Lakeshore Logistics · Dispatcher')).toBeVisible();
+});

@@ -1,0 +1,45 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+import type { LoginRequest } from '@/types/api';
+
+import { getCredentials, logInToApi, type Account, type ApiClient } from './api';
+import { createTracker, type Tracker } from './tracker';
+
+interface Fixtures {
+  /** Calls the API as the demo workspace's manager. */
+  api: ApiClient;
+  /** A new vehicle in the demo workspace, with its tracker. */
+  tracker: Tracker;
+  /** Signs in through the form and waits for the dashboard. */
+  signIn: (account: Account) => Promise<void>;
+}
+
+export async function submitSignInForm(
+  page: Page,
+  { email, password }: LoginRequest,
+): Promise<void> {
+  await page.goto('/');
+  await page.getByLabel('Work e-mail').fill(email);
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+export const test = base.extend<Fixtures>({
+  page: async ({ page }, provide) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    // Against a running Metro, a saved file would reload the page in the middle of a test.
+    await page.routeWebSocket(/\/(hot|message)$/, () => {});
+    await provide(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+  api: async ({}, provide) => provide(await logInToApi('manager')),
+  tracker: async ({ api }, provide) => provide(await createTracker(api)),
+  signIn: ({ page }, provide) =>
+    provide(async (account) => {
+      await submitSignInForm(page, getCredentials(account));
+      await page.getByRole('tab', { name: 'Dashboard' }).waitFor();
+    }),
+});
+
+export { expect };

@@ -1,0 +1,109 @@
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { App } from '@/app';
+import { Button, Text } from '@/components/ui';
+import { useOpenScreen } from '@/hooks/use-open-screen';
+import { storedSession } from '@/services/session-store';
+import type { Role } from '@/types/api';
+import type { ScreenName, ScreenProps } from '@/types/navigation';
+import { buildCurrentUser, createMockSession } from '@dev/mock-api/data/sessions';
+import { http } from '@dev/mock-api/http';
+import { mockServer } from '@test/mock-server';
+import { renderScreen } from '@test/render-screen';
+import { createTestServices } from '@test/services';
+
+import { ROUTES } from './routes';
+import { SCREENS } from './screens';
+
+function StubScreen({ route }: ScreenProps<ScreenName>) {
+  const openScreen = useOpenScreen();
+  return (
+    <>
+      <Text>{`${route.name} ${JSON.stringify(route.params ?? {})}`}</Text>
+      <Button label="Open trips" onPress={() => openScreen('Trips', { vehicleId: 'v1' })} />
+      <Button label="Open map" onPress={() => openScreen('LiveMap', { vehicleId: 'v1' })} />
+    </>
+  );
+}
+
+ROUTES.forEach(({ name }) => {
+  SCREENS[name] = () => StubScreen;
+});
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+it.each<[Role, string[]]>([
+  ['manager', ['Dashboard', 'Alerts', 'Map', 'Assets', 'More']],
+  ['operator', ['Dashboard', 'Alerts', 'Map', 'Trips', 'Profile']],
+  ['inspector', ['Dashboard', 'Compliance', 'Trips', 'Behavior', 'More']],
+])('shows the tabs of role %s', async (role, expectedLabels) => {
+  mockServer.use(
+    http.get('/alerts/summary', ({ response }) => response(200).json({ unacknowledgedCount: 0 })),
+  );
+
+  await renderScreen('Dashboard', { role });
+
+  expect(screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel)).toEqual(
+    expectedLabels,
+  );
+});
+
+it('caps the badge of the Alerts tab at 99', async () => {
+  mockServer.use(
+    http.get('/alerts/summary', ({ response }) => response(200).json({ unacknowledgedCount: 100 })),
+  );
+
+  await renderScreen('Dashboard');
+
+  expect(await screen.findByRole('tab', { name: 'Alerts, 99+ unacknowledged' })).toHaveTextContent(
+    /99\+/,
+  );
+});
+
+it.each<[Role, number]>([
+  ['operator', 1],
+  ['manager', 2],
+])('opens Trips from a tab for role %s at stack depth %i', async (role, expectedDepth) => {
+  const { navigation } = await renderScreen('Dashboard', { role });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open trips' }));
+
+  expect(await screen.findByText('Trips {"vehicleId":"v1"}')).toBeOnTheScreen();
+  expect(navigation.getRootState()?.routes).toHaveLength(expectedDepth);
+});
+
+it('returns to a pushed screen from a tab screen that it opened', async () => {
+  const { navigation } = await renderScreen('Reports', { role: 'inspector' });
+  fireEvent.press(screen.getByRole('button', { name: 'Open trips' }));
+
+  await act(async () => navigation.goBack());
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Reports');
+});
+
+it('pops to the tabs to open the map from a pushed screen', async () => {
+  const { navigation } = await renderScreen('Reports');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open map' }));
+
+  expect(await screen.findByText('LiveMap {"vehicleId":"v1"}')).toBeOnTheScreen();
+  expect(navigation.getRootState()?.routes).toHaveLength(1);
+});
+
+it.each<[string, Role, string]>([
+  ['roadstead://alerts/a1', 'manager', 'AlertDetail {"alertId":"a1"}'],
+  ['roadstead://map?focusSearch=true', 'manager', 'LiveMap {"focusSearch":true}'],
+  ['roadstead://users', 'admin', 'Users {}'],
+  ['roadstead://users', 'manager', 'Dashboard {}'],
+  ['roadstead://map', 'inspector', 'Dashboard {}'],
+])('resolves %s for role %s', async (url, role, expectedText) => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
+  await storedSession.save(createMockSession(buildCurrentUser(role)));
+
+  await renderAsync(<App services={createTestServices()} />);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
