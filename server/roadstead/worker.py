@@ -1,5 +1,7 @@
 """Entry point of `celery --app roadstead.worker worker` and `... beat`."""
 
+import logging
+
 from celery.signals import setup_logging
 
 from roadstead.logs import configure_logging
@@ -29,3 +31,11 @@ app.conf.update(
 @setup_logging.connect
 def configure_worker_logging(**_: object) -> None:
     configure_logging()
+    # At INFO these log every task, and the outbox task runs up to 50 times a second.
+    for logger_name in (
+        "celery.app.trace",
+        "celery.beat",
+        "celery.worker.request",
+        "celery.worker.strategy",
+    ):
+        logging.getLogger(logger_name).setLevel(logging.WARNING)

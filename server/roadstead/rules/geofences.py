@@ -19,8 +19,8 @@ def evaluate_geofences(
 ) -> None:
     """Update the visits. With `is_replay`, fixes before a geofence's change raise no alert."""
     if step.follows_gap:
-        for visit in state.geofence_visits.values():
-            visit.speeding_since = None
+        for interrupted_visit in state.geofence_visits.values():
+            interrupted_visit.speeding_since = None
     if step.fix is None:
         return
 
@@ -38,21 +38,24 @@ def evaluate_geofences(
         is_inside = geofence_id in inside_ids or (
             not is_changed and _is_in_exit_margin(geofence, fix)
         )
-        previous_visit = state.geofence_visits.get(geofence_id)
-        visit = previous_visit or GeofenceVisit(fix.timestamp)
+        is_reset = previous_fix is None or is_changed
+        is_muted = is_replay and (previous_fix or fix).timestamp < geofence.changed_at
+        raises_crossing = not is_reset and not is_muted
+        visit = None if is_reset else state.geofence_visits.get(geofence_id)
 
-        if previous_fix is None or is_changed:
+        if not is_inside:
+            if visit is not None and raises_crossing:
+                _record_crossing(geofence, GeofenceEvent.EXIT, visit, fix, events)
+            continue
+        if visit is None:
             visit = GeofenceVisit(fix.timestamp)
-        elif is_replay and previous_fix.timestamp < geofence.changed_at:
-            visit.speeding_since = None
-        elif not is_inside:
-            _record_crossing(geofence, GeofenceEvent.EXIT, visit, fix, events)
-        else:
-            if previous_visit is None:
+            if raises_crossing:
                 _record_crossing(geofence, GeofenceEvent.ENTER, visit, fix, events)
+        if is_muted:
+            visit.speeding_since = None
+        else:
             _evaluate_speeding(geofence, visit, fix, events)
-        if is_inside:
-            visits[geofence_id] = visit
+        visits[geofence_id] = visit
 
     state.geofence_visits = visits
     state.geofence_fix = fix

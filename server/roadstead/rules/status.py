@@ -32,3 +32,6 @@ def evaluate_status(state: RuleState, step: Step) -> None:
     if status is not state.status or was_interrupted:
         state.status = status
         state.status_since = state.timestamp
+        # Without ignition, parking is detected only some minutes after it began.
+        if status is VehicleStatus.PARKED and state.ignition is None and state.stop_fix:
+            state.status_since = state.stop_fix.timestamp

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from msgspec import Struct
-from sqlalchemy import select, update
+from sqlalchemy import inspect, select, update
 from sqlalchemy.orm import Session
 
 from roadstead.clock import get_current_time
@@ -44,7 +44,8 @@ def record_geofence_change(session: Session, geofence: Geofence, *, resets_visit
 
     With `resets_visits`, each vehicle's next fix sets its inside state without an alert.
     """
-    is_active = geofence not in session.deleted and geofence.active
+    session.flush()
+    is_active = not inspect(geofence).deleted and geofence.active
     revision = session.execute(
         update(Workspace)
         .where(Workspace.id == geofence.workspace_id)

@@ -1,30 +1,27 @@
 """The consuming side of `position_outbox`."""
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Sequence
 from uuid import UUID
 
 from msgspec import Struct, field
-from sqlalchemy import BigInteger, and_, bindparam, delete, func, select, true
+from sqlalchemy import BigInteger, any_, bindparam, delete, func, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from roadstead.clock import get_current_time
 from roadstead.models import OutboxEntry, Position, VehicleState
 from roadstead.rules.state import PositionRecord
 from roadstead.tracking.positions import POSITION_RECORD_COLUMNS
-from roadstead.tracking.sql import ANY_VEHICLE_ID, extract_timestamp, force_index_lookups
-
-MAX_PASS_ENTRY_COUNT = 20_000
-ALL_ENTRY_IDS = range(2**63 - 1)
+from roadstead.tracking.sql import extract_timestamp, force_index_lookups
 
 
-class OutboxHead(Struct, frozen=True):
-    """A summary of the oldest entries."""
+class VehicleEntries(Struct, frozen=True):
+    """One vehicle's share of the oldest entries."""
 
-    entry_ids: range
-    is_truncated: bool
-    # The time of each vehicle's earliest pending position, longest-waiting vehicle first.
-    earliest_timestamps: dict[UUID, float]
+    vehicle_id: UUID
+    earliest_timestamp: float
+    entry_ids: list[int]
 
 
 class PendingPositions(Struct):
@@ -47,19 +44,13 @@ HEAD_QUERY = (
     select(
         _head.c.vehicle_id,
         extract_timestamp(func.min(_head.c.recorded_at)),
-        func.min(_head.c.id).label("first_id"),
-        func.max(_head.c.id),
-        func.count(),
+        func.array_agg(_head.c.id),
     )
     .group_by(_head.c.vehicle_id)
-    .order_by("first_id")
+    .order_by(func.min(_head.c.id))
 )
 
-_is_selected = and_(
-    OutboxEntry.id >= bindparam("start_id", type_=BigInteger),
-    OutboxEntry.id < bindparam("stop_id", type_=BigInteger),
-    OutboxEntry.vehicle_id == ANY_VEHICLE_ID,
-)
+_is_selected = OutboxEntry.id == any_(bindparam("entry_ids", type_=ARRAY(BigInteger)))
 PENDING_VEHICLE_QUERY = select(OutboxEntry.vehicle_id).where(_is_selected).distinct()
 
 _deleted = (
@@ -84,47 +75,39 @@ TAKE_QUERY = (
 )
 
 
-def read_outbox_head(session: Session) -> OutboxHead | None:
+def read_outbox_head(session: Session, entry_count: int) -> list[VehicleEntries]:
+    """Return the oldest `entry_count` entries, with the longest-waiting vehicle first."""
     force_index_lookups(session)
-    parameters = {"now": get_current_time(), "entry_count": MAX_PASS_ENTRY_COUNT}
-    rows = session.connection().execute(HEAD_QUERY, parameters).all()
-    if not rows:
-        return None
-    vehicle_ids, timestamps, first_ids, last_ids, entry_counts = zip(*rows, strict=True)
-    return OutboxHead(
-        entry_ids=range(first_ids[0], max(last_ids) + 1),
-        is_truncated=sum(entry_counts) == MAX_PASS_ENTRY_COUNT,
-        earliest_timestamps=dict(zip(vehicle_ids, timestamps, strict=True)),
-    )
+    parameters = {"now": get_current_time(), "entry_count": entry_count}
+    rows = session.connection().execute(HEAD_QUERY, parameters)
+    return [VehicleEntries(*row) for row in rows.all()]
 
 
-def find_pending_vehicles(
-    session: Session, vehicle_ids: Collection[UUID], entry_ids: range
-) -> list[UUID]:
-    if not vehicle_ids:
+def collect_entry_ids(entries: Sequence[VehicleEntries]) -> list[int]:
+    return [entry_id for vehicle_entries in entries for entry_id in vehicle_entries.entry_ids]
+
+
+def filter_pending_entries(
+    session: Session, entries: Sequence[VehicleEntries]
+) -> list[VehicleEntries]:
+    """Omit the vehicles whose entries another worker has processed since they were read."""
+    if not entries:
         return []
-    parameters = _build_selection(vehicle_ids, entry_ids)
-    return list(session.connection().scalars(PENDING_VEHICLE_QUERY, parameters))
+    parameters = {"entry_ids": collect_entry_ids(entries)}
+    vehicle_ids = set(session.connection().scalars(PENDING_VEHICLE_QUERY, parameters))
+    return [
+        vehicle_entries for vehicle_entries in entries if vehicle_entries.vehicle_id in vehicle_ids
+    ]
 
 
-def take_pending_positions(
-    session: Session, vehicle_ids: Collection[UUID], entry_ids: range
-) -> dict[UUID, PendingPositions]:
-    """Delete the locked vehicles' entries and return their positions in ascending time order."""
-    if not vehicle_ids:
+def take_pending_positions(session: Session, entry_ids: list[int]) -> dict[UUID, PendingPositions]:
+    """Delete entries of locked vehicles and return their positions in ascending time order."""
+    if not entry_ids:
         return {}
-    rows = session.connection().execute(TAKE_QUERY, _build_selection(vehicle_ids, entry_ids))
+    rows = session.connection().execute(TAKE_QUERY, {"entry_ids": entry_ids})
     pending_by_vehicle: dict[UUID, PendingPositions] = defaultdict(PendingPositions)
     for vehicle_id, received_at, *position_fields in rows.all():
         pending = pending_by_vehicle[vehicle_id]
         pending.positions.append(PositionRecord(*position_fields))
         pending.received_at = received_at
     return pending_by_vehicle
-
-
-def _build_selection(vehicle_ids: Collection[UUID], entry_ids: range) -> dict[str, object]:
-    return {
-        "vehicle_ids": list(vehicle_ids),
-        "start_id": entry_ids.start,
-        "stop_id": entry_ids.stop,
-    }

@@ -10,13 +10,13 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from roadstead.clock import get_current_time
-from roadstead.models import VehicleState
+from roadstead.models import OutboxEntry, VehicleState
 from roadstead.rules.state import RuleState, encode_state
 from roadstead.tracking.evaluation import TrackedVehicle, evaluate_vehicle
 from roadstead.tracking.outbox import (
-    ALL_ENTRY_IDS,
-    OutboxHead,
-    find_pending_vehicles,
+    VehicleEntries,
+    collect_entry_ids,
+    filter_pending_entries,
     read_outbox_head,
     take_pending_positions,
 )
@@ -29,32 +29,31 @@ from roadstead.tracking.timers import close_trips
 
 logger = logging.getLogger(__name__)
 
-MAX_TRANSACTION_VEHICLE_COUNT = 250
+MAX_PASS_ENTRY_COUNT = 20_000
+MAX_BATCH_VEHICLE_COUNT = 250
 RETRY_DELAY = timedelta(seconds=30)
 
 
 def process_outbox(session: Session) -> bool:
     """Evaluate and commit the oldest outbox entries. Return whether a backlog remains."""
-    head = read_outbox_head(session)
-    if head is None:
-        session.commit()
-        return False
-
-    vehicle_ids = list(head.earliest_timestamps)
-    deferred_ids = []
-    for start in range(0, len(vehicle_ids), MAX_TRANSACTION_VEHICLE_COUNT):
-        batch_ids = vehicle_ids[start : start + MAX_TRANSACTION_VEHICLE_COUNT]
-        deferred_ids += _process_batch(session, batch_ids, head)
-    for vehicle_id in deferred_ids:
-        _process_single_vehicle(session, vehicle_id, head)
-    return head.is_truncated
+    head = read_outbox_head(session, MAX_PASS_ENTRY_COUNT)
+    deferred_entries = []
+    for start in range(0, len(head), MAX_BATCH_VEHICLE_COUNT):
+        deferred_entries += _process_batch(session, head[start : start + MAX_BATCH_VEHICLE_COUNT])
+    for entries in deferred_entries:
+        _process_single_vehicle(session, entries.vehicle_id, entries.entry_ids)
+    session.commit()
+    return len(collect_entry_ids(head)) == MAX_PASS_ENTRY_COUNT
 
 
 def reset_vehicle_tracking(session: Session, vehicle_id: UUID) -> None:
     """Close the vehicle's trip and empty its rule state. Call when its device changes."""
     session.flush()
     # The previous device's pending positions belong to the state that is about to be emptied.
-    _evaluate_pending_positions(session, lock_vehicles(session, [vehicle_id]), ALL_ENTRY_IDS)
+    vehicles = lock_vehicles(session, [vehicle_id])
+    entry_ids = session.scalars(select(OutboxEntry.id).where(OutboxEntry.vehicle_id == vehicle_id))
+    _evaluate_pending_positions(session, vehicles, list(entry_ids))
+
     [vehicle] = lock_vehicles(session, [vehicle_id])
     if vehicle.stored_trip_id is not None:
         close_trips(session, [vehicle])
@@ -84,35 +83,37 @@ def evaluate_stored_positions(session: Session, vehicle_id: UUID) -> None:
         store_evaluations(session, [evaluation])
 
 
-def _process_batch(session: Session, vehicle_ids: list[UUID], head: OutboxHead) -> list[UUID]:
+def _process_batch(session: Session, batch: list[VehicleEntries]) -> list[VehicleEntries]:
     """Process vehicles in one transaction. Return those that need a transaction of their own.
 
     These are the vehicles with late positions, whose replay can be slow, or all after a failure.
     """
-    on_time_vehicles, late_ids = [], []
+    entries_by_vehicle = {entries.vehicle_id: entries for entries in batch}
+    on_time_entries, late_entries = [], []
     try:
-        for vehicle in lock_vehicles(session, vehicle_ids, skip_locked=True):
-            if head.earliest_timestamps[vehicle.id] > vehicle.state.timestamp:
-                on_time_vehicles.append(vehicle)
+        vehicles = lock_vehicles(session, entries_by_vehicle, skip_locked=True)
+        for vehicle in vehicles:
+            entries = entries_by_vehicle[vehicle.id]
+            if entries.earliest_timestamp > vehicle.state.timestamp:
+                on_time_entries.append(entries)
             else:
-                late_ids.append(vehicle.id)
-        _evaluate_pending_positions(session, on_time_vehicles, head.entry_ids)
-        # Entries also look late when another worker has processed them since `head` was read.
-        late_ids = find_pending_vehicles(session, late_ids, head.entry_ids)
+                late_entries.append(entries)
+        _evaluate_pending_positions(session, vehicles, collect_entry_ids(on_time_entries))
+        late_entries = filter_pending_entries(session, late_entries)
         session.commit()
     except OperationalError:
         raise
     except Exception:
         session.rollback()
-        logger.exception("evaluating a batch of %d vehicles failed", len(vehicle_ids))
-        return vehicle_ids
-    return late_ids
+        logger.exception("evaluating a batch of %d vehicles failed", len(batch))
+        return batch
+    return late_entries
 
 
-def _process_single_vehicle(session: Session, vehicle_id: UUID, head: OutboxHead) -> None:
+def _process_single_vehicle(session: Session, vehicle_id: UUID, entry_ids: list[int]) -> None:
     try:
         vehicles = lock_vehicles(session, [vehicle_id], skip_locked=True)
-        _evaluate_pending_positions(session, vehicles, head.entry_ids)
+        _evaluate_pending_positions(session, vehicles, entry_ids)
     except OperationalError:
         raise
     except Exception:
@@ -127,11 +128,11 @@ def _process_single_vehicle(session: Session, vehicle_id: UUID, head: OutboxHead
 
 
 def _evaluate_pending_positions(
-    session: Session, vehicles: Sequence[TrackedVehicle], entry_ids: range
+    session: Session, vehicles: Sequence[TrackedVehicle], entry_ids: list[int]
 ) -> None:
     vehicles_by_id = {vehicle.id: vehicle for vehicle in vehicles}
     evaluations = []
-    for vehicle_id, pending in take_pending_positions(session, vehicles_by_id, entry_ids).items():
+    for vehicle_id, pending in take_pending_positions(session, entry_ids).items():
         vehicle = vehicles_by_id[vehicle_id]
         new_positions, late_timestamps = [], []
         for position in pending.positions:

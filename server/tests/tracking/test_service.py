@@ -1,0 +1,177 @@
+import pytest
+from sqlalchemy import func, select
+
+from roadstead.database import open_session
+from roadstead.models import OutboxEntry
+from roadstead.tracking.service import process_outbox
+from roadstead.tracking.state_store import lock_vehicles
+from tests.tracking.reports import build_report, build_reports, parse_time
+
+
+@pytest.fixture
+def count_outbox_entries(session):
+    return lambda: session.scalar(select(func.count()).select_from(OutboxEntry))
+
+
+@pytest.fixture
+def corrupt_vehicle(create_vehicle, create_tracker, session):
+    """A vehicle with an undecodable rule state and one pending position."""
+    vehicle = create_vehicle()
+    vehicle.state.rule_state = b"\xc1"
+    create_tracker(vehicle).post_body({"positions": [build_report("08:00", 0)]})
+    return vehicle
+
+
+def test_fix_at_null_island_gives_no_exit_and_no_distance(
+    create_geofence, send_reports, list_alerts, list_trips
+):
+    create_geofence()
+    null_island = build_report("10:00:10", 0, lat=0, lon=0)
+
+    send_reports(build_report("10:00", 0), null_island, build_report("10:00:20", 0))
+
+    assert list_alerts("kind") == []
+    assert list_trips()[0]["distanceKm"] == 0
+
+
+def test_fix_from_2035_does_not_block_the_marker(tracker, get_latest_position):
+    tracker.send_position(ts="2035-01-01T00:00:00Z", lat=52.5)
+    tracker.send_position(lat=52.001)
+
+    assert get_latest_position()["lat"] == 52.001
+
+
+def test_outlier_does_not_move_the_marker(send_reports, get_latest_position):
+    send_reports(*build_reports("10:00", [0, 111_195]))
+
+    assert get_latest_position()["lat"] == 52.0
+
+
+def test_daily_totals_split_at_local_midnight(send_reports, list_trips, list_daily_totals):
+    reports = build_reports("21:30", range(0, 60_001, 1000), interval_s=60)
+
+    send_reports(*reports[:20])
+    send_reports(*reports[20:40])
+    send_reports(*reports[40:])
+
+    assert [round(trip["distanceKm"], 3) for trip in list_trips()] == [60]
+    assert [
+        (total.day.day, round(total.distance_km, 3), total.driving_s, total.trip_count)
+        for total in list_daily_totals()
+    ] == [(1, 30, 1800, 1), (2, 30, 1800, 0)]
+
+
+def test_daily_total_spans_the_trips_of_the_day(send_reports, list_daily_totals):
+    send_reports(*build_reports("10:00", [0, 200], speedKmh=72))
+    send_reports(*build_reports("14:00", [200, 300], speedKmh=36))
+
+    [total] = list_daily_totals()
+
+    assert (total.first_start_at, total.last_stop_at) == (
+        parse_time("10:00"),
+        parse_time("14:00:10"),
+    )
+    assert (total.trip_count, total.max_speed_kmh) == (2, 72)
+
+
+def test_reassignment_during_a_trip_keeps_its_operator(
+    client, vehicle, create_operator, send_reports, list_alerts, list_daily_totals
+):
+    first_operator, second_operator = create_operator(), create_operator()
+    client.patch(f"/vehicles/{vehicle.id}", json={"operatorId": str(first_operator.id)})
+    send_reports(build_report("10:00", 0))
+    client.patch(f"/vehicles/{vehicle.id}", json={"operatorId": str(second_operator.id)})
+
+    send_reports(build_report("10:01", 500, event="harsh_brake"))
+
+    assert list_alerts("operatorId") == [str(first_operator.id)]
+    assert [total.operator_id for total in list_daily_totals()] == [first_operator.id]
+
+
+def test_position_trip_ends_and_alert_have_addresses(
+    monkeypatch, send_reports, list_trips, list_alerts, get_latest_position
+):
+    monkeypatch.setattr(
+        "roadstead.tracking.geocoding.find_addresses",
+        lambda _, points: [f"Street {latitude:.2f}" for latitude, _ in points],
+    )
+    send_reports(build_report("10:00", 0), build_report("10:01", 1112, event="sos"))
+    send_reports(build_report("11:00", 2224))
+
+    trip = list_trips()[0]
+
+    assert (trip["startAddress"], trip["endAddress"]) == ("Street 52.00", "Street 52.01")
+    assert list_alerts("address") == ["Street 52.01"]
+    assert get_latest_position()["address"] == "Street 52.02"
+
+
+def test_moved_device_joins_no_segment_between_vehicles(
+    client, tracker, create_vehicle, send_reports, list_trips
+):
+    second_vehicle = create_vehicle(name="Van B")
+    send_reports(*build_reports("10:00", [0, 100]))
+
+    client.patch(f"/vehicles/{second_vehicle.id}", json={"deviceId": str(tracker.device.id)})
+    send_reports(*build_reports("10:02", [1000, 1200]))
+
+    assert [
+        (trip["vehicle"]["name"], trip["end"], round(trip["distanceKm"], 3))
+        for trip in list_trips()
+    ] == [("Van 07", "2026-06-01T10:00:10Z", 0.1), ("Van B", None, 0.2)]
+
+
+def test_unassigning_evaluates_pending_positions_first(client, tracker, vehicle, list_trip_spans):
+    tracker.post_body({"positions": [build_report("07:58", 0), build_report("07:59", 500)]})
+
+    client.patch(f"/vehicles/{vehicle.id}", json={"deviceId": None})
+
+    assert list_trip_spans() == [("07:58", "07:59")]
+
+
+def test_failing_vehicle_blocks_no_other(corrupt_vehicle, vehicle, send_reports, list_trips):
+    send_reports(build_report("10:00", 0))
+
+    assert [trip["vehicleId"] for trip in list_trips()] == [str(vehicle.id)]
+
+
+def test_failing_vehicle_is_logged_and_keeps_its_entries(
+    corrupt_vehicle, session, caplog, count_outbox_entries
+):
+    process_outbox(session)
+
+    assert str(corrupt_vehicle.id) in caplog.text
+    assert count_outbox_entries() == 1
+
+
+@pytest.mark.parametrize(("time_of_day", "expected_count"), [("08:00:29", 1), ("08:00:30", 0)])
+def test_failed_vehicle_is_retried_after_30_s(
+    corrupt_vehicle, session, set_time, count_outbox_entries, time_of_day, expected_count
+):
+    process_outbox(session)
+    corrupt_vehicle.state.rule_state = None
+    session.commit()
+    set_time(time_of_day)
+
+    process_outbox(session)
+
+    assert count_outbox_entries() == expected_count
+
+
+def test_vehicle_locked_by_another_worker_is_skipped(tracker, session, count_outbox_entries):
+    tracker.post_body({"positions": [build_report("08:00", 0)]})
+
+    with open_session() as other_session:
+        lock_vehicles(other_session, [tracker.vehicle.id])
+        process_outbox(session)
+
+    assert count_outbox_entries() == 1
+
+
+def test_pass_is_bounded_and_reports_the_backlog(
+    monkeypatch, tracker, session, count_outbox_entries
+):
+    monkeypatch.setattr("roadstead.tracking.service.MAX_PASS_ENTRY_COUNT", 2)
+    tracker.post_body({"positions": build_reports("07:00", [0, 100, 200])})
+
+    assert process_outbox(session) is True
+    assert count_outbox_entries() == 1
