@@ -21,7 +21,7 @@ class VehicleEntries(Struct, frozen=True):
 
     vehicle_id: UUID
     earliest_timestamp: float
-    entry_ids: list[int]
+    entry_ids: Sequence[int]
 
 
 class PendingPositions(Struct):

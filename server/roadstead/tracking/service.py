@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
@@ -41,7 +41,7 @@ def process_outbox(session: Session) -> bool:
     for start in range(0, len(head), MAX_BATCH_VEHICLE_COUNT):
         deferred_entries += _process_batch(session, head[start : start + MAX_BATCH_VEHICLE_COUNT])
     for entries in deferred_entries:
-        _process_single_vehicle(session, entries.vehicle_id, entries.entry_ids)
+        _process_single_vehicle(session, entries.vehicle_id, list(entries.entry_ids))
     session.commit()
     return len(collect_entry_ids(head)) == MAX_PASS_ENTRY_COUNT
 
