@@ -70,9 +70,9 @@ def fill_history(day_count: int) -> None:
 
 def fill_vehicle_history(installation: Installation, until: int) -> int:
     """Return the number of positions stored."""
-    demo_vehicle, vehicle_id, after = installation
+    demo_vehicle, vehicle_id, after, locked_report = installation
     reports = list_reports(demo_vehicle, after, until, HISTORY_INTERVALS)
-    if not reports:
+    if locked_report or not reports:
         return 0
     with open_session() as session:
         parameters = {"vehicle_id": vehicle_id, "reports": msgspec.json.encode(reports).decode()}

@@ -7,7 +7,8 @@ from sqlalchemy import func, select
 
 from dev.demo.fleet import DemoVehicle, load_fleet
 from roadstead.database import open_session
-from roadstead.models import Device, Position
+from roadstead.models import Device, Position, Vehicle
+from roadstead.protocols.messages import Report
 
 
 class Installation(NamedTuple):
@@ -15,6 +16,8 @@ class Installation(NamedTuple):
     vehicle_id: UUID
     # Unix seconds. The tracker continues with the reports after this time.
     reported_until: int
+    # The position of a vehicle whose engine is locked.
+    locked_report: Report | None
 
 
 def list_installations(min_timestamp: int) -> list[Installation]:
@@ -27,7 +30,19 @@ def list_installations(min_timestamp: int) -> list[Installation]:
     query = select(Device, func.greatest(func.extract("epoch", resume_at), min_timestamp))
     with open_session() as session:
         return [
-            Installation(fleet[device.imei], device.vehicle_id, int(timestamp))
+            Installation(
+                fleet[device.imei],
+                device.vehicle.id,
+                int(timestamp),
+                _get_locked_report(device.vehicle),
+            )
             for device, timestamp in session.execute(query.where(Device.imei.in_(fleet)))
-            if device.vehicle_id
+            if device.vehicle
         ]
+
+
+def _get_locked_report(vehicle: Vehicle) -> Report | None:
+    if not vehicle.engine_locked:
+        return None
+    state = vehicle.state
+    return Report(latitude=state.latitude, longitude=state.longitude, heading=state.heading)

@@ -27,6 +27,7 @@ def list_commands(settings: DevSettings, state_directory: Path) -> dict[str, str
             " --without-gossip --without-mingle --without-heartbeat"
         ),
         "beat": f"{CELERY} beat --schedule {schedule_path}",
+        "gateway": "roadstead.gateway",
         "simulator": "dev.simulator",
     }
 

@@ -12,8 +12,11 @@ class DevSettings(BaseSettings):
 
     @property
     def api_url(self) -> str:
-        host = "127.0.0.1" if self.api_host == "0.0.0.0" else self.api_host
-        return f"http://{host}:{self.api_port}"
+        return f"http://{get_client_host(self.api_host)}:{self.api_port}"
+
+
+def get_client_host(listen_host: str) -> str:
+    return "127.0.0.1" if listen_host == "0.0.0.0" else listen_host
 
 
 def load_dev_settings() -> DevSettings:

@@ -1,11 +1,13 @@
 """The tracker's side of the GT06 protocol, for the simulator, tests and benchmarks."""
 
 import struct
-from datetime import UTC, datetime
+from datetime import UTC
 from typing import NamedTuple
 
+from dev.frames.wire_fix import build_wire_fix
 from roadstead.enums import AlertKind
 from roadstead.protocols.gt06.framing import Packet, build_frame, parse_packet
+from roadstead.protocols.messages import Report
 
 CELL_BLOCK = struct.pack(">HBH3s", 302, 72, 4410, b"\x00\x1f\x72")
 ALARM_CODES = {
@@ -22,25 +24,17 @@ class ReceivedCommand(NamedTuple):
     server_flag: int
 
 
-def build_gps_block(
-    recorded_at: datetime,
-    latitude: float,
-    longitude: float,
-    *,
-    speed_kmh: int = 0,
-    heading: int = 0,
-    satellite_count: int = 9,
-    has_fix: bool = True,
-) -> bytes:
-    year, *month_to_second = recorded_at.astimezone(UTC).timetuple()[:6]
-    course_word = heading | (latitude >= 0) << 10 | (longitude < 0) << 11 | has_fix << 12
+def build_gps_block(report: Report) -> bytes:
+    fix = build_wire_fix(report)
+    year, *month_to_second = fix.recorded_at.astimezone(UTC).timetuple()[:6]
+    flags = (fix.latitude >= 0) << 10 | (fix.longitude < 0) << 11 | report.has_fix << 12
     return bytes([year - 2000, *month_to_second]) + struct.pack(
         ">BIIBH",
-        0xC0 | min(satellite_count, 15),
-        round(abs(latitude) * 1_800_000),
-        round(abs(longitude) * 1_800_000),
-        speed_kmh,
-        course_word,
+        0xC0 | min(fix.satellite_count, 15),
+        round(abs(fix.latitude) * 1_800_000),
+        round(abs(fix.longitude) * 1_800_000),
+        fix.speed_kmh,
+        flags | fix.heading,
     )
 
 

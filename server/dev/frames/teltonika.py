@@ -2,9 +2,10 @@
 
 import struct
 from collections.abc import Mapping, Sequence
-from datetime import datetime
 
+from dev.frames.wire_fix import build_wire_fix
 from roadstead.enums import AlertKind
+from roadstead.protocols.messages import Report
 from roadstead.protocols.teltonika.framing import build_frame, get_data
 
 IO_IGNITION = 239
@@ -21,31 +22,26 @@ def build_login(imei: str) -> bytes:
 
 
 def build_record(
-    recorded_at: datetime,
-    latitude: float,
-    longitude: float,
-    *,
-    speed_kmh: int = 0,
-    heading: int = 0,
-    satellite_count: int = 9,
-    ignition: bool | None = None,
-    event: AlertKind | None = None,
-    extra_io_values: Mapping[int, int] | None = None,
-    is_extended: bool = False,
+    report: Report, *, extra_io_values: Mapping[int, int] | None = None, is_extended: bool = False
 ) -> bytes:
     """Build a record whose IO values are all one byte wide."""
     io_values = dict(extra_io_values or {})
     event_io_id = 0
-    if ignition is not None:
-        io_values[IO_IGNITION] = ignition
-    if event is not None:
-        event_io_id, event_value = IO_VALUES_BY_EVENT[event]
+    if report.ignition is not None:
+        io_values[IO_IGNITION] = report.ignition
+    if report.event is not None:
+        event_io_id, event_value = IO_VALUES_BY_EVENT[report.event]
         io_values[event_io_id] = event_value
 
-    timestamp_ms = round(recorded_at.timestamp() * 1000)
-    coordinates = round(longitude * 1e7), round(latitude * 1e7)
+    fix = build_wire_fix(report)
     record = struct.pack(
-        ">Qxii2xHBH", timestamp_ms, *coordinates, heading, satellite_count, speed_kmh
+        ">Qxii2xHBH",
+        round(fix.recorded_at.timestamp() * 1000),
+        round(fix.longitude * 1e7),
+        round(fix.latitude * 1e7),
+        fix.heading,
+        fix.satellite_count,
+        fix.speed_kmh,
     )
     id_size = 2 if is_extended else 1
     io_count = len(io_values).to_bytes(id_size)

@@ -9,6 +9,7 @@ from dev.frames import gt06, teltonika
 from roadstead.config import Settings
 from roadstead.gateway import create_tls_context
 from roadstead.ingest.tcp.stream import TrackerStream
+from roadstead.protocols.messages import Report
 from roadstead.protocols.tcp_codecs import GT06_CODEC, TELTONIKA_CODEC
 from roadstead.tracking.service import process_outbox
 
@@ -16,10 +17,10 @@ NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
 EARLIER = datetime(2027, 3, 1, 11, 59, tzinfo=UTC)
 IMEI = "352093081452251"
 LOGIN = teltonika.build_login(IMEI)
-FIRST_FRAME = teltonika.build_record_frame([teltonika.build_record(EARLIER, 52, 13)])
-SECOND_FRAME = teltonika.build_record_frame([teltonika.build_record(NOW, 52.001, 13)])
+FIRST_FRAME = teltonika.build_record_frame([teltonika.build_record(Report(EARLIER, 52, 13))])
+SECOND_FRAME = teltonika.build_record_frame([teltonika.build_record(Report(NOW, 52.001, 13))])
 LOGIN_AND_FRAME_REPLY = bytes.fromhex("01 00000001")
-GPS_BLOCK = gt06.build_gps_block(EARLIER, 52, 13)
+GPS_BLOCK = gt06.build_gps_block(Report(EARLIER, 52, 13))
 GT06_HEARTBEAT = gt06.build_heartbeat(gt06.build_status_block(ignition=False))
 
 pytestmark = pytest.mark.time_machine(NOW, tick=False)

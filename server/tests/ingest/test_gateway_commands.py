@@ -4,6 +4,7 @@ import pytest
 
 from dev.frames import gt06, teltonika
 from roadstead.clock import get_current_time
+from roadstead.protocols.messages import Report
 from roadstead.protocols.tcp_codecs import GT06_CODEC, TELTONIKA_CODEC
 
 IMEI = "352093081452251"
@@ -32,7 +33,9 @@ class TeltonikaTracker:
 
 
 def build_fix_frame(speed_kmh=0):
-    record = teltonika.build_record(get_current_time(), 52, 13, speed_kmh=speed_kmh, ignition=True)
+    record = teltonika.build_record(
+        Report(get_current_time(), 52, 13, speed_kmh=speed_kmh, ignition=True)
+    )
     return teltonika.build_record_frame([record])
 
 
@@ -58,7 +61,7 @@ def teltonika_tracker(start_gateway, create_tracker, vehicle):
 def gt06_connection(start_gateway, create_tracker, vehicle):
     create_tracker(vehicle, imei=IMEI, protocol="gt06")
     connection = start_gateway(GT06_CODEC)()
-    location = gt06.build_location(gt06.build_gps_block(get_current_time(), 52, 13))
+    location = gt06.build_location(gt06.build_gps_block(Report(get_current_time(), 52, 13)))
     connection.send_frames(gt06.build_login(IMEI), location)
     connection.read_frame(GT06_CODEC)
     send_heartbeat(connection)

@@ -28,7 +28,7 @@ from roadstead.protocols.messages import (
 )
 
 NOW = datetime(2027, 3, 1, 12, 30, 45, tzinfo=UTC)
-GPS_BLOCK = build_gps_block(NOW, 52.0, 13.0)
+GPS_BLOCK = build_gps_block(Report(NOW, 52.0, 13.0))
 LOGIN = build_login("352093081452251")
 
 
@@ -43,7 +43,9 @@ def test_login_carries_the_imei():
 
 @pytest.mark.parametrize(("latitude", "longitude"), [(52.5, 13.25), (-33.5, -70.25)])
 def test_location_is_decoded(latitude, longitude):
-    frame = build_location(build_gps_block(NOW, latitude, longitude, speed_kmh=87, heading=270))
+    frame = build_location(
+        build_gps_block(Report(NOW, latitude, longitude, speed_kmh=87, heading=270))
+    )
 
     assert decode_report(frame) == Report(NOW, latitude, longitude, 87, 270, 9)
 

@@ -9,16 +9,22 @@ from hypothesis import strategies as st
 
 from dev.frames import gt06, teltonika
 from roadstead.protocols.gt06.framing import parse_packet
-from roadstead.protocols.messages import MAX_FRAME_LENGTH, DecodeError, FramingError, Message
+from roadstead.protocols.messages import (
+    MAX_FRAME_LENGTH,
+    DecodeError,
+    FramingError,
+    Message,
+    Report,
+)
 from roadstead.protocols.tcp_codecs import GT06_CODEC, TELTONIKA_CODEC
 from roadstead.protocols.teltonika.framing import build_frame, get_data
 
 NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
-GPS_BLOCK = gt06.build_gps_block(NOW, 52, 13)
+GPS_BLOCK = gt06.build_gps_block(Report(NOW, 52, 13))
 STATUS_BLOCK = gt06.build_status_block(ignition=True)
-EXTENDED_RECORD = teltonika.build_record(NOW, 52, 13, event="sos", is_extended=True)
+EXTENDED_RECORD = teltonika.build_record(Report(NOW, 52, 13, event="sos"), is_extended=True)
 TELTONIKA_FRAMES = [
-    teltonika.build_record_frame([teltonika.build_record(NOW, 52, 13, ignition=True)] * 2),
+    teltonika.build_record_frame([teltonika.build_record(Report(NOW, 52, 13, ignition=True))] * 2),
     teltonika.build_record_frame([EXTENDED_RECORD], is_extended=True),
     teltonika.build_reply("DOUT1:1"),
     teltonika.build_login("352093081452251"),

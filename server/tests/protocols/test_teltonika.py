@@ -17,7 +17,7 @@ from roadstead.protocols.teltonika.framing import build_frame, pop_frame
 from roadstead.protocols.teltonika.replies import get_reply_outcome
 
 NOW = datetime(2027, 3, 1, 12, 0, 0, 250_000, tzinfo=UTC)
-RECORD = build_record(NOW, 52.0, 13.0)
+RECORD = build_record(Report(NOW, 52.0, 13.0))
 
 
 def decode_record(record, is_extended=False):
@@ -32,7 +32,8 @@ def test_login_carries_the_imei():
 @pytest.mark.parametrize("is_extended", [False, True])
 def test_record_is_decoded(is_extended):
     record = build_record(
-        NOW, -33.5, -70.25, speed_kmh=87, heading=270, ignition=True, is_extended=is_extended
+        Report(NOW, -33.5, -70.25, speed_kmh=87, heading=270, ignition=True),
+        is_extended=is_extended,
     )
 
     assert decode_record(record, is_extended) == Report(NOW, -33.5, -70.25, 87, 270, 9, True)
@@ -45,11 +46,11 @@ def test_record_without_io_239_has_no_ignition():
 @pytest.mark.parametrize(
     ("record", "expected"),
     [
-        (build_record(NOW, 52, 13, extra_io_values={69: 0}), True),
-        (build_record(NOW, 52, 13, extra_io_values={69: 2}), False),
-        (build_record(NOW, 52, 13, satellite_count=0), False),
-        (build_record(NOW, 214.7483647, 13), False),
-        (build_record(NOW, 0, 0), False),
+        (build_record(Report(NOW, 52, 13), extra_io_values={69: 0}), True),
+        (build_record(Report(NOW, 52, 13), extra_io_values={69: 2}), False),
+        (build_record(Report(NOW, 52, 13, satellite_count=0)), False),
+        (build_record(Report(NOW, 214.7483647, 13)), False),
+        (build_record(Report(NOW, 0, 0)), False),
     ],
     ids=["gnss_off", "gnss_no_fix", "no_satellites", "latitude_7fffffff", "zero"],
 )
@@ -64,7 +65,9 @@ def test_two_byte_io_69_is_not_a_gnss_status():
 
 
 def test_variable_length_io_is_skipped():
-    record = build_record(NOW, 52, 13, is_extended=True)[:-2] + bytes.fromhex("0001 0100 0002 abcd")
+    record = build_record(Report(NOW, 52, 13), is_extended=True)[:-2] + bytes.fromhex(
+        "0001 0100 0002 abcd"
+    )
 
     assert decode_record(record, is_extended=True).latitude == 52
 
@@ -75,11 +78,11 @@ def test_group_of_16_byte_values_is_skipped():
 
 @pytest.mark.parametrize("event", ["harsh_accel", "harsh_brake", "sos", "power_cut"])
 def test_event_io_becomes_an_event(event):
-    assert decode_record(build_record(NOW, 52, 13, event=event)).event == event
+    assert decode_record(build_record(Report(NOW, 52, 13, event=event))).event == event
 
 
 def test_io_value_in_a_periodic_record_is_no_event():
-    assert decode_record(build_record(NOW, 52, 13, extra_io_values={253: 2})).event is None
+    assert decode_record(build_record(Report(NOW, 52, 13), extra_io_values={253: 2})).event is None
 
 
 def test_codec_12_reply_carries_its_text():
