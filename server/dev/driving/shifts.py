@@ -33,9 +33,9 @@ INCIDENT_CYCLE = (
 )
 
 # Free-flow travel time between two stops.
-DELIVERY_TRAVEL_RANGE_S = (780, 1500)
-REFRIGERATED_TRAVEL_RANGE_S = (420, 600)
-PARKING_RANGE_S = (360, 960)
+MAX_DELIVERY_TRAVEL_S = 2100
+MAX_REFRIGERATED_TRAVEL_S = 690
+PARKING_RANGE_S = (330, 660)
 SHORT_IDLE_RANGE_S = (15, 120)
 LONG_IDLE_RANGE_S = (720, 1260)
 WARM_UP_S = 10
@@ -96,14 +96,15 @@ def plan_rail_yard_visit(vehicle: DemoVehicle, departure: int) -> list[Waypoint]
 def _choose_stops(vehicle: DemoVehicle, random: Random) -> list[Point]:
     home = find_home(vehicle)
     is_refrigerated = vehicle.duty is Duty.REFRIGERATED
-    min_s, max_s = REFRIGERATED_TRAVEL_RANGE_S if is_refrigerated else DELIVERY_TRAVEL_RANGE_S
-    territory = set(list_customers(home, 1, max_s))
+    max_travel_s = MAX_REFRIGERATED_TRAVEL_S if is_refrigerated else MAX_DELIVERY_TRAVEL_S
+    territory = set(list_customers(home, max_travel_s))
     stops = [home]
     if vehicle.duty is Duty.RAIL_FREIGHT:
         stops.append(find_nearest_node(RAIL_YARD_DOCK))
     while len(stops) < vehicle.leg_count:
-        customers = territory.intersection(list_customers(stops[-1], min_s, max_s))
-        stops.append(random.choice(sorted(customers)))
+        customers = [site for site in list_customers(stops[-1], max_travel_s) if site in territory]
+        # Choosing among the farthest third keeps the vehicles moving for most of a shift.
+        stops.append(random.choice(customers[: len(customers) // 3 + 1]))
     return [*stops, home]
 
 

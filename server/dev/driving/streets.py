@@ -17,7 +17,7 @@ from roadstead.enums import GeofenceType
 from roadstead.rules.fixes import KMH_PER_METER_PER_SECOND
 from roadstead.rules.geometry import get_bearing
 
-SPEED_KMH_BY_STREET_KIND = {"highway": 84, "major": 39, "secondary": 31}
+SPEED_KMH_BY_STREET_KIND = {"highway": 84, "major": 37, "secondary": 28}
 MAX_ROAD_LENGTH_M = 280
 # Routes enter a geofence that alerts on entry or exit only to reach a stop inside it.
 GEOFENCE_COST_FACTOR = 50
@@ -63,13 +63,14 @@ def find_route(origin: Point, destination: Point) -> list[Road]:
 
 
 @cache
-def list_customers(origin: Point, min_travel_s: int, max_travel_s: int) -> list[Point]:
-    """Return the customer sites whose free-flow travel time from `origin` is in the range."""
-    return [
-        customer
+def list_customers(origin: Point, max_travel_s: int) -> list[Point]:
+    """Return the customer sites within a free-flow travel time of `origin`, farthest first."""
+    travel_times = [
+        (sum(map(_get_travel_time, find_route(origin, customer))), customer)
         for customer in _choose_customers()
-        if min_travel_s <= sum(map(_get_travel_time, find_route(origin, customer))) <= max_travel_s
     ]
+    travel_times.sort(reverse=True)
+    return [customer for travel_s, customer in travel_times if 0 < travel_s <= max_travel_s]
 
 
 @cache
