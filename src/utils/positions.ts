@@ -1,5 +1,4 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
-import sortBy from 'lodash/sortBy';
+import memoize from 'lodash/memoize';
 
 import type { LatestPosition } from '@/types/api';
 
@@ -13,7 +12,7 @@ export function selectNewerPosition(
   if (!current) return incoming;
   const isStale =
     isEarlier(incoming.ts, current.ts) || isEarlier(incoming.updatedAt, current.updatedAt);
-  return isStale ? current : replaceEqualDeep(current, incoming);
+  return isStale || hasEqualFields(current, incoming) ? current : incoming;
 }
 
 /** Applies socket updates, by vehicle id. A vehicle's first position is appended. */
@@ -37,7 +36,7 @@ export function mergeFetchedPositions(
   fetched: readonly LatestPosition[],
 ): LatestPosition[] {
   const cachedById = new Map(cached.map((position) => [position.vehicleId, position]));
-  return sortBy(fetched, getSortKey).map((position) =>
+  return sortByName(fetched).map((position) =>
     selectNewerPosition(cachedById.get(position.vehicleId), position),
   );
 }
@@ -46,8 +45,22 @@ function isEarlier(timestamp: string, otherTimestamp: string): boolean {
   return timestamp !== otherTimestamp && Date.parse(timestamp) < Date.parse(otherTimestamp);
 }
 
+function hasEqualFields(first: LatestPosition, second: LatestPosition): boolean {
+  let field: keyof LatestPosition;
+  for (field in second) {
+    if (first[field] !== second[field]) return false;
+  }
+  return true;
+}
+
 /** Pads numbers, so that "Van 2" sorts before "Van 10". */
-function getSortKey({ name, vehicleId }: LatestPosition): string {
-  const paddedName = name.replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
-  return `${paddedName.toLowerCase()}\n${vehicleId}`;
+const getSortKey = memoize((name: string) =>
+  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0')),
+);
+
+function sortByName(positions: readonly LatestPosition[]): LatestPosition[] {
+  return positions
+    .map((position) => ({ position, key: `${getSortKey(position.name)}\n${position.vehicleId}` }))
+    .sort((first, second) => (first.key < second.key ? -1 : 1))
+    .map(({ position }) => position);
 }

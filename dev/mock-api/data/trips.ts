@@ -8,7 +8,7 @@ export function buildRunningTrip(overrides: Partial<TripRead> = {}): TripRead {
   return {
     id: 'trip-running',
     vehicleId: 'vehicle-1',
-    vehicle: { id: 'vehicle-1', name: 'Van 07', plate: 'BKTR 482' },
+    vehicle: { id: 'vehicle-1', name: 'Van 07', plate: 'BKTR 482', photoUrl: null },
     operatorName: 'Dev Raman',
     start: new Date(Date.now() - RUNNING_TRIP_DURATION_S * 1000).toISOString(),
     end: null,

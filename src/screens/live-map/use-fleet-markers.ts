@@ -1,10 +1,11 @@
-import { t } from 'i18next';
 import { useMemo } from 'react';
 
 import { clusterItems, type Cluster } from '@/components/map/clustering';
+import { removeCollidingLabels } from '@/components/map/label-collisions';
 import type { AppTheme } from '@/constants/theme';
 import { VEHICLE_STATUS_TONES } from '@/constants/vehicle-status';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { i18n } from '@/i18n';
 import type { LatestPosition } from '@/types/api';
 import type { MapMarker, MapViewport } from '@/types/map';
 
@@ -49,7 +50,7 @@ export function useFleetMarkers(
       clustersByMarkerId.set(marker.id, cluster);
       return marker;
     });
-    return { markers, clustersByMarkerId };
+    return { markers: removeCollidingLabels(markers, viewport), clustersByMarkerId };
   }, [positions, selectedPosition, viewport, tones]);
 }
 
@@ -62,7 +63,10 @@ function createVehicleMarker(
     id: vehicleId,
     coordinate: { lat, lon },
     icon: { kind: 'vehicle', color: tones[VEHICLE_STATUS_TONES[status]].fill, heading, hasHalo },
-    accessibilityLabel: t('liveMap.marker', { name, status: t(`labels.vehicleStatus.${status}`) }),
+    accessibilityLabel: i18n.t('liveMap.marker', {
+      name,
+      status: i18n.t(`labels.vehicleStatus.${status}`),
+    }),
   };
 }
 
@@ -71,6 +75,6 @@ function createClusterMarker({ coordinate, count, firstItem }: Cluster<LatestPos
     id: `cluster-${firstItem.vehicleId}`,
     coordinate,
     icon: { kind: 'cluster', count },
-    accessibilityLabel: t('liveMap.cluster', { count }),
+    accessibilityLabel: i18n.t('liveMap.cluster', { count }),
   };
 }

@@ -1,6 +1,7 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { LinearGradient } from 'expo-linear-gradient';
 import range from 'lodash/range';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,9 @@ import {
   Text,
   TextLink,
 } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { applyOpacity, spacing } from '@/constants/theme';
 import { usePermission } from '@/context/session';
+import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import { useSocketStatus } from '@/hooks/use-socket';
@@ -49,33 +51,37 @@ export function VehicleListPanel({
   onSnapIndexChange,
   onSelect,
 }: VehicleListPanelProps) {
+  const { surface } = useAppTheme().colors;
   // The error and empty states do not fit the collapsed panel.
   const hasMessage = query.data ? filter.positions.length === 0 : query.errorUpdateCount > 0;
 
   return (
-    <MapPanel
-      index={hasMessage ? Math.max(snapIndex, LIST_SNAP_INDEXES.half) : snapIndex}
-      snapPoints={SNAP_POINTS}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      topInset={topInset}
-      onChange={hasMessage ? undefined : onSnapIndexChange}
-    >
-      <View style={styles.content}>
-        {query.data && <ListTitle filter={filter} />}
-        <QueryState
-          compact
-          query={query}
-          skeleton={range(SKELETON_ROW_COUNT).map((index) => (
-            <SkeletonRow key={index} />
-          ))}
-          isEmpty={(positions) => positions.length === 0}
-          empty={<EmptyFleet />}
-        >
-          {() => <VehicleList filter={filter} onSelect={onSelect} />}
-        </QueryState>
-      </View>
-    </MapPanel>
+    <>
+      <MapPanel
+        index={hasMessage ? Math.max(snapIndex, LIST_SNAP_INDEXES.half) : snapIndex}
+        snapPoints={SNAP_POINTS}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        topInset={topInset}
+        onChange={hasMessage ? undefined : onSnapIndexChange}
+      >
+        <View style={styles.content}>
+          {query.data && <ListTitle filter={filter} />}
+          <QueryState
+            compact
+            query={query}
+            skeleton={range(SKELETON_ROW_COUNT).map((index) => (
+              <SkeletonRow key={index} />
+            ))}
+            isEmpty={(positions) => positions.length === 0}
+            empty={<EmptyFleet />}
+          >
+            {() => <VehicleList filter={filter} onSelect={onSelect} />}
+          </QueryState>
+        </View>
+      </MapPanel>
+      <LinearGradient colors={[applyOpacity(surface, 0), surface, surface]} style={styles.fade} />
+    </>
   );
 }
 
@@ -155,6 +161,8 @@ function EmptyFleet() {
 
 const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: spacing.xl },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: spacing.xs },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 2 },
+  title: { flex: 1, fontSize: 17 },
+  // Rows fade out before they pass behind the tab bar's raised button.
+  fade: { position: 'absolute', bottom: 0, width: '100%', height: 38, pointerEvents: 'none' },
 });

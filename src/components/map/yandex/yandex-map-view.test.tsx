@@ -1,8 +1,9 @@
-import { viewShotModule, yamapModule } from '@test/mock-yandex-native';
+import { yamapModule } from '@test/mock-yandex-native';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { PaperProvider } from 'react-native-paper';
+import { captureRef } from 'react-native-view-shot';
 import { Circle, Marker, Polyline } from 'react-native-yamap-plus';
 
 import { darkTheme, lightTheme } from '@/constants/theme';
@@ -187,11 +188,11 @@ describe('markers', () => {
   ])('for headings 2 and %d captures %d bitmaps', async (heading, expectedCount) => {
     await renderMap({ markers: [buildMarker({}, 2), buildMarker({ id: 'truck' }, heading)] });
 
-    expect(viewShotModule.captureRef).toHaveBeenCalledTimes(expectedCount);
+    expect(captureRef).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('reports a failed capture', async () => {
-    viewShotModule.captureRef.mockRejectedValueOnce(new Error('out of memory'));
+    jest.mocked(captureRef).mockRejectedValueOnce(new Error('out of memory'));
 
     const { onError } = await renderMap({ markers: [buildMarker()] });
 

@@ -17,7 +17,7 @@ export function CurrentTripCard({ trip }: { trip: TripRead | null }) {
   if (!trip) {
     return (
       <Card variant="inset">
-        <Text variant="label">{t('snapshot.trip.title')}</Text>
+        <Text variant="rowTitle">{t('snapshot.trip.title')}</Text>
         <Text variant="secondary">{t('snapshot.trip.none')}</Text>
       </Card>
     );
@@ -29,7 +29,7 @@ export function CurrentTripCard({ trip }: { trip: TripRead | null }) {
       onPress={canPlayTrip ? () => openScreen('TripPlayback', { tripId: trip.id }) : undefined}
     >
       <View style={styles.titleRow}>
-        <Text variant="label">{t('snapshot.trip.title')}</Text>
+        <Text variant="rowTitle">{t('snapshot.trip.title')}</Text>
         {canPlayTrip && <Icon name="chevron-forward" size={18} color="iconMuted" />}
       </View>
       <FigureRow
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    minHeight: 22,
     marginBottom: spacing.sm,
   },
 });

@@ -41,7 +41,7 @@ export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
         compact
         icon="call"
         label={t('snapshot.actions.call')}
-        style={styles.button}
+        style={styles.callButton}
         onPress={() => callOperator(vehicle.operator)}
       />
     </View>
@@ -51,4 +51,5 @@ export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   button: { flexGrow: 1 },
+  callButton: { flexGrow: 2 },
 });
