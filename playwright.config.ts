@@ -13,7 +13,8 @@ const apiServer = {
 } as const;
 
 const appServer = {
-  command: `expo export dev --platform web --no-minify && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
+  command: `expo export --platform web --no-minify && sirv dist --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
+  cwd: 'dev',
   url: APP_URL,
   env: { EXPO_OFFLINE: '1' },
   timeout: 600_000,

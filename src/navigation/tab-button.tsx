@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, PressableScale, Text, type IconName } from '@/components/ui';
 import { applyOpacity, radii, shadows } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
 import type { TabName } from '@/types/navigation';
+
+/** Below this window width, adjacent long labels touch at the regular size. */
+const MIN_REGULAR_WIDTH = 360;
 
 const TAB_ICONS = {
   Dashboard: 'grid',
@@ -38,6 +41,7 @@ export function TabButton({
 }: TabButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const label = t(`tabs.${name}`);
   const icon = TAB_ICONS[name];
   const color = isSelected ? 'brand' : 'textSecondary';
@@ -68,7 +72,7 @@ export function TabButton({
         allowFontScaling={false}
         color={color}
         weight={isSelected ? 'bold' : 'medium'}
-        style={styles.label}
+        style={[styles.label, isNarrow && styles.narrowLabel]}
       >
         {label}
       </Text>
@@ -84,8 +88,9 @@ export function TabButton({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  button: { flex: 1, height: 54, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  button: { flex: 1, height: 54, alignItems: 'center', justifyContent: 'flex-end', gap: 1 },
   label: { width: 80, fontSize: 11, lineHeight: 16, textAlign: 'center' },
+  narrowLabel: { fontSize: 10, letterSpacing: -0.1 },
   indicator: {
     position: 'absolute',
     top: 0,
