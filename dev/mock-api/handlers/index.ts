@@ -3,3 +3,4 @@ export { alertHandlers } from './alerts';
 export { dashboardHandlers } from './dashboard';
 export { geofenceHandlers } from './geofences';
 export { positionHandlers } from './positions';
+export { vehicleHandlers } from './vehicles';

@@ -11,3 +11,4 @@ export { dashboard } from './dashboard';
 export { call } from './call';
 export { liveMap, snapshot } from './live-map';
 export { map } from './map';
+export { vehiclePicker } from './vehicle-picker';

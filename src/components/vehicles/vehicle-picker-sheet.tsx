@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionSheet, type Option, type SheetControlProps } from '@/components/ui';
+import { sizes } from '@/constants/theme';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useVehicles } from '@/hooks/use-vehicles';
+import type { VehicleRead } from '@/types/api';
+import { joinDetails } from '@/utils/text';
+
+import { VehiclePhoto } from './vehicle-photo';
+
+const PHOTO_WIDTH = 52;
+
+function renderPhoto(photoUrl: string | null) {
+  return <VehiclePhoto photoUrl={photoUrl} width={PHOTO_WIDTH} height={sizes.menuTile} />;
+}
+
+function buildOption(vehicle: VehicleRead): Option<string | null> {
+  return {
+    value: vehicle.id,
+    label: vehicle.name,
+    description: joinDetails(vehicle.plate, vehicle.operator?.name),
+    left: renderPhoto(vehicle.photoUrl),
+  };
+}
+
+interface VehiclePickerSheetProps extends SheetControlProps {
+  vehicleId: string | null | undefined;
+  /** `vehicle` is null only for the `noneLabel` option. */
+  onChange: (vehicle: VehicleRead | null) => void;
+  /** Adds a first option that stands for no particular vehicle. */
+  noneLabel?: string;
+}
+
+/** Searches and pages on the server, so its cost does not depend on the size of the fleet. */
+export function VehiclePickerSheet({
+  isOpen,
+  onClose,
+  vehicleId,
+  onChange,
+  noneLabel,
+}: VehiclePickerSheetProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const query = useVehicles({ search }, { enabled: isOpen });
+  const vehicles = query.data ?? [];
+
+  const options = vehicles.map(buildOption);
+  if (noneLabel && !search) {
+    options.unshift({ value: null, label: noneLabel, left: renderPhoto(null) });
+  }
+
+  function closeSheet() {
+    setSearchText('');
+    onClose();
+  }
+
+  return (
+    <OptionSheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={t('vehiclePicker.title')}
+      options={options}
+      value={vehicleId ?? null}
+      onChange={(selectedId) => onChange(vehicles.find(({ id }) => id === selectedId) ?? null)}
+      search={{
+        placeholder: t('vehiclePicker.searchPlaceholder'),
+        remote: { text: searchText, onChangeText: setSearchText, query },
+      }}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export const vehiclePicker = {
+  title: 'Vehicle',
+  searchPlaceholder: 'Search name or plate',
+} as const;
