@@ -28,6 +28,7 @@ def list_commands(settings: DevSettings, state_directory: Path) -> dict[str, str
         ),
         "beat": f"{CELERY} beat --schedule {schedule_path}",
         "gateway": "roadstead.gateway",
+        "smtp": "dev.smtp_server",
         "simulator": "dev.simulator",
     }
 

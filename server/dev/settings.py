@@ -1,5 +1,7 @@
 """Settings of the development tools. The server's own are in `roadstead.config`."""
 
+from pathlib import Path
+
 from dotenv import load_dotenv
 from pydantic_settings import BaseSettings
 
@@ -9,6 +11,7 @@ from dev.paths import APP_DEV_DIRECTORY
 class DevSettings(BaseSettings):
     api_host: str
     api_port: int
+    mailbox_directory: Path
 
     @property
     def api_url(self) -> str:

@@ -4,7 +4,7 @@ from functools import cache
 from ipaddress import IPv4Address
 from typing import Literal
 
-from pydantic import Field, FilePath, IPvAnyAddress, SecretStr, ValidationError
+from pydantic import Field, FilePath, IPvAnyAddress, NameEmail, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 
@@ -22,6 +22,13 @@ class Settings(BaseSettings):
     gateway_tls_certificate_file: FilePath | None = None
     gateway_tls_key_file: FilePath | None = None
     gateway_allow_plain_tcp: bool = False
+
+    smtp_host: str = ""
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    smtp_sender: NameEmail | None = None
 
 
 @cache

@@ -20,6 +20,7 @@ pytest_plugins = [
     "tests.fixtures.assets",
     "tests.fixtures.commands",
     "tests.fixtures.history",
+    "tests.fixtures.mail",
     "tests.fixtures.tracker",
 ]
 

@@ -12,6 +12,9 @@ export const errors = {
   not_found: "This no longer exists, or you don't have access to it.",
   validation_error: "Some details aren't valid. Check them and try again.",
   body_too_large: 'This is too large to send.',
+  mail_not_configured: "E-mail isn't set up on this server. Ask your fleet admin.",
+  mail_delivery_failed: "The mail server isn't answering. Try again in a minute.",
+  mail_rejected: 'The mail server refused this e-mail. Check the addresses.',
 } as const;
 
 /** Keyed by `FieldError.code`. A key `<code>_<field>` takes precedence for that field. */
