@@ -12,7 +12,9 @@ MAX_STREET_DISTANCE_M = 150
 ADDRESS_QUERY = text("""
     SELECT street.name || coalesce(', ' || district.name, '')
     FROM (
-        SELECT point(x, y) AS location, scale_factor, ordinality
+        SELECT point(x, y) AS location, scale_factor, ordinality,
+            point(:max_street_distance_m * scale_factor, :max_street_distance_m * scale_factor)
+                AS search_offset
         FROM unnest(
             CAST(:x_values AS float8[]),
             CAST(:y_values AS float8[]),
@@ -24,6 +26,8 @@ ADDRESS_QUERY = text("""
         FROM (
             SELECT name, location <-> lseg(point(start_x, start_y), point(end_x, end_y)) AS distance
             FROM street_segments
+            WHERE box(point(start_x, start_y), point(end_x, end_y))
+                && box(location - search_offset, location + search_offset)
             ORDER BY box(point(start_x, start_y), point(end_x, end_y)) <-> location
             LIMIT 8
         ) AS candidates

@@ -112,8 +112,8 @@ def _process_batch(session: Session, batch: list[VehicleEntries]) -> list[Vehicl
 
 def _process_single_vehicle(session: Session, vehicle_id: UUID, entry_ids: list[int]) -> None:
     try:
-        vehicles = lock_vehicles(session, [vehicle_id], skip_locked=True)
-        _evaluate_pending_positions(session, vehicles, entry_ids)
+        if vehicles := lock_vehicles(session, [vehicle_id], skip_locked=True):
+            _evaluate_pending_positions(session, vehicles, entry_ids)
     except OperationalError:
         raise
     except Exception:

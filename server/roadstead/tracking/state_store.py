@@ -84,7 +84,7 @@ UPDATE_STATES = text("""
 """)
 
 
-class StateRow(Struct, omit_defaults=True):
+class StateRow(Struct):
     vehicle_id: UUID
     rule_state: str
     updated_at: datetime

@@ -1,8 +1,10 @@
+from unittest.mock import Mock
+
 import pytest
 from sqlalchemy import func, select
 
 from roadstead.database import open_session
-from roadstead.models import OutboxEntry
+from roadstead.models import OutboxEntry, VehicleState
 from roadstead.tracking.service import process_outbox
 from roadstead.tracking.state_store import lock_vehicles
 from tests.tracking.reports import build_report, build_reports, parse_time
@@ -11,6 +13,14 @@ from tests.tracking.reports import build_report, build_reports, parse_time
 @pytest.fixture
 def count_outbox_entries(session):
     return lambda: session.scalar(select(func.count()).select_from(OutboxEntry))
+
+
+@pytest.fixture
+def fake_geocoder(monkeypatch):
+    monkeypatch.setattr(
+        "roadstead.tracking.geocoding.find_addresses",
+        lambda _, points: [f"Street {latitude:.2f}" for latitude, _ in points],
+    )
 
 
 @pytest.fixture
@@ -88,13 +98,17 @@ def test_reassignment_during_a_trip_keeps_its_operator(
     assert [total.operator_id for total in list_daily_totals()] == [first_operator.id]
 
 
+def test_nearby_fix_keeps_the_address(fake_geocoder, send_reports, get_latest_position):
+    send_reports(build_report("10:00:00", 10, speedKmh=36))
+
+    send_reports(build_report("10:00:01", 20, speedKmh=36))
+
+    assert get_latest_position()["address"] == "Street 52.00"
+
+
 def test_position_trip_ends_and_alert_have_addresses(
-    monkeypatch, send_reports, list_trips, list_alerts, get_latest_position
+    fake_geocoder, send_reports, list_trips, list_alerts, get_latest_position
 ):
-    monkeypatch.setattr(
-        "roadstead.tracking.geocoding.find_addresses",
-        lambda _, points: [f"Street {latitude:.2f}" for latitude, _ in points],
-    )
     send_reports(build_report("10:00", 0), build_report("10:01", 1112, event="sos"))
     send_reports(build_report("11:00", 2224))
 
@@ -165,6 +179,20 @@ def test_vehicle_locked_by_another_worker_is_skipped(tracker, session, count_out
         process_outbox(session)
 
     assert count_outbox_entries() == 1
+
+
+def test_late_vehicle_taken_over_by_another_worker_is_skipped(
+    monkeypatch, tracker, send_reports, session, count_outbox_entries
+):
+    send_reports(build_report("10:00", 0))
+    tracker.post_body({"positions": [build_report("09:59", 0)]})
+    lock_results = [lock_vehicles(session, [tracker.vehicle.id]), []]
+    monkeypatch.setattr("roadstead.tracking.service.lock_vehicles", Mock(side_effect=lock_results))
+
+    process_outbox(session)
+
+    assert count_outbox_entries() == 1
+    assert session.scalar(select(VehicleState.retry_at)) is None
 
 
 def test_pass_is_bounded_and_reports_the_backlog(
