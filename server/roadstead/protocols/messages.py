@@ -8,6 +8,8 @@ from enum import Enum, auto
 from roadstead.enums import AlertKind
 
 MAX_FRAME_LENGTH = 4096
+# Bounds the time for which a corrupt stream can hold the event loop.
+MAX_CONSECUTIVE_INVALID_FRAMES = 100
 
 
 class FramingError(Exception):

@@ -191,3 +191,16 @@ def test_result_from_another_device_is_ignored(
     create_tracker(create_vehicle()).send_command_result(sent_lock_id)
 
     assert list_commands("state") == [("sent",)]
+
+
+def test_timeout_reaches_the_socket(
+    sent_lock_id, running_client, create_token, create_user, time_machine
+):
+    time_machine.shift(120)
+    with running_client.websocket_connect("/ws") as socket:
+        socket.send_json({"token": create_token(create_user("dispatcher"))})
+        socket.receive_json()
+
+        time_out_commands_task()
+
+        assert socket.receive_json() == {"type": "changed", "resource": "commands"}

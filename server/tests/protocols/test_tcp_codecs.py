@@ -83,6 +83,14 @@ def test_frame_with_a_wrong_crc_is_dropped_and_the_next_is_kept(codec, frames):
     assert pop_frames(codec, buffer) == [frames[1]]
 
 
+@pytest.mark.parametrize(
+    ("codec", "invalid_frame"), [(TELTONIKA_CODEC, bytes(11) + b"\x01"), (GT06_CODEC, b"\x78")]
+)
+def test_long_run_of_invalid_frames_is_a_framing_error(codec, invalid_frame):
+    with pytest.raises(FramingError):
+        codec.pop_frame(bytearray(invalid_frame * 1000))
+
+
 @for_each_codec
 @fuzz_settings
 @given(data=st.data())

@@ -89,7 +89,7 @@ class TrackerConnection:
             ):
                 frames.append(frame)
         except FramingError:
-            # The frames before the invalid bytes are stored first. The next call raises again.
+            # The frames before the invalid bytes are stored first.
             if not frames:
                 raise
         return frames

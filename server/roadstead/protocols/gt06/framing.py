@@ -5,7 +5,11 @@ from typing import NamedTuple
 
 from fastcrc import crc16
 
-from roadstead.protocols.messages import check_frame_length
+from roadstead.protocols.messages import (
+    MAX_CONSECUTIVE_INVALID_FRAMES,
+    FramingError,
+    check_frame_length,
+)
 
 SHORT_START = b"\x78\x78"
 LONG_START = b"\x79\x79"
@@ -27,7 +31,12 @@ def pop_frame(buffer: bytearray) -> bytes | None:
 
     Trackers never resend a location, so stray bytes are skipped to keep the frames after them.
     """
-    while match := START_PATTERN.search(buffer):
+    for _ in range(MAX_CONSECUTIVE_INVALID_FRAMES):
+        match = START_PATTERN.search(buffer)
+        if match is None:
+            # The last byte may be the first half of a start marker.
+            del buffer[:-1]
+            return None
         del buffer[: match.start()]
         if len(buffer) < MIN_FRAME_LENGTH:
             return None
@@ -44,9 +53,7 @@ def pop_frame(buffer: bytearray) -> bytes | None:
         del buffer[:frame_length]
         if frame[-4:-2] == _compute_crc(frame[2:-4]):
             return frame
-    # The last byte may be the first half of a start marker.
-    del buffer[:-1]
-    return None
+    raise FramingError(f"no valid frame within {MAX_CONSECUTIVE_INVALID_FRAMES=}")
 
 
 def parse_packet(frame: bytes) -> Packet:

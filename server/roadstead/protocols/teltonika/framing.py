@@ -2,7 +2,11 @@
 
 from fastcrc import crc16
 
-from roadstead.protocols.messages import FramingError, check_frame_length
+from roadstead.protocols.messages import (
+    MAX_CONSECUTIVE_INVALID_FRAMES,
+    FramingError,
+    check_frame_length,
+)
 
 KEEP_ALIVE = b"\xff"
 LOGIN_PREFIX = b"\x00\x0f"
@@ -14,12 +18,15 @@ CRC_LENGTH = 4
 
 def pop_frame(buffer: bytearray) -> bytes | None:
     """Remove and return the next complete frame of `buffer`, dropping those with a wrong CRC."""
-    while (frame_length := _get_frame_length(buffer)) and frame_length <= len(buffer):
+    for _ in range(MAX_CONSECUTIVE_INVALID_FRAMES):
+        frame_length = _get_frame_length(buffer)
+        if frame_length is None or len(buffer) < frame_length:
+            return None
         frame = bytes(buffer[:frame_length])
         del buffer[:frame_length]
         if not frame.startswith(PREAMBLE) or frame.endswith(_compute_crc(get_data(frame))):
             return frame
-    return None
+    raise FramingError(f"no valid frame within {MAX_CONSECUTIVE_INVALID_FRAMES=}")
 
 
 def get_data(frame: bytes) -> bytes:
