@@ -21,6 +21,14 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// The tab navigator sets state from a timer of its own, which no test can wrap in `act`.
+const logError = console.error;
+console.error = (...values: unknown[]) => {
+  const [message, componentName] = values;
+  const isTabTimerWarning = componentName === 'BottomTabView' && String(message).includes('act(');
+  if (!isTabTimerWarning) logError(...values);
+};
+
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
 
 beforeEach(async () => {

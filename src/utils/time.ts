@@ -1,5 +1,4 @@
 import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '@/i18n';
@@ -13,13 +12,14 @@ import {
   type DayRange,
   type Instant,
 } from './days';
+import { formatInTimeZone } from './time-zone';
 
 /** Formats instants and resolves days in `timeZone`, whatever the phone's own zone is. */
 export function createTimeFormatters(timeZone: string) {
   const zoneOptions = { in: tz(timeZone) };
 
   function getDay(instant: Instant): Day {
-    return format(instant, ISO_DAY_PATTERN, zoneOptions);
+    return formatInTimeZone(instant, ISO_DAY_PATTERN, timeZone);
   }
 
   function getToday(): Day {
@@ -38,7 +38,7 @@ export function createTimeFormatters(timeZone: string) {
 
   function formatTime(instant: Instant, { hasSeconds = false } = {}): string {
     const pattern = i18n.t(hasSeconds ? 'format.pattern.timeWithSeconds' : 'format.pattern.time');
-    return format(instant, pattern, zoneOptions);
+    return formatInTimeZone(instant, pattern, timeZone);
   }
 
   /** "Today, 14:13" or "Fri 8 Jan, 14:13". */
