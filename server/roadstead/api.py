@@ -5,14 +5,17 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from roadstead.alerts.router import router as alerts_router
+from roadstead.assets.router import router as assets_router
 from roadstead.auth.router import router as auth_router
 from roadstead.commands.router import router as commands_router
+from roadstead.compliance.router import router as compliance_router
 from roadstead.dashboard.router import router as dashboard_router
 from roadstead.devices.router import router as devices_router
 from roadstead.errors import ErrorResponse
 from roadstead.geofences.router import router as geofences_router
 from roadstead.health.router import router as health_router
 from roadstead.ingest.router import router as ingest_router
+from roadstead.notifications.router import router as notifications_router
 from roadstead.operators.router import router as operators_router
 from roadstead.photos.router import router as photos_router
 from roadstead.positions.router import router as positions_router
@@ -28,13 +31,16 @@ ROUTERS = [
     health_router,
     dashboard_router,
     positions_router,
+    assets_router,
     vehicles_router,
     photos_router,
     devices_router,
     operators_router,
     geofences_router,
+    compliance_router,
     trips_router,
     alerts_router,
+    notifications_router,
     websocket_router,
 ]
 

@@ -17,6 +17,8 @@ class Settings(BaseSettings):
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     gateway_host: IPvAnyAddress = IPv4Address("127.0.0.1")
+    # The host name that the app shows to installers. Defaults to the host name of the API.
+    gateway_public_host: str | None = None
     teltonika_port: int = Field(default=5027, ge=1, le=65535)
     gt06_port: int = Field(default=5023, ge=1, le=65535)
     gateway_tls_certificate_file: FilePath | None = None

@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from roadstead.auth.dependencies import CurrentUser, require_permission
 from roadstead.auth.permissions import Permission
@@ -14,8 +14,10 @@ from roadstead.devices.schemas import (
     DeviceRead,
     DeviceUpdate,
     DeviceWithToken,
+    GatewayAddress,
 )
 from roadstead.pagination import Page
+from roadstead.vehicles.service import get_vehicle
 
 router = APIRouter(
     prefix="/devices", tags=["devices"], dependencies=[require_permission(Permission.VIEW_ASSETS)]
@@ -35,7 +37,13 @@ def list_devices(
 def create_device(
     session: DatabaseSession, user: CurrentUser, request: DeviceCreate
 ) -> DeviceWithToken:
-    return service.create_device(session, user, request)
+    vehicle = get_vehicle(session, user, request.vehicle_id) if request.vehicle_id else None
+    return service.create_device(session, user, request, vehicle)
+
+
+@router.get("/gateway")
+def get_gateway_address(request: Request) -> GatewayAddress:
+    return service.get_gateway_address(api_host=request.url.hostname or "")
 
 
 @router.get("/{device_id}")
@@ -56,4 +64,14 @@ def update_device(
 def rotate_ingest_token(
     session: DatabaseSession, user: CurrentUser, device_id: UUID
 ) -> DeviceWithToken:
-    return service.issue_ingest_token(session, service.get_device(session, user, device_id))
+    device = service.get_device(session, user, device_id)
+    return service.serialize_with_token(device, service.issue_ingest_token(session, device))
+
+
+@router.delete("/{device_id}/rejections", dependencies=[CAN_EDIT])
+def clear_device_rejections(
+    session: DatabaseSession, user: CurrentUser, device_id: UUID
+) -> DeviceRead:
+    device = service.get_device(session, user, device_id)
+    service.clear_rejections(device)
+    return DeviceRead.model_validate(device)

@@ -3,11 +3,13 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, computed_field
 from pydantic_core import PydanticCustomError
 
-from roadstead.enums import CommandType, DeviceProtocol, SpeedUnit
+from roadstead.clock import get_current_time
+from roadstead.enums import CommandType, DeviceProtocol, RejectionReason, SpeedUnit
 from roadstead.pagination import PageQuery
+from roadstead.rules.status import OFFLINE_TIMEOUT
 from roadstead.schemas import ApiModel, Name, NormalizedText, SearchText
 from roadstead.search import remove_separators
 from roadstead.vehicles.schemas import DeviceSummary, VehicleSummary
@@ -31,11 +33,14 @@ class DeviceQuery(PageQuery):
 
 
 class DeviceCreate(ApiModel):
+    """`vehicleId` assigns the new device, in place of that vehicle's current one."""
+
     imei: Imei
     model: Name
     supported_commands: set[CommandType] = Field(default_factory=set)
     protocol: DeviceProtocol = DeviceProtocol.HTTP
     speed_unit: SpeedUnit = SpeedUnit.KNOTS
+    vehicle_id: UUID | None = None
 
 
 class DeviceUpdate(ApiModel):
@@ -54,9 +59,24 @@ class DeviceRead(DeviceSummary):
     archived: bool
     vehicle_id: UUID | None
     vehicle: VehicleSummary | None
-    rejection_counts: dict[str, int]
+    rejection_counts: dict[RejectionReason, int]
     last_rejected_at: datetime | None
+
+    @computed_field
+    def online(self) -> bool:
+        if self.last_seen_at is None:
+            return False
+        return get_current_time() - self.last_seen_at < OFFLINE_TIMEOUT
 
 
 class DeviceWithToken(DeviceRead):
     ingest_token: str
+
+
+class GatewayAddress(ApiModel):
+    """Where Teltonika and GT06 trackers connect."""
+
+    host: str
+    teltonika_port: int
+    gt06_port: int
+    uses_tls: bool

@@ -36,3 +36,7 @@ class Operator(Base):
     @property
     def vehicle_ids(self) -> list[UUID]:
         return [vehicle.id for vehicle in self.vehicles]
+
+    @property
+    def user_name(self) -> str | None:
+        return self.user.name if self.user else None

@@ -8,7 +8,14 @@ from roadstead.auth.dependencies import CurrentUser, require_permission
 from roadstead.auth.permissions import Permission, check_permission
 from roadstead.dependencies import DatabaseSession
 from roadstead.operators import service
-from roadstead.operators.schemas import OperatorCreate, OperatorQuery, OperatorRead, OperatorUpdate
+from roadstead.operators.schemas import (
+    LinkableUser,
+    LinkableUserQuery,
+    OperatorCreate,
+    OperatorQuery,
+    OperatorRead,
+    OperatorUpdate,
+)
 from roadstead.pagination import Page
 
 router = APIRouter(prefix="/operators", tags=["operators"])
@@ -28,6 +35,13 @@ def create_operator(
     session: DatabaseSession, user: CurrentUser, request: OperatorCreate
 ) -> OperatorRead:
     return OperatorRead.model_validate(service.create_operator(session, user, request))
+
+
+@router.get("/linkable-users", dependencies=[CAN_EDIT])
+def list_linkable_users(
+    session: DatabaseSession, user: CurrentUser, query: Annotated[LinkableUserQuery, Query()]
+) -> Page[LinkableUser]:
+    return service.list_linkable_users(session, user, query)
 
 
 @router.get("/{operator_id}")

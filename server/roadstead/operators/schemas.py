@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator
 from pydantic_core import PydanticCustomError
 
-from roadstead.enums import OperatorRole, OperatorStatus
+from roadstead.enums import OperatorRole, OperatorStatus, Role
 from roadstead.pagination import PageQuery
 from roadstead.schemas import ApiModel, Name, SearchText
 from roadstead.search import remove_separators
@@ -46,9 +46,26 @@ class OperatorUpdate(ApiModel):
     user_id: UUID | None = None
 
 
+class LinkableUserQuery(PageQuery):
+    search: SearchText = ""
+
+
+class LinkableUser(ApiModel):
+    id: UUID
+    name: str
+    email: str
+    role: Role
+
+
+class AssignedVehicle(VehicleSummary):
+    operator_id: UUID | None
+    custodian_id: UUID | None
+
+
 class OperatorRead(OperatorContact):
     role: OperatorRole
     status: OperatorStatus
     user_id: UUID | None
+    user_name: str | None
     vehicle_ids: list[UUID]
-    vehicles: list[VehicleSummary]
+    vehicles: list[AssignedVehicle]

@@ -4,19 +4,31 @@ from sqlalchemy import Select, exists, select, update
 from sqlalchemy.orm import Session, selectinload
 
 from roadstead.auth.scopes import build_operator_scope, build_vehicle_scope
-from roadstead.enums import OperatorStatus
+from roadstead.enums import OperatorStatus, Role
 from roadstead.errors import NotFoundError
 from roadstead.models import Operator, User, Vehicle
-from roadstead.operators.schemas import OperatorCreate, OperatorQuery, OperatorRead, OperatorUpdate
+from roadstead.operators.schemas import (
+    LinkableUser,
+    LinkableUserQuery,
+    OperatorCreate,
+    OperatorQuery,
+    OperatorRead,
+    OperatorUpdate,
+)
 from roadstead.pagination import Page, fetch_page
 from roadstead.search import match_code, match_text
 from roadstead.websocket.publisher import Topic, publish_change
+
+# Only an admin may list the users of the other roles.
+LINKABLE_ROLES = (Role.OPERATOR, Role.CUSTODIAN, Role.INSPECTOR)
 
 
 def select_operators(user: User) -> Select[Operator]:
     visible_vehicles = Operator.vehicles.and_(build_vehicle_scope(user))
     return (
-        select(Operator).where(build_operator_scope(user)).options(selectinload(visible_vehicles))
+        select(Operator)
+        .where(build_operator_scope(user))
+        .options(selectinload(visible_vehicles), selectinload(Operator.user))
     )
 
 
@@ -48,6 +60,22 @@ def list_operators(session: Session, user: User, query: OperatorQuery) -> Page[O
     return Page(items=items, next_cursor=next_cursor)
 
 
+def list_linkable_users(
+    session: Session, user: User, query: LinkableUserQuery
+) -> Page[LinkableUser]:
+    """List the active users of LINKABLE_ROLES that no operator links to."""
+    statement = select(User).where(
+        User.workspace_id == user.workspace_id,
+        User.active,
+        User.role.in_(LINKABLE_ROLES),
+        ~User.operator.has(),
+        match_text(User.name, query.search) | match_text(User.email, query.search),
+    )
+    users, next_cursor = fetch_page(session, statement, query, sort_key=[User.name, User.id])
+    items = [LinkableUser.model_validate(linkable_user) for linkable_user in users]
+    return Page(items=items, next_cursor=next_cursor)
+
+
 def create_operator(session: Session, user: User, request: OperatorCreate) -> Operator:
     _check_workspace_user(session, user.workspace_id, request.user_id)
     operator = Operator(workspace_id=user.workspace_id, **dict(request))
@@ -69,6 +97,7 @@ def update_operator(session: Session, operator: Operator, request: OperatorUpdat
     if operator.status is OperatorStatus.INACTIVE:
         _unassign_vehicles(session, operator)
     session.flush()
+    session.expire(operator, ["user"])
     publish_change(session, operator.workspace_id, Topic.ASSETS)
 
 

@@ -1,18 +1,16 @@
 from hashlib import sha256
-from io import BytesIO
 from typing import Literal
 
-from PIL import Image, ImageOps
-from sqlalchemy import select
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from roadstead.errors import NotFoundError
 from roadstead.models import Vehicle, VehiclePhoto
+from roadstead.photos.images import resize_photo
+from roadstead.websocket.publisher import Topic, publish_change
 
 PhotoSize = Literal["list", "full"]
-
-LIST_SIZE_PX = 480
-FULL_SIZE_PX = 1600
 
 
 def get_photo(session: Session, vehicle: Vehicle, size: PhotoSize) -> bytes:
@@ -24,15 +22,17 @@ def get_photo(session: Session, vehicle: Vehicle, size: PhotoSize) -> bytes:
 
 
 def save_photo(session: Session, vehicle: Vehicle, content: bytes) -> None:
-    image = ImageOps.exif_transpose(Image.open(BytesIO(content))).convert("RGB")
-    full_jpeg = _encode_jpeg(image, FULL_SIZE_PX)
-    list_jpeg = _encode_jpeg(image, LIST_SIZE_PX)
-    session.merge(VehiclePhoto(vehicle_id=vehicle.id, list_jpeg=list_jpeg, full_jpeg=full_jpeg))
+    jpeg_by_column = resize_photo(content)._asdict()
+    session.execute(
+        insert(VehiclePhoto)
+        .values(vehicle_id=vehicle.id, **jpeg_by_column)
+        .on_conflict_do_update(index_elements=[VehiclePhoto.vehicle_id], set_=jpeg_by_column)
+    )
     vehicle.photo_url = f"/vehicles/{vehicle.id}/photo?v={sha256(content).hexdigest()[:8]}"
+    publish_change(session, vehicle.workspace_id, Topic.ASSETS)
 
 
-def _encode_jpeg(image: Image.Image, max_size_px: int) -> bytes:
-    image.thumbnail((max_size_px, max_size_px))
-    output = BytesIO()
-    image.save(output, "JPEG", quality=85)
-    return output.getvalue()
+def delete_photo(session: Session, vehicle: Vehicle) -> None:
+    session.execute(delete(VehiclePhoto).where(VehiclePhoto.vehicle_id == vehicle.id))
+    vehicle.photo_url = None
+    publish_change(session, vehicle.workspace_id, Topic.ASSETS)

@@ -4,10 +4,15 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from roadstead.devices.service import get_device, unassign_device
+from roadstead.devices.service import (
+    assign_device,
+    check_vehicle_assignable,
+    get_device,
+    unassign_device,
+)
 from roadstead.enums import OperatorStatus
-from roadstead.errors import ConflictError, InvalidFieldError
-from roadstead.models import Device, Operator, User, Vehicle
+from roadstead.errors import InvalidFieldError
+from roadstead.models import Operator, User, Vehicle
 from roadstead.operators.service import get_operator
 from roadstead.vehicles.schemas import VehicleUpdate
 
@@ -15,11 +20,13 @@ from roadstead.vehicles.schemas import VehicleUpdate
 def update_assignments(
     session: Session, user: User, vehicle: Vehicle, request: VehicleUpdate
 ) -> None:
-    if vehicle.archived and (request.device_id or request.operator_id or request.custodian_id):
-        raise ConflictError("vehicle_archived", f"vehicle {vehicle.id} is archived")
+    if request.device_id or request.operator_id or request.custodian_id:
+        check_vehicle_assignable(vehicle)
     if "device_id" in request.model_fields_set and request.device_id != vehicle.device_id:
-        device = get_device(session, user, request.device_id) if request.device_id else None
-        _replace_device(session, vehicle, device)
+        if request.device_id:
+            assign_device(session, get_device(session, user, request.device_id), vehicle)
+        else:
+            _remove_device(session, vehicle)
     if "operator_id" in request.model_fields_set:
         vehicle.operator = _find_active_operator(session, user, request.operator_id, "operatorId")
     if "custodian_id" in request.model_fields_set:
@@ -29,19 +36,14 @@ def update_assignments(
 
 
 def clear_assignments(session: Session, vehicle: Vehicle) -> None:
-    _replace_device(session, vehicle, None)
+    _remove_device(session, vehicle)
     vehicle.operator = None
     vehicle.custodian = None
 
 
-def _replace_device(session: Session, vehicle: Vehicle, device: Device | None) -> None:
-    if device and device.archived:
-        raise InvalidFieldError("deviceId", "device_archived", f"device {device.id} is archived")
+def _remove_device(session: Session, vehicle: Vehicle) -> None:
     if vehicle.device:
         unassign_device(session, vehicle.device)
-    if device:
-        unassign_device(session, device)
-        device.vehicle = vehicle
 
 
 def _find_active_operator(

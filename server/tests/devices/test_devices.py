@@ -1,10 +1,13 @@
+from datetime import timedelta
+
 import pytest
 
 from roadstead.clock import get_current_time
+from roadstead.config import get_settings
 
 
-def post_device(client, imei="350000000000071"):
-    return client.post("/devices", json={"imei": imei, "model": "FMB920"})
+def post_device(client, imei="350000000000071", **fields):
+    return client.post("/devices", json={"imei": imei, "model": "FMB920", **fields})
 
 
 @pytest.mark.parametrize("imei", ["350000000000071", " 35 000000 000007 1 ", "35-000000-000007-1"])
@@ -58,3 +61,57 @@ def test_filter_lists_only_matching_devices(client, create_device, vehicle, para
     devices = client.get("/devices", params=params).json()["items"]
 
     assert [device["imei"] for device in devices] == ["861234000000001"]
+
+
+def test_new_device_replaces_the_device_of_its_vehicle(client, create_device, vehicle):
+    previous_device = create_device(vehicle=vehicle)
+
+    device = post_device(client, vehicleId=str(vehicle.id)).json()
+
+    assert device["vehicleId"] == str(vehicle.id)
+    assert client.get(f"/devices/{previous_device.id}").json()["vehicleId"] is None
+
+
+def test_no_device_is_created_for_an_archived_vehicle(client, create_vehicle):
+    response = post_device(client, vehicleId=str(create_vehicle(archived=True).id))
+
+    assert response.json()["code"] == "vehicle_archived"
+    assert client.get("/devices").json()["items"] == []
+
+
+def test_new_osmand_device_supports_no_commands(client):
+    response = post_device(client, protocol="osmand", supportedCommands=["engine_lock"])
+
+    assert response.json()["supportedCommands"] == []
+
+
+def test_changing_the_protocol_to_osmand_removes_the_commands(client):
+    device = post_device(client, supportedCommands=["engine_lock"]).json()
+
+    response = client.patch(f"/devices/{device['id']}", json={"protocol": "osmand"})
+
+    assert response.json()["supportedCommands"] == []
+
+
+@pytest.mark.parametrize(("age_min", "expected_online"), [(14, True), (15, False)])
+def test_device_is_online_for_15_minutes(client, create_device, age_min, expected_online):
+    device = create_device(last_seen_at=get_current_time() - timedelta(minutes=age_min))
+
+    assert client.get(f"/devices/{device.id}").json()["online"] is expected_online
+
+
+def test_clearing_rejections_resets_the_counts(client, create_device):
+    device = create_device(rejection_counts={"no_fix": 3})
+
+    client.delete(f"/devices/{device.id}/rejections")
+
+    assert client.get(f"/devices/{device.id}").json()["rejectionCounts"] == {}
+
+
+@pytest.mark.parametrize(
+    ("public_host", "expected_host"), [(None, "testserver"), ("gps.example", "gps.example")]
+)
+def test_gateway_host_defaults_to_the_api_host(client, monkeypatch, public_host, expected_host):
+    monkeypatch.setattr(get_settings(), "gateway_public_host", public_host)
+
+    assert client.get("/devices/gateway").json()["host"] == expected_host

@@ -63,3 +63,31 @@ def test_custodian_sees_only_assigned_vehicles_of_an_operator(
     vehicles = create_client(user).get(f"/operators/{driver.id}").json()["vehicles"]
 
     assert [vehicle["name"] for vehicle in vehicles] == ["Assigned"]
+
+
+def test_linkable_users_are_active_unlinked_field_users(
+    client, create_user, create_operator, other_workspace
+):
+    create_user("operator", name="Linkable")
+    create_user("operator", name="Deactivated", active=False)
+    create_user("operator", name="Other workspace", workspace_id=other_workspace.id)
+    create_user("admin", name="Admin")
+    create_operator(user=create_user("custodian", name="Linked"))
+
+    users = client.get("/operators/linkable-users").json()["items"]
+
+    assert [user["name"] for user in users] == ["Linkable"]
+
+
+def test_dispatcher_cannot_list_linkable_users(create_client, create_user):
+    client = create_client(create_user("dispatcher"))
+
+    assert client.get("/operators/linkable-users").status_code == 403
+
+
+def test_linking_a_user_returns_the_user_name(client, create_operator, create_user):
+    user = create_user("operator", name="Lena Kovac")
+
+    response = client.patch(f"/operators/{create_operator().id}", json={"userId": str(user.id)})
+
+    assert response.json()["userName"] == "Lena Kovac"

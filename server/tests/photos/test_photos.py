@@ -1,0 +1,134 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image, ImageCms
+
+
+def encode_image(size=(80, 60), mode="RGB", color="red", image_format="JPEG", **options):
+    output = BytesIO()
+    Image.new(mode, size, color).save(output, image_format, **options)
+    return output.getvalue()
+
+
+def build_exif(tag, value):
+    exif = Image.Exif()
+    exif[tag] = value
+    return exif
+
+
+def upload_photo(client, vehicle, content):
+    return client.put(f"/vehicles/{vehicle.id}/photo", files={"photo": ("photo.jpg", content)})
+
+
+def download_image(client, vehicle, size="full"):
+    response = client.get(f"/vehicles/{vehicle.id}/photo", params={"size": size})
+    return Image.open(BytesIO(response.content))
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_accepted_format_is_served_as_jpeg(client, vehicle, image_format):
+    upload_photo(client, vehicle, encode_image(image_format=image_format))
+
+    assert download_image(client, vehicle).format == "JPEG"
+
+
+def test_photo_is_stored_in_two_sizes(client, vehicle):
+    upload_photo(client, vehicle, encode_image(size=(4032, 3024)))
+
+    assert download_image(client, vehicle, "full").size == (1600, 1200)
+    assert download_image(client, vehicle, "list").size == (480, 360)
+
+
+def test_exif_rotation_is_applied(client, vehicle):
+    exif = build_exif(ExifTags.Base.Orientation, 6)
+
+    upload_photo(client, vehicle, encode_image(size=(80, 60), exif=exif))
+
+    assert download_image(client, vehicle).size == (60, 80)
+
+
+def test_metadata_is_removed(client, vehicle):
+    metadata = {
+        "exif": build_exif(ExifTags.IFD.GPSInfo, {ExifTags.GPS.GPSLatitude: (52.0, 0.0, 0.0)}),
+        "comment": b"Taken at home",
+        "xmp": b"<x:xmpmeta/>",
+        "icc_profile": ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes(),
+    }
+
+    upload_photo(client, vehicle, encode_image(**metadata))
+
+    assert download_image(client, vehicle).info.keys() & metadata.keys() == set()
+
+
+def test_corrupt_color_profile_is_ignored(client, vehicle):
+    assert upload_photo(client, vehicle, encode_image(icc_profile=b"corrupt")).status_code == 200
+
+
+@pytest.mark.parametrize(
+    "options", [{"mode": "RGBA"}, {"mode": "LA"}, {"mode": "P", "transparency": 0}]
+)
+def test_transparent_pixels_become_white(client, vehicle, options):
+    upload_photo(client, vehicle, encode_image(color=0, image_format="PNG", **options))
+
+    assert download_image(client, vehicle).getpixel((0, 0)) == (255, 255, 255)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"<svg/>", encode_image(size=(800, 600))[:2000], encode_image(image_format="TIFF")],
+    ids=["empty", "text", "truncated", "unsupported format"],
+)
+def test_invalid_image_is_refused(client, vehicle, content):
+    response = upload_photo(client, vehicle, content)
+
+    assert response.json()["fieldErrors"][0]["code"] == "invalid_image"
+
+
+def test_pixel_limit_is_checked_on_the_header(client, vehicle):
+    header = encode_image(size=(10_000, 5_001), mode="1", color=0, image_format="PNG")[:100]
+
+    response = upload_photo(client, vehicle, header)
+
+    assert response.json()["fieldErrors"][0]["code"] == "too_many_pixels"
+
+
+def test_upload_over_15_megabytes_is_refused(client, vehicle):
+    assert upload_photo(client, vehicle, bytes(15 * 1024 * 1024 + 1)).status_code == 413
+
+
+def test_refused_upload_keeps_the_previous_photo(client, vehicle):
+    upload_photo(client, vehicle, encode_image(size=(80, 60)))
+
+    upload_photo(client, vehicle, b"not an image")
+
+    assert download_image(client, vehicle).size == (80, 60)
+
+
+def test_replacing_the_photo_changes_its_url(client, vehicle):
+    first_url = upload_photo(client, vehicle, encode_image(color="red")).json()["photoUrl"]
+
+    second_url = upload_photo(client, vehicle, encode_image(color="blue")).json()["photoUrl"]
+
+    assert second_url != first_url
+
+
+def test_deleted_photo_is_no_longer_served(client, vehicle):
+    photo_url = upload_photo(client, vehicle, encode_image()).json()["photoUrl"]
+
+    response = client.delete(f"/vehicles/{vehicle.id}/photo")
+
+    assert response.json()["photoUrl"] is None
+    assert client.get(photo_url).status_code == 404
+
+
+def test_photo_is_hidden_outside_the_vehicle_scope(client, create_client, create_user, vehicle):
+    photo_url = upload_photo(client, vehicle, encode_image()).json()["photoUrl"]
+
+    assert create_client(create_user("custodian")).get(photo_url).status_code == 404
+
+
+def test_dispatcher_cannot_change_the_photo(create_client, create_user, vehicle):
+    client = create_client(create_user("dispatcher"))
+
+    assert upload_photo(client, vehicle, encode_image()).status_code == 403
+    assert client.delete(f"/vehicles/{vehicle.id}/photo").status_code == 403
