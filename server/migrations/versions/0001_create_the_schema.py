@@ -177,6 +177,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("email_critical_alerts", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["workspace_id"], ["workspaces.id"], name=op.f("fk_users_workspace_id")
         ),
@@ -594,6 +595,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_alerts_operator_time", "alerts", ["operator_id", "recorded_at"], unique=False
     )
+    op.create_index("ix_alerts_raised_time", "alerts", ["workspace_id", "raised_at"], unique=False)
     op.create_index(
         "ix_alerts_severity_time",
         "alerts",
@@ -691,9 +693,22 @@ def upgrade() -> None:
     op.create_index(
         "ix_commands_vehicle_id", "commands", ["vehicle_id", "sequence_number"], unique=False
     )
+    op.create_table(
+        "alert_emails",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["alerts.id"], name=op.f("fk_alert_emails_alert_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_alert_emails_user_id")),
+        sa.PrimaryKeyConstraint("alert_id", "user_id", name=op.f("pk_alert_emails")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("alert_emails")
     op.drop_index("ix_commands_vehicle_id", table_name="commands")
     op.drop_index(
         "ix_commands_open",
@@ -711,6 +726,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_alerts_trip_id"), table_name="alerts")
     op.drop_index("ix_alerts_severity_time", table_name="alerts")
+    op.drop_index("ix_alerts_raised_time", table_name="alerts")
     op.drop_index("ix_alerts_operator_time", table_name="alerts")
     op.drop_table("alerts")
     op.drop_index(

@@ -1,5 +1,6 @@
 from roadstead.models.address import District, StreetSegment
 from roadstead.models.alert import Alert
+from roadstead.models.alert_email import AlertEmail
 from roadstead.models.base import Base
 from roadstead.models.command import Command
 from roadstead.models.compliance_item import ComplianceItem
@@ -16,6 +17,7 @@ from roadstead.models.workspace import Workspace
 
 __all__ = [
     "Alert",
+    "AlertEmail",
     "Base",
     "Command",
     "ComplianceItem",

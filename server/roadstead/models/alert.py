@@ -19,6 +19,7 @@ class Alert(Base):
     __table_args__ = (
         Index("ix_alerts_workspace_time", "workspace_id", "recorded_at", "id"),
         Index("ix_alerts_severity_time", "workspace_id", "severity", "recorded_at"),
+        Index("ix_alerts_raised_time", "workspace_id", "raised_at"),
         Index("ix_alerts_vehicle_time", "vehicle_id", "recorded_at"),
         Index("ix_alerts_operator_time", "operator_id", "recorded_at"),
         Index(

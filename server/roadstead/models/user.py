@@ -25,6 +25,7 @@ class User(Base):
     notify_severities: Mapped[list[Severity]] = mapped_column(
         ARRAY(build_enum_type(Severity)), default=lambda: list(Severity)
     )
+    email_critical_alerts: Mapped[bool] = mapped_column(default=False)
 
     workspace: Mapped[Workspace] = relationship(lazy="joined", innerjoin=True)
     operator: Mapped[Operator | None] = relationship(lazy="joined", back_populates="user")
