@@ -73,3 +73,19 @@ def test_deleted_geofence_is_not_listed(client, create_geofence):
     client.delete(f"/geofences/{create_geofence()['id']}")
 
     assert client.get("/geofences").json()["items"] == []
+
+
+def test_new_geofence_counts_a_vehicle_that_is_already_inside(client, tracker, create_geofence):
+    tracker.send_positions([(52.0, 13.0)])
+
+    create_geofence()
+
+    assert client.get("/geofences").json()["items"][0]["vehiclesInsideCount"] == 1
+
+
+def test_vehicle_that_left_is_not_counted(client, tracker, create_geofence):
+    create_geofence()
+
+    tracker.send_positions([(52.0, 13.0), (52.002, 13.0)])
+
+    assert client.get("/geofences").json()["items"][0]["vehiclesInsideCount"] == 0
