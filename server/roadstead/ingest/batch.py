@@ -33,6 +33,7 @@ def store_submissions(submissions: Sequence[Submission]) -> list[Receipt | None]
             rows, rejections_by_index = _normalize_submission(submission, device)
             batch_rows += rows
             device.last_seen_at = submission.received_at
+            device.connection_id = submission.connection_id or device.connection_id
             for reason in rejections_by_index.values():
                 device.rejection_counts[reason.value] = device.rejection_counts.get(reason, 0) + 1
                 device.last_rejected_at = submission.received_at

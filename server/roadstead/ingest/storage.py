@@ -27,6 +27,7 @@ class DeviceRow(msgspec.Struct):
     # Not loaded: the update keeps the stored value unless the batch sets a later one.
     last_seen_at: datetime | None = None
     last_rejected_at: datetime | None = None
+    connection_id: UUID | None = None
 
 
 # Locking in id order keeps concurrent writers from deadlocking. The lock also gives this
@@ -69,10 +70,11 @@ UPDATE_DEVICES = text("""
     UPDATE devices SET
         last_seen_at = greatest(devices.last_seen_at, batch.last_seen_at),
         last_rejected_at = greatest(devices.last_rejected_at, batch.last_rejected_at),
+        connection_id = coalesce(batch.connection_id, devices.connection_id),
         rejection_counts = batch.rejection_counts,
         report_state = batch.report_state
     FROM json_to_recordset(:devices) AS batch (
-        id uuid, last_seen_at timestamptz, last_rejected_at timestamptz,
+        id uuid, last_seen_at timestamptz, last_rejected_at timestamptz, connection_id uuid,
         rejection_counts jsonb, report_state jsonb
     )
     WHERE devices.id = batch.id

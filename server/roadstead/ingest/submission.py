@@ -32,6 +32,8 @@ class Submission:
     reports: Sequence[Report | None]
     # OsmAnd query reports do not state their speed unit, so it comes from the device record.
     uses_device_speed_unit: bool = False
+    # Set by a TCP login. Commands go to the device's newest connection.
+    connection_id: UUID | None = None
     received_at: datetime = field(default_factory=get_current_time)
 
 

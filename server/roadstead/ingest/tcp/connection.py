@@ -6,7 +6,7 @@ from roadstead.clock import get_current_time
 from roadstead.ingest.batch_writer import BatchWriter
 from roadstead.ingest.submission import ImeiIdentity, Submission
 from roadstead.ingest.tcp.command_channel import CommandChannel
-from roadstead.ingest.tcp.queries import register_connection, retry_during_outage, run_transaction
+from roadstead.ingest.tcp.queries import retry_during_outage
 from roadstead.ingest.tcp.stream import TrackerStream
 from roadstead.protocols.messages import DecodeError, FramingError, Message, Report
 from roadstead.protocols.tcp_codecs import TcpCodec
@@ -63,12 +63,12 @@ class TrackerConnection:
         if imei is None:
             raise LoginError("the first frame is not a login")
         identity = ImeiIdentity(imei, self._codec.protocol)
-        device_id = await run_transaction(register_connection, identity, self.id)
-        if device_id is None:
+        receipt = await self._batch_writer.submit(Submission(identity, [], connection_id=self.id))
+        if receipt is None:
             self.stream.write(self._codec.login_rejection)
             raise LoginError(f"no device with IMEI {imei} is registered for this protocol")
         self._acknowledge_frames([frame])
-        return identity, device_id
+        return identity, receipt.device_id
 
     async def _serve_frames(self, identity: ImeiIdentity, command_channel: CommandChannel) -> None:
         """Run until the stream is closed and every frame that it received is stored."""

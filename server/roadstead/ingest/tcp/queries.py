@@ -5,14 +5,12 @@ from collections.abc import Awaitable, Callable
 from typing import Concatenate, ParamSpec, TypeVar
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from roadstead.clock import get_current_time
 from roadstead.commands.queue import build_deliverable_condition
 from roadstead.database import open_session
-from roadstead.ingest.submission import ImeiIdentity
 from roadstead.models import Command, Device
 
 RETRY_INTERVAL_S = 1.0
@@ -44,18 +42,6 @@ async def retry_during_outage(operation: Callable[[], Awaitable[Result]]) -> Res
         except OperationalError:
             await asyncio.sleep(RETRY_INTERVAL_S)
     return await operation()
-
-
-def register_connection(
-    session: Session, identity: ImeiIdentity, connection_id: UUID
-) -> UUID | None:
-    """Return the id of the device with this IMEI and protocol, if there is one."""
-    return session.scalar(
-        update(Device)
-        .where(Device.imei == identity.imei, Device.protocol == identity.protocol, ~Device.archived)
-        .values(connection_id=connection_id, last_seen_at=get_current_time())
-        .returning(Device.id)
-    )
 
 
 def list_connections_with_commands(session: Session) -> list[UUID]:
