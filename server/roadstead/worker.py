@@ -1,20 +1,26 @@
 """Entry point of `celery --app roadstead.worker worker` and `... beat`."""
 
+import gc
 import logging
 
-from celery.signals import setup_logging
+from celery.schedules import crontab
+from celery.signals import setup_logging, worker_init
 
 from roadstead.logs import configure_logging
 from roadstead.task_queue import celery_app
 
 TASK_MODULES = [
     "roadstead.commands.tasks",
+    "roadstead.notifications.tasks",
+    "roadstead.retention.tasks",
     "roadstead.tracking.tasks",
 ]
 
-# Seconds between runs.
+# Seconds between runs, or a time of day in UTC.
 TASK_INTERVALS = {
     "roadstead.commands.tasks.time_out_commands_task": 2,
+    "roadstead.retention.tasks.apply_retention_task": crontab(hour=3, minute=0),
+    "roadstead.notifications.tasks.send_alert_emails_task": 5,
     "roadstead.tracking.tasks.process_outbox_task": 2,
     "roadstead.tracking.tasks.run_timers_task": 5,
 }
@@ -39,3 +45,9 @@ def configure_worker_logging(**_: object) -> None:
         "celery.worker.strategy",
     ):
         logging.getLogger(logger_name).setLevel(logging.WARNING)
+
+
+@worker_init.connect
+def freeze_imported_objects(**_: object) -> None:
+    """Exclude the imported modules from the full collections that large outbox passes trigger."""
+    gc.freeze()

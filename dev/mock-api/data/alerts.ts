@@ -30,6 +30,7 @@ export function buildAlert(overrides: Partial<AlertRead> = {}): AlertRead {
     kind: 'enter',
     severity: 'critical',
     ts: getPastTimestamp(2),
+    raisedAt: overrides.ts ?? getPastTimestamp(2),
     lat: 43.6412,
     lon: -79.4151,
     heading: 254,

@@ -67,6 +67,7 @@ export function buildCurrentUser(role: Role): CurrentUserRead {
     role,
     permissions: PERMISSIONS_BY_ROLE[role],
     notifySeverities: ['warning', 'critical'],
+    emailCriticalAlerts: false,
     operatorId: role === 'operator' ? 'operator-1' : null,
     workspaceId: 'workspace-1',
     workspace: { id: 'workspace-1', name, timezone, distanceUnit: 'km' },

@@ -1,13 +1,19 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session, selectinload
 
-from roadstead.alerts.schemas import MAX_UNACKNOWLEDGED_COUNT, AlertFilter, AlertQuery, AlertRead
+from roadstead.alerts.schemas import (
+    MAX_UNACKNOWLEDGED_COUNT,
+    AlertFilter,
+    AlertPage,
+    AlertQuery,
+    AlertRead,
+)
 from roadstead.auth.scopes import Condition, build_alert_scope
 from roadstead.models import Alert, User
-from roadstead.pagination import Page, fetch_page
+from roadstead.pagination import fetch_page
 from roadstead.vehicles.schemas import VehicleSummary
 
 SELECT_ALERTS = select(Alert).options(selectinload(Alert.vehicle))
@@ -19,15 +25,24 @@ def build_alert_conditions(user: User, alert_filter: AlertFilter) -> list[Condit
         conditions.append(Alert.severity.in_(alert_filter.severity))
     if alert_filter.vehicle_id:
         conditions.append(Alert.vehicle_id == alert_filter.vehicle_id)
+    if alert_filter.raised_until:
+        conditions.append(Alert.raised_at <= alert_filter.raised_until)
     return conditions
 
 
-def list_alerts(session: Session, user: User, query: AlertQuery) -> Page[AlertRead]:
+def list_alerts(session: Session, user: User, query: AlertQuery) -> AlertPage:
+    # Read before the page, so that it covers no alert that commits between the two statements.
+    latest_raised_at = session.scalar(
+        select(func.max(Alert.raised_at)).where(Alert.workspace_id == user.workspace_id)
+    )
     statement = SELECT_ALERTS.where(*build_alert_conditions(user, query))
+    if query.unacknowledged_only:
+        statement = statement.where(Alert.acknowledged_at.is_(None))
     alerts, next_cursor = fetch_page(
         session, statement, query, sort_key=[Alert.recorded_at, Alert.id], descending=True
     )
-    return Page(items=[serialize_alert(alert) for alert in alerts], next_cursor=next_cursor)
+    items = [serialize_alert(alert) for alert in alerts]
+    return AlertPage(items=items, next_cursor=next_cursor, latest_raised_at=latest_raised_at)
 
 
 def find_alerts(session: Session, alert_ids: Collection[UUID]) -> list[AlertRead]:
@@ -35,12 +50,16 @@ def find_alerts(session: Session, alert_ids: Collection[UUID]) -> list[AlertRead
     return [serialize_alert(alert) for alert in session.scalars(statement)]
 
 
-def count_unacknowledged_alerts(session: Session, user: User) -> int:
-    rows = (
-        select(Alert.recorded_at)
-        .where(build_alert_scope(user), Alert.acknowledged_at.is_(None))
-        .limit(MAX_UNACKNOWLEDGED_COUNT)
+def select_unacknowledged_ids(user: User, alert_filter: AlertFilter) -> Select[UUID]:
+    return (
+        select(Alert.id)
+        .where(*build_alert_conditions(user, alert_filter), Alert.acknowledged_at.is_(None))
+        .order_by(Alert.recorded_at.desc())
     )
+
+
+def count_unacknowledged_alerts(session: Session, user: User, alert_filter: AlertFilter) -> int:
+    rows = select_unacknowledged_ids(user, alert_filter).limit(MAX_UNACKNOWLEDGED_COUNT)
     return session.scalars(select(func.count()).select_from(rows.subquery())).one()
 
 
@@ -56,6 +75,7 @@ def serialize_alert(alert: Alert) -> AlertRead:
         kind=alert.kind,
         severity=alert.severity,
         ts=alert.recorded_at,
+        raised_at=alert.raised_at,
         lat=alert.latitude,
         lon=alert.longitude,
         heading=alert.heading,

@@ -26,6 +26,7 @@ class CurrentUserRead(ApiModel):
     email: str
     role: Role
     notify_severities: list[Severity]
+    email_critical_alerts: bool
     operator_id: UUID | None
     workspace: WorkspaceRead
 

@@ -1,0 +1,12 @@
+from roadstead.database import open_session
+from roadstead.notifications.email_outbox import send_alert_emails
+from roadstead.task_queue import celery_app
+
+# Beat repeats the task, so a queued one that is this old is redundant.
+TASK_EXPIRY_S = 30
+
+
+@celery_app.task(expires=TASK_EXPIRY_S)
+def send_alert_emails_task() -> None:
+    with open_session() as session:
+        send_alert_emails(session)
