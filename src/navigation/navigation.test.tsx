@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -6,7 +7,6 @@ import { Button, Text } from '@/components/ui';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import { storedSession } from '@/services/session-store';
 import type { Role } from '@/types/api';
-import type { ScreenName, ScreenProps } from '@/types/navigation';
 import { buildCurrentUser, createMockSession } from '@dev/mock-api/data/sessions';
 import { http } from '@dev/mock-api/http';
 import { mockServer } from '@test/mock-server';
@@ -16,7 +16,8 @@ import { createTestServices } from '@test/services';
 import { ROUTES } from './routes';
 import { SCREENS } from './screens';
 
-function StubScreen({ route }: ScreenProps<ScreenName>) {
+function StubScreen() {
+  const route = useRoute();
   const openScreen = useOpenScreen();
   return (
     <>
