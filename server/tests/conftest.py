@@ -22,6 +22,7 @@ pytest_plugins = [
     "tests.fixtures.history",
     "tests.fixtures.mail",
     "tests.fixtures.tracker",
+    "tests.fixtures.trips",
 ]
 
 SERVER_DIRECTORY = Path(__file__).parents[1]

@@ -1,70 +1,135 @@
+from datetime import datetime, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy import Select, func, select, true
+from sqlalchemy.orm import Session, selectinload, undefer
 
-from roadstead.auth.permissions import Permission, has_permission
-from roadstead.auth.scopes import build_trip_scope
-from roadstead.errors import NotFoundError
-from roadstead.models import Trip, User
-from roadstead.pagination import Page, fetch_page
-from roadstead.schemas import Coordinate
-from roadstead.trips.schemas import TripQuery, TripRead
-from roadstead.vehicles.schemas import VehicleSummary
+from roadstead.auth.scopes import Condition, build_daily_total_scope, build_trip_scope
+from roadstead.clock import get_current_time
+from roadstead.errors import ConflictError, NotFoundError
+from roadstead.models import DailyTotal, Trip, User, Vehicle
+from roadstead.pagination import Page, PageQuery, fetch_page
+from roadstead.trips.schemas import TripFilter, TripQuery, TripRead, TripTotals, TripUpdate
+from roadstead.trips.serialization import serialize_trips
+from roadstead.websocket.publisher import Topic, publish_change
 
 
 def select_trips(user: User) -> Select[Trip]:
     return (
         select(Trip)
         .where(build_trip_scope(user))
-        .options(selectinload(Trip.vehicle), selectinload(Trip.operator))
+        .options(
+            undefer(Trip.day_totals),
+            selectinload(Trip.vehicle),
+            selectinload(Trip.operator),
+            selectinload(Trip.protected_by),
+        )
     )
 
 
-def get_trip(session: Session, user: User, trip_id: UUID) -> Trip:
-    trip = session.scalar(select_trips(user).where(Trip.id == trip_id))
+def get_trip(session: Session, user: User, trip_id: UUID, *, for_update: bool = False) -> Trip:
+    statement = select_trips(user).where(Trip.id == trip_id)
+    trip = session.scalar(statement.with_for_update(key_share=True) if for_update else statement)
     if trip is None:
         raise NotFoundError("trip", trip_id)
     return trip
 
 
 def find_running_trip(session: Session, user: User, vehicle_id: UUID) -> Trip | None:
-    statement = select_trips(user).where(Trip.vehicle_id == vehicle_id)
-    latest_trip = session.scalar(statement.order_by(Trip.started_at.desc()).limit(1))
-    return latest_trip if latest_trip and latest_trip.ended_at is None else None
+    latest_trip_id = (
+        select(Trip.id)
+        .where(Trip.vehicle_id == vehicle_id)
+        .order_by(Trip.started_at.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    return session.scalar(
+        select_trips(user).where(Trip.id == latest_trip_id, Trip.ended_at.is_(None))
+    )
 
 
 def list_trips(session: Session, user: User, query: TripQuery) -> Page[TripRead]:
-    statement = select_trips(user).where(*query.build_range_conditions(Trip.started_at))
+    statement = select_trips(user)
     if query.vehicle_id:
         statement = statement.where(Trip.vehicle_id == query.vehicle_id)
+    if query.start:
+        statement = statement.where(
+            (Trip.started_at >= query.start) | _match_trips_ending_after(query.start),
+            Trip.started_at >= _get_earliest_start(session, user, query.vehicle_id, query.start),
+        )
+    if query.end:
+        statement = statement.where(Trip.started_at < query.end)
     trips, next_cursor = fetch_page(
         session, statement, query, sort_key=[Trip.started_at, Trip.id], descending=True
     )
-    return Page(items=[serialize_trip(user, trip) for trip in trips], next_cursor=next_cursor)
+    return Page(items=serialize_trips(session, user, trips), next_cursor=next_cursor)
 
 
-def can_view_path(user: User, trip: Trip) -> bool:
-    return trip.protected_at is None or has_permission(user, Permission.VIEW_PROTECTED_TRIPS)
+def _match_trips_ending_after(time: datetime) -> Condition:
+    return func.coalesce(Trip.ended_at, get_current_time()) > time
 
 
-def serialize_trip(user: User, trip: Trip) -> TripRead:
-    outline = trip.outline if can_view_path(user, trip) else []
-    return TripRead(
-        id=trip.id,
-        vehicle_id=trip.vehicle_id,
-        vehicle=VehicleSummary.model_validate(trip.vehicle),
-        operator_name=trip.operator.name if trip.operator else None,
-        start=trip.started_at,
-        end=trip.ended_at,
-        start_pos=Coordinate(lat=trip.start_latitude, lon=trip.start_longitude),
-        end_pos=Coordinate(lat=trip.end_latitude, lon=trip.end_longitude),
-        start_address=trip.start_address,
-        end_address=trip.end_address,
-        distance_km=trip.distance_km,
-        duration_s=round(trip.duration_s),
-        idle_s=round(trip.idle_s),
-        max_speed_kmh=trip.max_speed_kmh,
-        protected=trip.protected_at is not None,
-        outline=[Coordinate(lat=lat, lon=lon) for lat, lon in outline],
+def _get_earliest_start(
+    session: Session, user: User, vehicle_id: UUID | None, time: datetime
+) -> datetime:
+    """Return the start of the oldest trip that is in progress at `time`, else `time`.
+
+    This bounds the index scan for overlapping trips, which would otherwise read all history.
+    """
+    preceding_trip = (
+        select(Trip.started_at, _match_trips_ending_after(time).label("is_in_progress"))
+        .where(Trip.vehicle_id == Vehicle.id, Trip.started_at < time)
+        .order_by(Trip.started_at.desc())
+        .limit(1)
+        .lateral()
     )
+    statement = (
+        select(func.min(preceding_trip.c.started_at))
+        .join_from(Vehicle, preceding_trip, true())
+        .where(Vehicle.workspace_id == user.workspace_id, preceding_trip.c.is_in_progress)
+    )
+    if vehicle_id:
+        statement = statement.where(Vehicle.id == vehicle_id)
+    return session.scalar(statement) or time
+
+
+def list_protected_trips(session: Session, user: User, query: PageQuery) -> Page[TripRead]:
+    statement = select_trips(user).where(Trip.protected_at.is_not(None))
+    trips, next_cursor = fetch_page(
+        session, statement, query, sort_key=[Trip.protected_at, Trip.id], descending=True
+    )
+    return Page(items=serialize_trips(session, user, trips), next_cursor=next_cursor)
+
+
+def get_trip_totals(session: Session, user: User, trip_filter: TripFilter) -> TripTotals:
+    timezone = ZoneInfo(user.workspace.timezone)
+    statement = select(
+        func.coalesce(func.sum(DailyTotal.trip_count), 0).label("trip_count"),
+        func.coalesce(func.sum(DailyTotal.distance_km), 0).label("distance_km"),
+        func.coalesce(func.sum(DailyTotal.driving_s), 0).label("driving_s"),
+        func.coalesce(func.sum(DailyTotal.idle_s), 0).label("idle_s"),
+    ).where(build_daily_total_scope(user))
+    if trip_filter.vehicle_id:
+        statement = statement.where(DailyTotal.vehicle_id == trip_filter.vehicle_id)
+    if trip_filter.start:
+        statement = statement.where(DailyTotal.day >= trip_filter.start.astimezone(timezone).date())
+    if trip_filter.end:
+        last_instant = trip_filter.end - timedelta.resolution
+        statement = statement.where(DailyTotal.day <= last_instant.astimezone(timezone).date())
+    return TripTotals.model_validate(session.execute(statement).one())
+
+
+def update_protection(session: Session, user: User, trip: Trip, request: TripUpdate) -> None:
+    """Protecting a trip again keeps its first user, time and reason."""
+    if request.protected == (trip.protected_at is not None):
+        return
+    if not request.protected:
+        trip.protected_at = trip.protected_by = trip.protection_reason = None
+    elif trip.ended_at is None:
+        raise ConflictError("trip_running", f"trip {trip.id} has not ended")
+    else:
+        trip.protected_at = get_current_time()
+        trip.protected_by = user
+        trip.protection_reason = request.reason or None
+    publish_change(session, user.workspace_id, Topic.ASSETS)
