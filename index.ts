@@ -7,8 +7,11 @@ import { createElement } from 'react';
 import { App } from '@/app';
 import { createYandexMapView } from '@/components/map/yandex/yandex-map-view';
 import type { AppServices } from '@/context/services';
+import { defineMissedAlertTask } from '@/missed-alert-task';
 import { getAppConfig } from '@/services/app-config';
 import { createBugsnagReporter } from '@/services/crash-reporter';
+import { createExpoNotificationService } from '@/services/notifications/expo-notification-service';
+import { systemPhotoPicker } from '@/services/photo-picker';
 
 const config = getAppConfig();
 
@@ -17,6 +20,9 @@ const services: AppServices = {
   crashReporter: createBugsnagReporter(config.bugsnagApiKey),
   MapView: createYandexMapView(config.yandexMapsApiKey),
   cacheStorage: SqliteStorage,
+  notifications: createExpoNotificationService(),
+  photoPicker: systemPhotoPicker,
 };
 
+defineMissedAlertTask(services);
 registerRootComponent(() => createElement(App, { services }));

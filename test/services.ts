@@ -1,6 +1,7 @@
 import type { AppServices } from '@/context/services';
 import type { CacheStorage } from '@/services/query-cache';
 import { MOCK_API_BASE_URL } from '@dev/mock-api/http';
+import { createFakeNotificationService } from '@dev/notifications/fake-notification-service';
 
 import { FakeMapView } from './fake-map-view';
 
@@ -18,6 +19,8 @@ export function createTestServices(): AppServices {
     apiBaseUrl: MOCK_API_BASE_URL,
     MapView: FakeMapView,
     cacheStorage: createMemoryStorage(),
+    notifications: createFakeNotificationService(),
+    photoPicker: { pickPhoto: jest.fn(async () => null) },
     crashReporter: { setUser: jest.fn(), reportError: jest.fn() },
   };
 }

@@ -1,6 +1,8 @@
 import { createContext } from 'react';
 
 import type { CrashReporter } from '@/services/crash-reporter';
+import type { NotificationService } from '@/services/notifications/notification-service';
+import type { PhotoPicker } from '@/services/photo-picker';
 import type { CacheStorage } from '@/services/query-cache';
 import type { MapViewComponent } from '@/types/map';
 
@@ -12,6 +14,8 @@ export interface AppServices {
   MapView: MapViewComponent;
   cacheStorage: CacheStorage;
   crashReporter: CrashReporter;
+  notifications: NotificationService;
+  photoPicker: PhotoPicker;
 }
 
 const ServicesContext = createContext<AppServices | null>(null);

@@ -2,6 +2,10 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useCurrentUser, useSession } from '@/context/session';
+import {
+  useAlertNotifications,
+  useNotificationRegistration,
+} from '@/hooks/use-alert-notifications';
 import { useSessionSync } from '@/hooks/use-session-sync';
 import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
 import type { RootStackParams, ScreenName } from '@/types/navigation';
@@ -16,6 +20,7 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 export function RootNavigator() {
   const { user } = useSession();
+  useNotificationRegistration();
   // Modal sheets render at this provider, so it sits inside every context that they use.
   return (
     <BottomSheetModalProvider>
@@ -35,6 +40,7 @@ function SignedOutStack() {
 function SignedInStack() {
   const user = useCurrentUser();
   useSessionSync();
+  useAlertNotifications();
 
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

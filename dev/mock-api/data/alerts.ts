@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
-import type { AlertRead, GeofenceSnapshot } from '@/types/api';
+import type { AlertDetail, AlertRead, GeofenceSnapshot } from '@/types/api';
 
 import { createMockStore } from '../store';
 
@@ -40,6 +40,21 @@ export function buildAlert(overrides: Partial<AlertRead> = {}): AlertRead {
     acknowledgedAt: null,
     acknowledgedBy: null,
     ...overrides,
+  };
+}
+
+export function buildAlertDetail(overrides: Partial<AlertDetail> = {}): AlertDetail {
+  const alert = buildAlert(overrides);
+  return {
+    operatorName: 'Dev Raman',
+    operatorContact: { id: 'operator-1', name: 'Dev Raman', phone: '+14165550107' },
+    acknowledgedByName: alert.acknowledgedAt && 'Maya Okafor',
+    playableTripId: alert.tripId,
+    trail: [
+      { lat: 43.6428, lon: -79.4075 },
+      { lat: 43.6412, lon: -79.4151 },
+    ],
+    ...alert,
   };
 }
 

@@ -13,6 +13,7 @@ from sqlalchemy.orm import Session
 from roadstead.clock import get_current_time
 from roadstead.enums import AlertKind, Severity
 from roadstead.models import Alert
+from roadstead.notifications.email_outbox import queue_alert_emails
 from roadstead.rules.alert_matching import StoredAlert, get_match_start, match_alerts
 from roadstead.rules.events import AlertEvent
 from roadstead.tracking.daily_totals import DailyIncrements
@@ -102,6 +103,7 @@ def store_alerts(
     execute_bulk(session, UPDATE_ALERT_PEAKS, peak_rows)
     for workspace_id, alert_ids in raised_ids.items():
         publish_change(session, workspace_id, Topic.RAISED_ALERTS, alert_ids)
+        queue_alert_emails(session, workspace_id, alert_ids)
 
 
 def _load_stored_alerts(

@@ -7,9 +7,10 @@ import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { AlertRead } from '@/types/api';
+import { formatAlertLocation, formatAlertTitle } from '@/utils/alert-text';
 import { joinDetails } from '@/utils/text';
 
-import { formatAlertLocation, formatAlertTitle, getAlertAppearance } from './alert-presentation';
+import { getAlertAppearance } from './alert-presentation';
 import { SeverityPill } from './severity-pill';
 
 function AlertStatus({ alert }: { alert: AlertRead }) {

@@ -34,9 +34,10 @@ export function PagedList<Item>({
   skeleton,
   empty,
   layout = 'cards',
+  onScroll,
   ...listProps
 }: PagedListProps<Item>) {
-  const { contentPaddingBottom, onScroll } = use(ScreenContext);
+  const { contentPaddingBottom, onScroll: onScreenScroll } = use(ScreenContext);
   const refreshControl = useRefreshControl(query.refetch);
 
   return (
@@ -60,7 +61,10 @@ export function PagedList<Item>({
       ItemSeparatorComponent={layout === 'cards' ? CardGap : undefined}
       onEndReached={() => fetchNextPage(query)}
       onEndReachedThreshold={1}
-      onScroll={onScroll}
+      onScroll={(event) => {
+        onScreenScroll?.(event);
+        onScroll?.(event);
+      }}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

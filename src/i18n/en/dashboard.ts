@@ -6,8 +6,7 @@ export const dashboard = {
   unacknowledged: {
     count_zero: 'Nothing needs attention',
     count_one: '{{count}} alert needs attention',
-    count_other: '{{count}} alerts need attention',
-    overflow: '{{maxCount}}+ alerts need attention',
+    count_other: '{{countLabel}} alerts need attention',
     pending: 'Not acknowledged yet',
     done: 'Every alert is acknowledged',
   },

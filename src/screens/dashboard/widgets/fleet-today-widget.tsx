@@ -2,8 +2,9 @@ import sum from 'lodash/sum';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SEVERITIES, SEVERITY_APPEARANCE } from '@/components/alerts/alert-presentation';
+import { SEVERITY_APPEARANCE } from '@/components/alerts/alert-presentation';
 import { Pill } from '@/components/ui';
+import { SEVERITIES } from '@/constants/severity';
 import { spacing } from '@/constants/theme';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { SeverityCounts } from '@/types/api';

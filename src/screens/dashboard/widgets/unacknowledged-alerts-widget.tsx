@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CardGroup, IconTile, ListRow } from '@/components/ui';
 import { useUnacknowledgedAlertCount } from '@/hooks/use-unacknowledged-alert-count';
 import { useOpenScreen } from '@/hooks/use-open-screen';
-
-/** The server stops counting just above this. */
-const MAX_EXACT_COUNT = 999;
+import { formatAlertCount } from '@/utils/alert-text';
 
 export function UnacknowledgedAlertsWidget() {
   const { t } = useTranslation();
@@ -13,10 +11,7 @@ export function UnacknowledgedAlertsWidget() {
   const count = useUnacknowledgedAlertCount();
   if (count === undefined) return null;
 
-  const title =
-    count > MAX_EXACT_COUNT
-      ? t('dashboard.unacknowledged.overflow', { maxCount: MAX_EXACT_COUNT })
-      : t('dashboard.unacknowledged.count', { count });
+  const title = t('dashboard.unacknowledged.count', { count, countLabel: formatAlertCount(count) });
 
   return (
     <CardGroup>

@@ -1,7 +1,7 @@
-import { createFormatters } from '@/utils/formatters';
 import { buildAlert } from '@dev/mock-api/data/alerts';
 
-import { formatAlertTitle } from './alert-presentation';
+import { formatAlertTitle } from './alert-text';
+import { createFormatters } from './formatters';
 
 it.each([
   [{ kind: 'enter' }, 'Entered Rail Yard'],

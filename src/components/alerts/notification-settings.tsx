@@ -1,0 +1,97 @@
+import xor from 'lodash/xor';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
+
+import {
+  Banner,
+  CardGroup,
+  IconTile,
+  ListRow,
+  SectionHeader,
+  showToast,
+  Switch,
+  Text,
+} from '@/components/ui';
+import { SEVERITIES } from '@/constants/severity';
+import { sizes, spacing } from '@/constants/theme';
+import { useCurrentUser, usePermission } from '@/context/session';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import {
+  useIsNotificationPermissionDenied,
+  useNotificationPreferences,
+} from '@/hooks/use-notification-preferences';
+import { getErrorMessage } from '@/utils/error-message';
+
+import { SEVERITY_APPEARANCE } from './alert-presentation';
+
+/** A section of the Settings screen. */
+export function NotificationSettings() {
+  const { t } = useTranslation();
+  const { email } = useCurrentUser();
+  const canMonitorAlerts = usePermission('monitor_alerts');
+  const isOffline = useIsOffline();
+  const isPermissionDenied = useIsNotificationPermissionDenied();
+  const { preferences, updatePreferences } = useNotificationPreferences((error) =>
+    showToast(getErrorMessage(error), 'error'),
+  );
+  if (!canMonitorAlerts) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('notifications.settings.title')} />
+      {isPermissionDenied && (
+        <Banner
+          icon="notifications-off-outline"
+          message={t('notifications.settings.denied')}
+          action={{
+            label: t('notifications.settings.openSystemSettings'),
+            onPress: () => void Linking.openSettings(),
+          }}
+        />
+      )}
+      <CardGroup>
+        {SEVERITIES.map((severity) => (
+          <ListRow
+            key={severity}
+            title={t(`notifications.severities.${severity}.name`)}
+            subtitle={t(`notifications.severities.${severity}.description`)}
+            subtitleLineCount={0}
+            left={<IconTile size={sizes.menuTile} {...SEVERITY_APPEARANCE[severity]} />}
+            right={
+              <Switch
+                label={t(`notifications.severities.${severity}.name`)}
+                value={preferences.notifySeverities.includes(severity)}
+                disabled={isOffline}
+                onValueChange={() =>
+                  updatePreferences({
+                    notifySeverities: xor(preferences.notifySeverities, [severity]),
+                  })
+                }
+              />
+            }
+          />
+        ))}
+        <ListRow
+          title={t('notifications.settings.email')}
+          subtitle={email}
+          left={<IconTile size={sizes.menuTile} icon="mail" />}
+          right={
+            <Switch
+              label={t('notifications.settings.email')}
+              value={preferences.emailCriticalAlerts}
+              disabled={isOffline}
+              onValueChange={(emailCriticalAlerts) => updatePreferences({ emailCriticalAlerts })}
+            />
+          }
+        />
+      </CardGroup>
+      <Text variant="caption" style={styles.note}>
+        {t('notifications.settings.delayNote')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.xs },
+});

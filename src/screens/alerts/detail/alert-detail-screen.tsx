@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MapDetailPanel } from '@/components/map/map-detail-panel';
+import {
+  BackButton,
+  EmptyState,
+  FocusedStatusBar,
+  QueryState,
+  Skeleton,
+  SkeletonRow,
+} from '@/components/ui';
+import { radii, sizes, spacing } from '@/constants/theme';
+import { useAlert, useListedAlert } from '@/hooks/use-alerts';
+import { makeStyles } from '@/hooks/use-app-theme';
+import type { ScreenProps } from '@/types/navigation';
+import { ApiError } from '@/utils/api-error';
+
+import { AlertActions } from './alert-actions';
+import { AlertMap } from './alert-map';
+import { AlertSummary, HEADING_HEIGHT } from './alert-summary';
+
+const SUMMARY_SKELETON_HEIGHT = 200;
+
+export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const [panelHeight, setPanelHeight] = useState(0);
+  const query = useAlert(route.params.alertId);
+  const listedAlert = useListedAlert(route.params.alertId);
+  const isNotFound = query.error instanceof ApiError && query.error.code === 'not_found';
+  const alert = query.data ?? listedAlert;
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar />
+      {alert && !isNotFound && (
+        <AlertMap alert={alert} trail={query.data?.trail} padding={{ top, bottom: panelHeight }} />
+      )}
+      <View style={[styles.backButton, { top }]}>
+        <BackButton variant="floating" />
+      </View>
+      <MapDetailPanel collapsedContentHeight={HEADING_HEIGHT} onHeightChange={setPanelHeight}>
+        {isNotFound ? (
+          <EmptyState
+            compact
+            icon="notifications-off-outline"
+            title={t('alertDetail.notFound.title')}
+            message={t('alertDetail.notFound.message')}
+          />
+        ) : (
+          <QueryState
+            compact
+            query={query}
+            header={alert && <AlertSummary alert={alert} />}
+            skeleton={<DetailSkeleton hasSummary={!alert} />}
+          >
+            {(detail) => <AlertActions alert={detail} />}
+          </QueryState>
+        )}
+      </MapDetailPanel>
+    </View>
+  );
+}
+
+function DetailSkeleton({ hasSummary }: { hasSummary: boolean }) {
+  return (
+    <>
+      {hasSummary && <SkeletonRow tileSize={HEADING_HEIGHT} />}
+      {hasSummary && <Skeleton height={SUMMARY_SKELETON_HEIGHT} radius={radii.control} />}
+      <Skeleton height={sizes.control} radius={radii.control} />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ mapColors }) => ({
+  screen: { flex: 1, backgroundColor: mapColors.land },
+  backButton: { position: 'absolute', left: spacing.lg, marginTop: spacing.xs },
+}));
