@@ -8,6 +8,7 @@ from roadstead.api import build_api
 from roadstead.body_limit import BodyLimitMiddleware
 from roadstead.config import get_settings
 from roadstead.error_handlers import register_error_handlers
+from roadstead.garbage_collection import configure_garbage_collector
 from roadstead.logs import configure_logging
 
 
@@ -25,4 +26,5 @@ def create_app() -> FastAPI:
             allow_methods=["*"],
             allow_headers=["*"],
         )
+    configure_garbage_collector()
     return app
