@@ -1,13 +1,47 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { usePermission } from '@/context/session';
-import { listGeofences } from '@/services/endpoints/geofences';
+import {
+  createGeofence,
+  deleteGeofence,
+  listGeofences,
+  updateGeofence,
+} from '@/services/endpoints/geofences';
+import type { GeofenceCreate } from '@/types/api';
 
-export function useGeofences() {
+import { useInvalidateResources } from './use-invalidate-resources';
+
+export function useGeofences({ refetchIntervalMs }: { refetchIntervalMs?: number } = {}) {
   return useQuery({
     queryKey: ['geofences'],
     queryFn: ({ signal }) => listGeofences(signal),
     enabled: usePermission('view_geofences'),
+    refetchInterval: refetchIntervalMs,
     meta: { resources: ['geofences'] },
+  });
+}
+
+/** Creates a geofence if `geofenceId` is undefined. */
+export function useSaveGeofence(geofenceId: string | undefined) {
+  return useMutation({
+    mutationFn: (request: GeofenceCreate) =>
+      geofenceId ? updateGeofence(geofenceId, request) : createGeofence(request),
+    onSuccess: useInvalidateResources('geofences'),
+  });
+}
+
+export function useSetGeofenceActive() {
+  return useMutation({
+    mutationFn: ({ id, active }: { id: string; active: boolean }) => updateGeofence(id, { active }),
+    // Mutations in one scope run in order, so the last of several quick taps wins.
+    scope: { id: 'setGeofenceActive' },
+    onSuccess: useInvalidateResources('geofences'),
+  });
+}
+
+export function useDeleteGeofence() {
+  return useMutation({
+    mutationFn: deleteGeofence,
+    onSuccess: useInvalidateResources('geofences'),
   });
 }

@@ -4,8 +4,8 @@ import type { DistanceUnit } from '@/types/api';
 import { formatMeasurement, formatNumber, type Measurement } from './numbers';
 
 const METRES_PER_KM = 1000;
-const KM_PER_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 1.609344 };
-const METRES_PER_SHORT_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 0.3048 };
+export const KM_PER_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 1.609344 };
+export const METRES_PER_SHORT_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 0.3048 };
 const MAX_SHORT_LENGTH = 999;
 const MIN_INTEGER_DISTANCE = 100;
 

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/use-is-offline';
 
-import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
+import { FormStatus } from './form-status';
 import { Screen, type ScreenProps } from './screen';
 import { FOOTER_HEIGHT } from './screen-footer';
 
@@ -18,13 +17,11 @@ interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
 }
 
 export function FormScreen({ submit, error, children, ...screenProps }: FormScreenProps) {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
 
   const footer = (
     <>
-      {isOffline && <Banner icon="cloud-offline-outline" message={t('ui.offline.form')} />}
-      {error && !isOffline ? <Banner tone="red" message={error} /> : null}
+      <FormStatus error={error} />
       <Button {...submit} disabled={isOffline || submit.disabled} />
     </>
   );

@@ -1,5 +1,5 @@
 import { apiClient } from '@/services/api-client';
-import type { GeofenceRead, PageGeofenceRead } from '@/types/api';
+import type { GeofenceCreate, GeofenceRead, GeofenceUpdate, PageGeofenceRead } from '@/types/api';
 
 const MAX_PAGE_SIZE = 500;
 
@@ -9,4 +9,20 @@ export async function listGeofences(signal: AbortSignal, cursor?: string): Promi
   const response = await apiClient.get<PageGeofenceRead>('/geofences', { params, signal });
   const { items, nextCursor } = response.data;
   return nextCursor ? [...items, ...(await listGeofences(signal, nextCursor))] : items;
+}
+
+function getGeofencePath(geofenceId: string): string {
+  return `/geofences/${encodeURIComponent(geofenceId)}`;
+}
+
+export async function createGeofence(request: GeofenceCreate): Promise<void> {
+  await apiClient.post('/geofences', request);
+}
+
+export async function updateGeofence(geofenceId: string, request: GeofenceUpdate): Promise<void> {
+  await apiClient.patch(getGeofencePath(geofenceId), request);
+}
+
+export async function deleteGeofence(geofenceId: string): Promise<void> {
+  await apiClient.delete(getGeofencePath(geofenceId));
 }

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Field, Icon, PressableScale, Text, type IconName } from '@/components/ui';
+import { GEOFENCE_TYPE_TONES, GEOFENCE_TYPES } from '@/constants/geofence-type';
+import { radii, spacing } from '@/constants/theme';
+import { makeStyles } from '@/hooks/use-app-theme';
+import type { GeofenceType } from '@/types/api';
+
+const TYPE_ICONS: Record<GeofenceType, IconName> = {
+  allowed: 'checkmark-circle-outline',
+  restricted: 'ban-outline',
+  speed: 'speedometer-outline',
+  alert: 'notifications-outline',
+};
+
+interface TypeSelectorProps {
+  value: GeofenceType;
+  onChange: (type: GeofenceType) => void;
+}
+
+export function TypeSelector({ value, onChange }: TypeSelectorProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t('geofenceEditor.type');
+
+  return (
+    <Field label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.row}>
+        {GEOFENCE_TYPES.map((type) => (
+          <PressableScale
+            key={type}
+            role="radio"
+            aria-checked={type === value}
+            style={[styles.option, type === value && styles.selectedOption]}
+            onPress={() => onChange(type)}
+          >
+            <Icon name={TYPE_ICONS[type]} tone={GEOFENCE_TYPE_TONES[type]} size={22} />
+            <Text variant="pill" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`geofenceEditor.types.${type}`)}
+            </Text>
+          </PressableScale>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  selectedOption: { borderColor: colors.brand, backgroundColor: colors.brandContainer },
+}));
