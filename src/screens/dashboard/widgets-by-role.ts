@@ -4,10 +4,12 @@ import type { Role } from '@/types/api';
 
 import { ActiveVehiclesWidget } from './widgets/active-vehicles-widget';
 import { AssignedVehiclesWidget } from './widgets/assigned-vehicles-widget';
+import { DocumentsDueWidget } from './widgets/documents-due-widget';
 import { FleetTodayWidget } from './widgets/fleet-today-widget';
 import { LatestEventsWidget } from './widgets/latest-events-widget';
 import { OperatorTodayWidget } from './widgets/operator-today-widget';
 import { OwnVehicleWidget } from './widgets/own-vehicle-widget';
+import { ProtectedTripsWidget } from './widgets/protected-trips-widget';
 import { UnacknowledgedAlertsWidget } from './widgets/unacknowledged-alerts-widget';
 import { VehiclesWidget } from './widgets/vehicles-widget';
 import { WeeklyDistanceWidget } from './widgets/weekly-distance-widget';
@@ -18,6 +20,7 @@ const MANAGER_WIDGETS = [
   FleetTodayWidget,
   VehiclesWidget,
   LatestEventsWidget,
+  DocumentsDueWidget,
 ];
 
 /** In display order. */
@@ -32,5 +35,5 @@ export const WIDGETS_BY_ROLE: Record<Role, ComponentType<WidgetProps>[]> = {
   ],
   operator: [OwnVehicleWidget, OperatorTodayWidget, LatestEventsWidget],
   custodian: [AssignedVehiclesWidget, LatestEventsWidget],
-  inspector: [WeeklyDistanceWidget],
+  inspector: [DocumentsDueWidget, WeeklyDistanceWidget, ProtectedTripsWidget],
 };

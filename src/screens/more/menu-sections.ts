@@ -5,6 +5,8 @@ import type { Tone } from '@/constants/theme';
 import type { more } from '@/i18n/en/more';
 import type { Permission } from '@/types/api';
 
+import { ExpiredDocumentsPill } from './expired-documents-pill';
+
 export interface MenuItem {
   screen: keyof typeof more.items;
   icon: IconName;
@@ -32,7 +34,12 @@ export const MENU_SECTIONS: { name: keyof typeof more.sections; items: MenuItem[
     name: 'review',
     items: [
       { screen: 'Behavior', icon: 'speedometer-outline', permission: 'view_behavior' },
-      { screen: 'Compliance', icon: 'document-text-outline', permission: 'view_compliance' },
+      {
+        screen: 'Compliance',
+        icon: 'document-text-outline',
+        permission: 'view_compliance',
+        Badge: ExpiredDocumentsPill,
+      },
       { screen: 'Reports', icon: 'bar-chart-outline', permission: 'view_reports' },
     ],
   },

@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { buildStatusFigures } from '@/components/compliance/status-figures';
+import { Card, Figure, PressableScale } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { makeStyles } from '@/hooks/use-app-theme';
+import type { ComplianceStatus, ComplianceSummary } from '@/types/api';
+import { joinDetails } from '@/utils/text';
+
+interface StatusCountsProps {
+  summary: ComplianceSummary;
+  selectedStatus: ComplianceStatus | null;
+  /** Receives null when the selected status is pressed again. */
+  onChange: (status: ComplianceStatus | null) => void;
+}
+
+export function StatusCounts({ summary, selectedStatus, onChange }: StatusCountsProps) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.row}>
+      {buildStatusFigures(summary).map(({ status, ...figure }) => (
+        <PressableScale
+          key={status}
+          aria-label={joinDetails(figure.label, figure.value)}
+          aria-selected={status === selectedStatus}
+          style={styles.button}
+          onPress={() => onChange(status === selectedStatus ? null : status)}
+        >
+          <Card style={[styles.card, status === selectedStatus && styles.selectedCard]}>
+            <Figure size="medium" {...figure} />
+          </Card>
+        </PressableScale>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+  card: {
+    paddingVertical: 11,
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
+  selectedCard: { borderColor: colors.brand },
+}));
