@@ -19,7 +19,7 @@ export const ROUTES: RouteDefinition[] = [
   { name: 'LiveMap', path: 'map', parse: { focusSearch: (value) => value === 'true' } },
   { name: 'More', path: 'more' },
   { name: 'Trips', path: 'trips', permission: 'view_trips' },
-  { name: 'TripPlayback', path: 'trips/:tripId', permission: 'view_trips' },
+  { name: 'TripPlayback', path: 'trips/:tripId' },
   { name: 'ProtectedTrips', path: 'protected-trips', permission: 'view_protected_trips' },
   { name: 'Alerts', path: 'alerts', permission: 'monitor_alerts' },
   { name: 'AlertDetail', path: 'alerts/:alertId' },

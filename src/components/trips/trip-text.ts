@@ -1,0 +1,45 @@
+import { i18n } from '@/i18n';
+import type { TripRead } from '@/types/api';
+import type { Formatters } from '@/utils/formatters';
+import { joinDetails } from '@/utils/text';
+
+/** An address is "Street, District" or "Street". */
+export function splitAddress(address: string): { street: string; district: string } {
+  const [street, district = street] = address.split(', ');
+  return { street, district };
+}
+
+/** "12:41 – 13:02", or "12:41 – now" while the trip runs. */
+export function formatTripTimes({ start, end }: TripRead, formatters: Formatters): string {
+  if (end) return formatters.formatTimeRange(start, end);
+  return i18n.t('format.range', { start: formatters.formatTime(start), end: i18n.t('format.now') });
+}
+
+/** "Port Lands to The Annex". Within one district it names the streets. */
+export function formatTripTitle(trip: TripRead, formatters: Formatters): string {
+  if (!trip.startAddress) return formatTripTimes(trip, formatters);
+  const start = splitAddress(trip.startAddress);
+  const end = splitAddress(trip.endAddress ?? trip.startAddress);
+  if (start.district !== end.district) {
+    return i18n.t('trips.route.between', { start: start.district, end: end.district });
+  }
+  if (start.street !== end.street) {
+    return i18n.t('trips.route.between', { start: start.street, end: end.street });
+  }
+  return i18n.t('trips.route.from', { start: trip.startAddress });
+}
+
+/** "Van 07 · Dev Raman · Fri 8 Jan". */
+export function formatTripSubtitle(trip: TripRead, formatters: Formatters): string {
+  const day = formatters.formatDayLabel(formatters.getDay(trip.start));
+  return joinDetails(trip.vehicle.name, trip.operatorName, day);
+}
+
+/** "7.4 km · 21 min · max 97 km/h". */
+export function formatTripFigures(trip: TripRead, formatters: Formatters): string {
+  return joinDetails(
+    formatters.formatDistance(trip.distanceKm),
+    formatters.formatDuration(trip.durationS),
+    i18n.t('trips.maxSpeed', { speed: formatters.formatSpeed(trip.maxSpeedKmh) }),
+  );
+}

@@ -1,0 +1,102 @@
+export const trips = {
+  title: 'Trips',
+  allVehicles: 'All vehicles',
+  oneVehicle: 'One vehicle',
+  ownTrips: 'Trips you drove',
+  chooseDate: 'Choose a date',
+  vehicleFilter: 'Vehicle: {{name}}',
+  totals: { trips_one: 'Trip', trips_other: 'Trips', driving: 'Driving', idle: 'Idle' },
+  timeline: 'Driving and idle periods over 24 hours',
+  figures: { distance: 'Distance', duration: 'Duration', topSpeed: 'Top speed' },
+  route: { between: '{{start}} to {{end}}', from: 'From {{start}}' },
+  running: 'In progress',
+  runningEnd: 'Still on the road',
+  protected: 'Protected',
+  alertCount_one: '{{count}} alert',
+  alertCount_other: '{{count}} alerts',
+  maxSpeed: 'max {{speed}}',
+  startedOnEarlierDay: 'Started {{day}}',
+  endedOnLaterDay: 'Ended {{day}}',
+  distanceOnDay: '{{distance}} on this day',
+  stop: {
+    parked: 'Parked {{duration}}',
+    parkedAt: 'Parked {{duration}} at {{street}}',
+    relocated: '{{duration}} between trips',
+  },
+  window: {
+    title: 'Time window',
+    filter: 'Time window: {{range}}',
+    heading: 'Between {{start}} and {{end}}',
+    allDay: 'All day',
+    start: 'From',
+    end: 'To',
+    presets: { night: 'Night', morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
+    invalidTime: 'Enter a time such as 9:30 or 1730.',
+    invalidOrder: 'Enter a time after the start.',
+  },
+  empty: {
+    title: 'No trips for this date',
+    message: 'A trip shows here as soon as a vehicle starts one.',
+    windowTitle: 'No trips in this time window',
+    showAllDay: 'Show the whole day',
+  },
+} as const;
+
+export const playback = {
+  title: 'Trip details',
+  play: 'Play',
+  pause: 'Pause',
+  rate: '{{rate}}×',
+  rateLabel: 'Playback speed',
+  scrubber: 'Playback position',
+  fitRoute: 'Show the whole route',
+  segments: 'Segments',
+  averageSpeed: 'Average {{speed}}',
+  legend: {
+    label: 'Speed bands in {{unit}}: {{bands}}',
+    below: '<{{max}}',
+    between: '{{min}}–{{max}}',
+    above: '{{min}}+',
+  },
+  markers: { start: 'Start', startBadge: 'A', stop: 'Stop', stopBadge: 'B' },
+  locked: {
+    title: 'This trip is protected',
+    message: 'Only managers and inspectors can see its route and play it back.',
+  },
+  notFound: {
+    title: "This trip isn't available",
+    currentOnly: 'Your role shows a trip only while it is in progress.',
+  },
+} as const;
+
+export const protectedTrips = {
+  title: 'Protected Trips',
+  subtitle: 'Never deleted automatically',
+  protectedBy: 'Protected by {{name}}',
+  noReason: 'No reason given',
+  recent: 'Recent protected trips',
+  seeAll: 'See all protected trips',
+  empty: {
+    title: 'No protected trips yet',
+    managerMessage: 'Open a finished trip and tap the shield to keep it as evidence.',
+    message: 'Trips that a manager protects are kept here.',
+    action: 'Browse trips',
+  },
+  protect: {
+    action: 'Protect trip',
+    title: 'Protect this trip?',
+    message:
+      "It won't be deleted automatically, and only managers and inspectors can play it back.",
+    reason: 'Reason (optional)',
+    reasonPlaceholder: 'Insurance claim, customer dispute…',
+    reasonHint: 'Up to {{maxLength}} characters',
+    done: 'Trip protected',
+  },
+  unprotect: {
+    action: 'Remove protection',
+    title: 'Remove protection?',
+    message:
+      'Dispatchers and its operator can play this trip again. If it is older than the retention period, it will be deleted within a day.',
+    done: 'Protection removed',
+  },
+} as const;

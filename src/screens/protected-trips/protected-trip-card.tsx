@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { ProtectionNote } from '@/components/trips/protection-note';
+import { RouteOutline } from '@/components/trips/route-outline';
+import { formatTripTitle } from '@/components/trips/trip-text';
+import { Card, Icon, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenScreen } from '@/hooks/use-open-screen';
+import type { TripRead } from '@/types/api';
+import { joinDetails } from '@/utils/text';
+
+export function ProtectedTripCard({ trip }: { trip: TripRead }) {
+  const formatters = useFormatters();
+  const openScreen = useOpenScreen();
+  const { formatDateTime, formatDistance } = formatters;
+
+  return (
+    <Card style={styles.card} onPress={() => openScreen('TripPlayback', { tripId: trip.id })}>
+      <View style={styles.summary}>
+        <RouteOutline trip={trip} size={64} />
+        <View style={styles.text}>
+          <Text variant="rowTitle" numberOfLines={1}>
+            {formatTripTitle(trip, formatters)}
+          </Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {joinDetails(trip.vehicle.name, trip.operatorName)}
+          </Text>
+          <Text variant="secondary">
+            {joinDetails(formatDateTime(trip.start), formatDistance(trip.distanceKm))}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="iconMuted" />
+      </View>
+      <Divider bold />
+      {trip.protection && <ProtectionNote protection={trip.protection} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 2 },
+});
