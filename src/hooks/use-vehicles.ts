@@ -1,26 +1,52 @@
-import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
-import { getVehicle, listVehicles, type VehicleQuery } from '@/services/endpoints/vehicles';
+import {
+  createVehicle,
+  deleteVehiclePhoto,
+  getVehicle,
+  listVehicles,
+  updateVehicle,
+  uploadVehiclePhoto,
+  type VehicleQuery,
+} from '@/services/endpoints/vehicles';
+import type { PickedPhoto } from '@/services/photo-picker';
+import type { VehicleRead } from '@/types/api';
 
-import { cursorPaging, selectItems } from './cursor-paging';
+import { buildAssetListQuery, type AssetListOptions } from './asset-list-query';
+import { useInvalidateResources } from './use-invalidate-resources';
+import { useListedItem } from './use-listed-item';
+
+export function buildVehicleListQuery(filter: VehicleQuery) {
+  return buildAssetListQuery('vehicles', listVehicles, filter);
+}
 
 /** `data` holds the vehicles of all loaded pages. */
-export function useVehicles(filter: VehicleQuery, { enabled = true } = {}) {
-  return useInfiniteQuery({
-    queryKey: ['vehicles', filter],
-    queryFn: ({ pageParam, signal }) => listVehicles({ ...filter, cursor: pageParam }, signal),
-    ...cursorPaging,
-    select: selectItems,
-    placeholderData: keepPreviousData,
-    enabled,
-    meta: { resources: ['assets'], persist: !filter.search },
-  });
+export function useVehicles(filter: VehicleQuery, options?: AssetListOptions) {
+  return useInfiniteQuery({ ...buildVehicleListQuery(filter), ...options });
 }
 
 export function useVehicle(vehicleId: string | undefined) {
   return useQuery({
     queryKey: ['vehicle', vehicleId],
     queryFn: vehicleId ? ({ signal }) => getVehicle(vehicleId, signal) : skipToken,
+    ...useListedItem<VehicleRead>('vehicles', vehicleId),
     meta: { resources: ['assets'] },
+  });
+}
+
+export function useCreateVehicle() {
+  return useMutation({ mutationFn: createVehicle, onSuccess: useInvalidateResources('assets') });
+}
+
+export function useUpdateVehicle() {
+  return useMutation({ mutationFn: updateVehicle, onSuccess: useInvalidateResources('assets') });
+}
+
+/** A null `photo` removes the vehicle's photo. */
+export function useSetVehiclePhoto() {
+  return useMutation({
+    mutationFn: ({ id, photo }: { id: string; photo: PickedPhoto | null }) =>
+      photo ? uploadVehiclePhoto(id, photo) : deleteVehiclePhoto(id),
+    onSuccess: useInvalidateResources('assets'),
   });
 }

@@ -21,7 +21,8 @@ export type ScreenParams = {
   VehicleProfile: { vehicleId: string };
   VehicleForm: { vehicleId?: string } | undefined;
   DeviceProfile: { deviceId: string };
-  DeviceForm: { deviceId?: string } | undefined;
+  /** `vehicleId` preselects the vehicle of a new device. */
+  DeviceForm: { deviceId?: string; vehicleId?: string } | undefined;
   OperatorProfile: { operatorId: string };
   OperatorForm: { operatorId?: string } | undefined;
   Commands: { vehicleId: string };

@@ -13,3 +13,9 @@ export function getFieldErrorMessage({ field, code }: FieldError): string {
   const keys = [`fieldErrors.${code}_${field}`, `fieldErrors.${code}`];
   return i18n.t(keys, { defaultValue: i18n.t('fieldErrors.unknown') });
 }
+
+/** For a request without a form: prefers the first field error to the general message. */
+export function getSpecificErrorMessage(error: unknown): string {
+  const fieldError = error instanceof ApiError ? error.fieldErrors.at(0) : undefined;
+  return fieldError ? getFieldErrorMessage(fieldError) : getErrorMessage(error);
+}

@@ -75,11 +75,11 @@ function buildIdleTruck(): VehicleRead {
   });
 }
 
-function buildUntrackedPickup(): VehicleRead {
+export function buildUntrackedVehicle(
+  identity: Pick<VehicleRead, 'id' | 'name' | 'plate'>,
+): VehicleRead {
   return buildVehicle({
-    id: 'vehicle-3',
-    name: 'Pickup 03',
-    plate: 'CPLM 930',
+    ...identity,
     status: 'offline',
     deviceId: null,
     device: null,
@@ -92,5 +92,5 @@ function buildUntrackedPickup(): VehicleRead {
 export const mockVehicles = createMockStore(() => [
   buildVehicle(),
   buildIdleTruck(),
-  buildUntrackedPickup(),
+  buildUntrackedVehicle({ id: 'vehicle-3', name: 'Pickup 03', plate: 'CPLM 930' }),
 ]);

@@ -1,19 +1,65 @@
-import { mockVehicles } from '../data/vehicles';
+import { assignMockDevice } from '../data/devices';
+import { mockOperators } from '../data/operators';
+import { buildUntrackedVehicle, mockVehicles } from '../data/vehicles';
 import { buildErrorResponse, http } from '../http';
+import { matchesFilter, matchesSearch } from '../search';
+
+function findVehicle(vehicleId: string) {
+  return mockVehicles.value.find(({ id }) => id === vehicleId);
+}
+
+function findOperator(operatorId: string | null) {
+  return mockOperators.value.find(({ id }) => id === operatorId) ?? null;
+}
 
 export const vehicleHandlers = [
   http.get('/vehicles', ({ query, response }) => {
-    const searchText = query.get('search')?.toLowerCase() ?? '';
-    const items = mockVehicles.value.filter(({ name, plate }) =>
-      `${name} ${plate}`.toLowerCase().includes(searchText),
+    const items = mockVehicles.value.filter(
+      (vehicle) =>
+        matchesSearch(query.get('search'), vehicle.name, vehicle.plate) &&
+        matchesFilter(query.get('status'), vehicle.status) &&
+        matchesFilter(query.get('archived') ?? 'false', vehicle.archived) &&
+        matchesFilter(query.get('hasOperator'), vehicle.operatorId !== null) &&
+        matchesFilter(query.get('hasDevice'), vehicle.deviceId !== null),
     );
     return response(200).json({ items, nextCursor: null });
   }),
 
+  http.post('/vehicles', async ({ request, response }) => {
+    const id = `vehicle-${mockVehicles.value.length + 1}`;
+    const vehicle = buildUntrackedVehicle({ ...(await request.json()), id });
+    mockVehicles.value.push(vehicle);
+    return response(201).json(vehicle);
+  }),
+
   http.get('/vehicles/{vehicle_id}', ({ params, response }) => {
-    const vehicle = mockVehicles.value.find(({ id }) => id === params.vehicle_id);
-    return vehicle
-      ? response(200).json(vehicle)
-      : response.untyped(buildErrorResponse(404, 'not_found'));
+    const vehicle = findVehicle(params.vehicle_id);
+    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    return response(200).json(vehicle);
+  }),
+
+  http.patch('/vehicles/{vehicle_id}', async ({ params, request, response }) => {
+    const vehicle = findVehicle(params.vehicle_id);
+    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const { deviceId, ...changes } = await request.json();
+    if (deviceId !== undefined) assignMockDevice(vehicle.id, deviceId);
+    Object.assign(vehicle, changes);
+    vehicle.operator = findOperator(vehicle.operatorId);
+    vehicle.custodian = findOperator(vehicle.custodianId);
+    return response(200).json(vehicle);
+  }),
+
+  // The mock stores no images, so the vehicle keeps its placeholder.
+  http.put('/vehicles/{vehicle_id}/photo', ({ params, response }) => {
+    const vehicle = findVehicle(params.vehicle_id);
+    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    return response(200).json(vehicle);
+  }),
+
+  http.delete('/vehicles/{vehicle_id}/photo', ({ params, response }) => {
+    const vehicle = findVehicle(params.vehicle_id);
+    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    vehicle.photoUrl = null;
+    return response(200).json(vehicle);
   }),
 ];

@@ -5,6 +5,7 @@ import { QueryState, RoundButton, Screen, ScrollContent } from '@/components/ui'
 import { useCurrentUser, usePermission } from '@/context/session';
 import { useDashboard } from '@/hooks/use-dashboard';
 import { useOpenScreen } from '@/hooks/use-open-screen';
+import { usePrefetchAssetLists } from '@/hooks/use-prefetch-asset-lists';
 
 import { DashboardSkeleton } from './dashboard-skeleton';
 import { Greeting } from './greeting';
@@ -17,6 +18,7 @@ export function DashboardScreen() {
   const openScreen = useOpenScreen();
   const queryClient = useQueryClient();
   const query = useDashboard();
+  usePrefetchAssetLists();
 
   // Some widgets have queries of their own.
   const refetchWidgets = () => queryClient.refetchQueries({ type: 'active' });

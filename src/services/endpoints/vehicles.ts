@@ -1,5 +1,14 @@
 import { apiClient } from '@/services/api-client';
-import type { operations, PageVehicleRead, VehicleRead } from '@/types/api';
+import type { PickedPhoto } from '@/services/photo-picker';
+import type {
+  operations,
+  PageVehicleRead,
+  VehicleCreate,
+  VehicleRead,
+  VehicleUpdate,
+} from '@/types/api';
+
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 export type VehicleQuery = NonNullable<operations['list_vehicles']['parameters']['query']>;
 
@@ -14,4 +23,29 @@ export async function listVehicles(
 export async function getVehicle(vehicleId: string, signal: AbortSignal): Promise<VehicleRead> {
   const response = await apiClient.get<VehicleRead>(`/vehicles/${vehicleId}`, { signal });
   return response.data;
+}
+
+export async function createVehicle(request: VehicleCreate): Promise<VehicleRead> {
+  const response = await apiClient.post<VehicleRead>('/vehicles', request);
+  return response.data;
+}
+
+export async function updateVehicle({
+  id,
+  ...request
+}: VehicleUpdate & { id: string }): Promise<VehicleRead> {
+  const response = await apiClient.patch<VehicleRead>(`/vehicles/${id}`, request);
+  return response.data;
+}
+
+export async function uploadVehiclePhoto(vehicleId: string, photo: PickedPhoto): Promise<void> {
+  await apiClient.putForm(
+    `/vehicles/${vehicleId}/photo`,
+    { photo },
+    { timeout: UPLOAD_TIMEOUT_MS },
+  );
+}
+
+export async function deleteVehiclePhoto(vehicleId: string): Promise<void> {
+  await apiClient.delete(`/vehicles/${vehicleId}/photo`);
 }

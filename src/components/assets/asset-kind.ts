@@ -1,0 +1,2 @@
+/** Also the i18n key of each kind's texts. */
+export type AssetKind = 'vehicles' | 'devices' | 'operators';

@@ -1,0 +1,42 @@
+import { ActivityIndicator } from 'react-native-paper';
+
+import { IconTile, ListRow, type IconName } from '@/components/ui';
+import { usePermission } from '@/context/session';
+import { useIsOffline } from '@/hooks/use-is-offline';
+
+interface AssignRowProps {
+  label: string;
+  subtitle?: string;
+  /** What a role that may not edit sees instead. */
+  readOnly: { label: string; icon: IconName };
+  isPending: boolean;
+  onPress: () => void;
+}
+
+/** The row of an empty assignment. */
+export function AssignRow({ label, subtitle, readOnly, isPending, onPress }: AssignRowProps) {
+  const canEdit = usePermission('edit_assets');
+  const isOffline = useIsOffline();
+  const subtitleProps = { subtitle, subtitleLineCount: 2 };
+
+  if (!canEdit) {
+    return (
+      <ListRow
+        title={readOnly.label}
+        {...subtitleProps}
+        left={<IconTile icon={readOnly.icon} tone="grey" />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={label}
+      titleTone="brand"
+      {...subtitleProps}
+      left={<IconTile icon="add" />}
+      right={isPending && <ActivityIndicator />}
+      disabled={isOffline || isPending}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import type { OperatorRole } from '@/types/api';
+
+export const OPERATOR_ROLES = ['operator', 'custodian', 'inspector'] satisfies OperatorRole[];

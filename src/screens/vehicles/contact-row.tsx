@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { OperatorSlot } from '@/components/assets/use-operator-assignment';
+import { useCallOperator } from '@/components/operators/use-call-operator';
+import { Avatar, IconButton, ListRow } from '@/components/ui';
+import { sizes, spacing } from '@/constants/theme';
+import { useOpenScreen } from '@/hooks/use-open-screen';
+import type { OperatorContact } from '@/types/api';
+
+export function ContactRow({ contact, slot }: { contact: OperatorContact; slot: OperatorSlot }) {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const callOperator = useCallOperator();
+  return (
+    <View style={styles.row}>
+      <ListRow
+        title={contact.name}
+        subtitle={t(`vehicles.${slot}`)}
+        left={<Avatar name={contact.name} />}
+        hasChevron={false}
+        onPress={() => openScreen('OperatorProfile', { operatorId: contact.id })}
+        style={styles.contact}
+      />
+      <IconButton
+        icon="call-outline"
+        label={t('operators.callLabel', { name: contact.name })}
+        size={sizes.touchTarget}
+        onPress={() => callOperator(contact)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  contact: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { ArchiveButton } from '@/components/assets/archive-button';
+import { AssetProfile } from '@/components/assets/asset-profile';
+import { EngineLockWarning } from '@/components/assets/engine-lock-warning';
+import { VehicleDocumentsSection } from '@/components/compliance/vehicle-documents-section';
+import { Banner } from '@/components/ui';
+import { useOpenScreen } from '@/hooks/use-open-screen';
+import { useUpdateVehicle, useVehicle } from '@/hooks/use-vehicles';
+import type { ScreenProps } from '@/types/navigation';
+
+import { AssignmentSection } from './assignment-section';
+import { ShortcutRow } from './shortcut-row';
+import { StatusCard } from './status-card';
+
+export function VehicleProfileScreen({ route }: ScreenProps<'VehicleProfile'>) {
+  const { t } = useTranslation();
+  const { vehicleId } = route.params;
+  const openScreen = useOpenScreen();
+  const query = useVehicle(vehicleId);
+  const updateVehicle = useUpdateVehicle();
+
+  return (
+    <AssetProfile
+      kind="vehicles"
+      query={query}
+      title={query.data?.name}
+      subtitle={query.data?.plate}
+      summaryHeight={240}
+      onEdit={() => openScreen('VehicleForm', { vehicleId })}
+    >
+      {(vehicle) => (
+        <>
+          {vehicle.engineLocked && (
+            <Banner tone="red" icon="lock-closed" message={t('snapshot.engineLocked')} />
+          )}
+          <StatusCard storedVehicle={vehicle} />
+          <ShortcutRow vehicle={vehicle} />
+          {!vehicle.archived && <AssignmentSection vehicle={vehicle} />}
+          <VehicleDocumentsSection vehicle={vehicle} />
+          <ArchiveButton
+            kind="vehicles"
+            name={vehicle.name}
+            isArchived={vehicle.archived}
+            setArchived={(archived) => updateVehicle.mutateAsync({ id: vehicleId, archived })}
+            warning={<EngineLockWarning vehicleId={vehicleId} />}
+          />
+        </>
+      )}
+    </AssetProfile>
+  );
+}
