@@ -38,7 +38,7 @@ export interface CameraUpdate extends MapCamera {
 
 export type MarkerIcon =
   | { kind: 'vehicle'; color: string; heading: number; hasHalo?: boolean }
-  | { kind: 'cluster'; count: number }
+  | { kind: 'cluster'; text: string }
   | { kind: 'badge'; color: string; text: string }
   | { kind: 'handle'; color: string; isFilled?: boolean };
 

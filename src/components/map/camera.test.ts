@@ -35,8 +35,8 @@ describe('resolveCamera', () => {
 
     const viewport = { ...resolveCamera({ coordinates }, SIZE, SHEET_PADDING), ...SIZE };
 
-    expect(projectToScreen(coordinates[0], viewport).y).toBeCloseTo(144);
-    expect(projectToScreen(coordinates[1], viewport).y).toBeCloseTo(356);
+    expect(projectToScreen(coordinates[0], viewport).y).toBeCloseTo(140);
+    expect(projectToScreen(coordinates[1], viewport).y).toBeCloseTo(360);
   });
 
   it.each([

@@ -13,7 +13,7 @@ export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 19;
 const DEFAULT_MAX_FIT_ZOOM = 16;
 /** Space around fitted coordinates for their markers and labels. */
-const FIT_MARGIN = 44;
+const FIT_MARGIN = 40;
 const MIN_FIT_EXTENT = 48;
 const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 0 }, zoom: 2 };
 

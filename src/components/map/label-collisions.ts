@@ -4,7 +4,7 @@ import { projectToScreen } from './projection';
 
 const LABEL_CENTER_OFFSET = 30;
 /** Minimum distances from a label's center, for a label of typical width. */
-const ICON_CLEARANCE = { x: 36, y: 20 };
+const ICON_CLEARANCE = { x: 44, y: 22 };
 const LABEL_CLEARANCE = { x: 62, y: 20 };
 
 /** Removes each label that another marker's icon or an earlier label would cover. */

@@ -6,7 +6,7 @@ import { MapPanel, SheetContent } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
 const HANDLE_HEIGHT = 29;
-const MAX_HEIGHT_RATIO = 0.66;
+const DEFAULT_MIN_MAP_RATIO = 0.34;
 const COLLAPSED_INDEX = 0;
 const EXPANDED_INDEX = 1;
 
@@ -14,6 +14,8 @@ interface MapDetailPanelProps {
   children: ReactNode;
   /** The part of `children` that stays visible when the user drags the panel down. */
   collapsedContentHeight: number;
+  /** The height of map that stays visible above the panel. Defaults to a third of the window. */
+  minMapHeight?: number;
   /** Receives the height that covers the map, for the map's bottom padding. */
   onHeightChange: (height: number) => void;
 }
@@ -22,11 +24,13 @@ interface MapDetailPanelProps {
 export function MapDetailPanel({
   children,
   collapsedContentHeight,
+  minMapHeight,
   onHeightChange,
 }: MapDetailPanelProps): ReactElement {
   const [contentHeight, setContentHeight] = useState(0);
   const [index, setIndex] = useState(EXPANDED_INDEX);
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const windowHeight = useWindowDimensions().height;
+  const maxHeight = windowHeight - (minMapHeight ?? windowHeight * DEFAULT_MIN_MAP_RATIO);
   const frameHeight = HANDLE_HEIGHT + Math.max(useSafeAreaInsets().bottom, spacing.xl);
   const collapsedHeight = frameHeight + collapsedContentHeight;
   const height =

@@ -7,6 +7,7 @@ export const liveMap = {
   hideGeofences: 'Hide geofences',
   marker: '{{name}}, {{status}}',
   cluster: 'Group of {{count}} vehicles',
+  largeCluster: '{{total}}+',
   vehicleCount_one: '{{total}} vehicle',
   vehicleCount_other: '{{total}} vehicles',
   clusterCount_one: '{{total}} vehicle here',

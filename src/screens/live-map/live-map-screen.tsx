@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
@@ -10,7 +10,7 @@ import type { MapViewport } from '@/types/map';
 import type { ScreenProps } from '@/types/navigation';
 
 import { FleetHeader, useFleetHeaderHeight } from './fleet-header';
-import { MapButtons } from './map-buttons';
+import { MAP_BUTTONS_PADDING, MapButtons } from './map-buttons';
 import { SnapshotHeader } from './snapshot/snapshot-header';
 import { SnapshotPanel } from './snapshot/snapshot-panel';
 import { useFleetFilter } from './use-fleet-filter';
@@ -40,7 +40,12 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
   const fleetMarkers = useFleetMarkers(filter.positions, selection.position, viewport);
   const geofenceLayer = useGeofenceLayer();
   const polylines = useTrailPolylines(selection.query.data?.trail, selection.position);
-  const fleetPadding = { top: headerHeight, right: 0, bottom: COLLAPSED_LIST_HEIGHT, left: 0 };
+  const fleetPadding = {
+    top: headerHeight,
+    right: MAP_BUTTONS_PADDING,
+    bottom: COLLAPSED_LIST_HEIGHT,
+    left: 0,
+  };
 
   const openSnapshot = useLatestCallback((id: string) => {
     if (viewport) fleetCamera.saveViewport(viewport, fleetPadding);
@@ -79,6 +84,7 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
         markers={fleetMarkers.markers}
         polylines={polylines}
         {...geofenceLayer.overlays}
+        onPress={() => Keyboard.dismiss()}
         onMarkerPress={selection.position ? followCamera.resumeFollowing : handleMarkerPress}
         onGestureStart={followCamera.stopFollowing}
         onViewportChange={setViewport}

@@ -6,6 +6,9 @@ import { spacing } from '@/constants/theme';
 
 import type { GeofenceLayer } from './use-live-overlays';
 
+/** With the camera's own margin, this keeps a fitted marker's center clear of the buttons. */
+export const MAP_BUTTONS_PADDING = 24;
+
 interface MapButtonsProps {
   geofenceLayer: GeofenceLayer;
   onFitAll: () => void;

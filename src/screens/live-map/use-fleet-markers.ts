@@ -10,6 +10,7 @@ import type { LatestPosition } from '@/types/api';
 import type { MapMarker, MapViewport } from '@/types/map';
 
 const MAX_MARKER_COUNT = 150;
+const CLUSTER_COUNT_STEP = 100;
 /** Each animated marker renders on every frame, and below this zoom a move is a few points. */
 const MIN_ANIMATED_ZOOM = 13;
 const MAX_ANIMATED_MARKER_COUNT = 30;
@@ -70,11 +71,17 @@ function createVehicleMarker(
   };
 }
 
+/** A large cluster's exact count changes every second, and each new text needs a new bitmap. */
+function formatClusterCount(count: number): string {
+  if (count < CLUSTER_COUNT_STEP) return String(count);
+  return i18n.t('liveMap.largeCluster', { total: count - (count % CLUSTER_COUNT_STEP) });
+}
+
 function createClusterMarker({ coordinate, count, firstItem }: Cluster<LatestPosition>): MapMarker {
   return {
     id: `cluster-${firstItem.vehicleId}`,
     coordinate,
-    icon: { kind: 'cluster', count },
+    icon: { kind: 'cluster', text: formatClusterCount(count) },
     accessibilityLabel: i18n.t('liveMap.cluster', { count }),
   };
 }

@@ -1,27 +1,11 @@
-import sortBy from 'lodash/sortBy';
 import { useMemo, useState } from 'react';
 
 import { getPaddedCamera, type CameraTarget } from '@/components/map/camera';
+import { getFleetTarget, STREET_ZOOM } from '@/components/map/fleet-target';
 import type { LatestPosition } from '@/types/api';
 import type { Coordinate, MapPadding, MapViewport } from '@/types/map';
 
-const STREET_ZOOM = 14;
 const WORLD_TARGET: CameraTarget = { coordinates: [] };
-
-const MAX_FULLY_FITTED_COUNT = 12;
-const FITTED_RATIO = 0.7;
-
-/** A few distant vehicles would zoom the first view out until all others form one cluster. */
-function omitOutliers(coordinates: Coordinate[]): Coordinate[] {
-  if (coordinates.length <= MAX_FULLY_FITTED_COUNT) return coordinates;
-  const medianIndex = Math.floor(coordinates.length / 2);
-  const medianLat = sortBy(coordinates, 'lat')[medianIndex].lat;
-  const medianLon = sortBy(coordinates, 'lon')[medianIndex].lon;
-  const sorted = sortBy(coordinates, ({ lat, lon }) =>
-    Math.hypot(lat - medianLat, lon - medianLon),
-  );
-  return sorted.slice(0, Math.ceil(sorted.length * FITTED_RATIO));
-}
 
 /** The first positions are fitted once. After that only the user moves this target. */
 export function useFleetCamera(positions: LatestPosition[] | undefined) {
@@ -36,7 +20,7 @@ export function useFleetCamera(positions: LatestPosition[] | undefined) {
     setTarget(getPaddedCamera(viewport, padding));
   }
 
-  if (target === null && positions) fitCoordinates(omitOutliers(positions));
+  if (target === null && positions?.length) setTarget(getFleetTarget(positions));
 
   return { target: target ?? (positions ? WORLD_TARGET : null), fitCoordinates, saveViewport };
 }

@@ -1,8 +1,8 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
 
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useIsTabScreen } from '@/hooks/use-is-tab-screen';
 import { useVehicleSnapshot } from '@/hooks/use-positions';
 import { ApiError } from '@/utils/api-error';
@@ -22,25 +22,16 @@ export function useVehicleSelection(
   const [isPushedSnapshot] = useState(!isTabScreen && vehicleId !== undefined);
   const query = useVehicleSnapshot(vehicleId);
 
-  const clearSelection = useCallback(() => {
+  function clearSelection(): void {
     if (isPushedSnapshot) navigation.goBack();
     else navigation.setParams({ vehicleId: undefined });
-  }, [isPushedSnapshot, navigation]);
+  }
 
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: vehicleId ? 'none' : 'flex' } });
   }, [navigation, vehicleId]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!vehicleId) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        clearSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [vehicleId, clearSelection]),
-  );
+  useHardwareBack(vehicleId !== undefined, clearSelection);
 
   const isNotFound = query.error instanceof ApiError && query.error.status === 404;
 

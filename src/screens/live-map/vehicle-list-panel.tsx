@@ -21,6 +21,7 @@ import { applyOpacity, spacing } from '@/constants/theme';
 import { usePermission } from '@/context/session';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import { useSocketStatus } from '@/hooks/use-socket';
 import type { LatestPosition } from '@/types/api';
@@ -55,13 +56,16 @@ export function VehicleListPanel({
   // The error and empty states do not fit the collapsed panel.
   const hasMessage = query.data ? filter.positions.length === 0 : query.errorUpdateCount > 0;
 
+  useHardwareBack(snapIndex !== LIST_SNAP_INDEXES.collapsed, () =>
+    onSnapIndexChange(LIST_SNAP_INDEXES.collapsed),
+  );
+
   return (
     <>
       <MapPanel
         index={hasMessage ? Math.max(snapIndex, LIST_SNAP_INDEXES.half) : snapIndex}
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
-        animateOnMount={false}
         topInset={topInset}
         onChange={hasMessage ? undefined : onSnapIndexChange}
       >
@@ -161,8 +165,14 @@ function EmptyFleet() {
 
 const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: spacing.xl },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: 2,
+    paddingBottom: spacing.sm,
+  },
   title: { flex: 1, fontSize: 17 },
   // Rows fade out before they pass behind the tab bar's raised button.
-  fade: { position: 'absolute', bottom: 0, width: '100%', height: 38, pointerEvents: 'none' },
+  fade: { position: 'absolute', bottom: -1, width: '100%', height: 38, pointerEvents: 'none' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ListRow, Text } from '@/components/ui';
 import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
 import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
+import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { LatestPosition } from '@/types/api';
 
@@ -38,5 +39,5 @@ export const VehicleRow = memo(function VehicleRow({ position, onSelect }: Vehic
 });
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10 },
+  row: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
 });

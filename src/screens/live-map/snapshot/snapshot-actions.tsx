@@ -8,12 +8,15 @@ import { usePermission } from '@/context/session';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { VehicleRead } from '@/types/api';
 
+import { useIsNarrowScreen } from './use-is-narrow-screen';
+
 export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const callOperator = useCallOperator();
   const canViewTrips = usePermission('view_trips');
   const canSendCommands = usePermission('request_status');
+  const hasIcons = !useIsNarrowScreen();
 
   return (
     <View style={styles.row}>
@@ -21,7 +24,7 @@ export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
         <Button
           compact
           variant="tonal"
-          icon="trail-sign-outline"
+          icon={hasIcons ? 'trail-sign-outline' : undefined}
           label={t('snapshot.actions.trips')}
           style={styles.button}
           onPress={() => openScreen('Trips', { vehicleId: vehicle.id })}
@@ -31,7 +34,7 @@ export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
         <Button
           compact
           variant="tonal"
-          icon="key-outline"
+          icon={hasIcons ? 'key-outline' : undefined}
           label={t('snapshot.actions.commands')}
           style={styles.button}
           onPress={() => openScreen('Commands', { vehicleId: vehicle.id })}
@@ -39,7 +42,7 @@ export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
       )}
       <Button
         compact
-        icon="call"
+        icon={hasIcons ? 'call' : undefined}
         label={t('snapshot.actions.call')}
         style={styles.callButton}
         onPress={() => callOperator(vehicle.operator)}

@@ -11,6 +11,7 @@ import { MotionCard } from './motion-card';
 import { SnapshotActions } from './snapshot-actions';
 import { PHOTO_HEIGHT, VehicleSummary } from './vehicle-summary';
 
+const MIN_MAP_HEIGHT = 128;
 const TRIP_CARD_HEIGHT = 98;
 
 interface SnapshotPanelProps {
@@ -22,7 +23,11 @@ export function SnapshotPanel({ selection, onHeightChange }: SnapshotPanelProps)
   const { t } = useTranslation();
 
   return (
-    <MapDetailPanel collapsedContentHeight={PHOTO_HEIGHT} onHeightChange={onHeightChange}>
+    <MapDetailPanel
+      collapsedContentHeight={PHOTO_HEIGHT}
+      minMapHeight={MIN_MAP_HEIGHT}
+      onHeightChange={onHeightChange}
+    >
       {selection.isNotFound ? (
         <EmptyState
           compact

@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 
 import type { Role, VehicleRead } from '@/types/api';
 import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/data/vehicles';
@@ -126,6 +126,18 @@ describe('map', () => {
   });
 });
 
+it("closes on Android's back button", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderScreen('LiveMap');
+  await pressButton('Van 07, Online');
+
+  await act(async () =>
+    addEventListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
+  );
+
+  expect(screen.getByText('2 vehicles')).toBeOnTheScreen();
+});
+
 describe('actions', () => {
   it.each<[Role, string[]]>([
     ['dispatcher', ['Trips', 'Commands', 'Call']],
@@ -139,6 +151,18 @@ describe('actions', () => {
     );
 
     expect(actions).toEqual(expectedActions);
+  });
+
+  it.each([
+    ['Trips', 'Trips', { vehicleId: 'vehicle-1' }],
+    ['Commands', 'Commands', { vehicleId: 'vehicle-1' }],
+    ['TripPlayback', /Current trip/, { tripId: 'trip-running' }],
+  ])('opens the %s screen', async (name, buttonName, params) => {
+    const { navigation } = await renderSnapshot();
+
+    await pressButton(buttonName);
+
+    expect(navigation.getCurrentRoute()).toMatchObject({ name, params });
   });
 
   it('copies the address', async () => {

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +11,10 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import type { LatestPosition } from '@/types/api';
 
+import { useIsNarrowScreen } from './use-is-narrow-screen';
+
 const PHOTO_WIDTH = 88;
+const NARROW_PHOTO_WIDTH = 66;
 export const PHOTO_HEIGHT = 68;
 
 interface VehicleSummaryProps {
@@ -20,9 +24,12 @@ interface VehicleSummaryProps {
 
 export function VehicleSummary({ vehicle, position }: VehicleSummaryProps) {
   const { t } = useTranslation();
+  const photoWidth = useIsNarrowScreen() ? NARROW_PHOTO_WIDTH : PHOTO_WIDTH;
+  const photoHeight = (PHOTO_HEIGHT * photoWidth) / PHOTO_WIDTH;
+
   return (
     <View style={styles.row}>
-      <VehiclePhoto photoUrl={vehicle.photoUrl} width={PHOTO_WIDTH} height={PHOTO_HEIGHT} />
+      <VehiclePhoto photoUrl={vehicle.photoUrl} width={photoWidth} height={photoHeight} />
       <View style={styles.identity}>
         <Text role="heading" variant="title" numberOfLines={1} style={styles.name}>
           {vehicle.name}
@@ -43,12 +50,15 @@ function StatusWithDuration({ position }: { position: LatestPosition }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const durationS = Math.max(useNow() - Date.parse(position.statusSince), 0) / 1000;
+  // Whole hours keep the caption as narrow as the pill.
+  const roundedDurationS =
+    durationS < secondsInHour ? durationS : durationS - (durationS % secondsInHour);
 
   return (
     <View accessible style={styles.status}>
       <VehicleStatusPill status={position.status} />
       <Text variant="caption" tabular>
-        {t('snapshot.statusDuration', { duration: formatDuration(durationS) })}
+        {t('snapshot.statusDuration', { duration: formatDuration(roundedDurationS) })}
       </Text>
     </View>
   );
