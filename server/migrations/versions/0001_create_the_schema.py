@@ -218,6 +218,30 @@ def upgrade() -> None:
     )
     op.create_index("ix_operators_name", "operators", ["workspace_id", "name", "id"], unique=False)
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("utilisation", "activity", name="reporttype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("last_day", sa.Date(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_reports_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_reports_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "created_by_id", "type", "first_day", "last_day", name=op.f("uq_reports_created_by_id")
+        ),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -762,6 +786,7 @@ def downgrade() -> None:
     op.drop_table("vehicles")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_table("reports")
     op.drop_index("ix_operators_name", table_name="operators")
     op.drop_table("operators")
     op.drop_index(op.f("ix_users_workspace_id"), table_name="users")

@@ -9,6 +9,7 @@ from roadstead.models.device import Device
 from roadstead.models.geofence import Geofence
 from roadstead.models.operator import Operator
 from roadstead.models.position import OutboxEntry, Position
+from roadstead.models.report import Report
 from roadstead.models.trip import Trip
 from roadstead.models.user import User, UserSession
 from roadstead.models.vehicle import Vehicle, VehiclePhoto
@@ -28,6 +29,7 @@ __all__ = [
     "Operator",
     "OutboxEntry",
     "Position",
+    "Report",
     "StreetSegment",
     "Trip",
     "User",
