@@ -146,12 +146,24 @@ def upgrade() -> None:
     )
     op.create_index("uq_geofences_name", "geofences", ["workspace_id", "name_key"], unique=True)
     op.create_table(
+        "sso_providers",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("client_secret", sa.Text(), nullable=True),
+        sa.Column("email_domains", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_sso_providers_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", name=op.f("pk_sso_providers")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column(
             "role",
             sa.Enum(
@@ -791,6 +803,7 @@ def downgrade() -> None:
     op.drop_table("operators")
     op.drop_index(op.f("ix_users_workspace_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("sso_providers")
     op.drop_index("uq_geofences_name", table_name="geofences")
     op.drop_table("geofences")
     op.drop_table("workspaces")

@@ -10,6 +10,7 @@ from roadstead.models.geofence import Geofence
 from roadstead.models.operator import Operator
 from roadstead.models.position import OutboxEntry, Position
 from roadstead.models.report import Report
+from roadstead.models.sso_provider import SsoProvider
 from roadstead.models.trip import Trip
 from roadstead.models.user import User, UserSession
 from roadstead.models.vehicle import Vehicle, VehiclePhoto
@@ -30,6 +31,7 @@ __all__ = [
     "OutboxEntry",
     "Position",
     "Report",
+    "SsoProvider",
     "StreetSegment",
     "Trip",
     "User",

@@ -19,7 +19,8 @@ class User(Base):
     name: Mapped[str]
     # Stored in lower case.
     email: Mapped[str] = mapped_column(unique=True)
-    password_hash: Mapped[str]
+    # Null for a user who has single sign-on only.
+    password_hash: Mapped[str | None]
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(default=True)
     notify_severities: Mapped[list[Severity]] = mapped_column(
@@ -33,6 +34,10 @@ class User(Base):
     @property
     def operator_id(self) -> UUID | None:
         return self.operator.id if self.operator else None
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
 
 
 class UserSession(Base):
