@@ -646,7 +646,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("acknowledged_at IS NULL"),
     )
-    op.create_index("ix_alerts_vehicle_time", "alerts", ["vehicle_id", "recorded_at"], unique=False)
+    op.create_index(
+        "ix_alerts_vehicle_time",
+        "alerts",
+        ["vehicle_id", "recorded_at"],
+        unique=False,
+        postgresql_include=["id", "raised_at", "acknowledged_at", "severity"],
+    )
     op.create_index(
         "ix_alerts_workspace_time", "alerts", ["workspace_id", "recorded_at", "id"], unique=False
     )
@@ -754,7 +760,11 @@ def downgrade() -> None:
     op.drop_index("ix_commands_device_id", table_name="commands")
     op.drop_table("commands")
     op.drop_index("ix_alerts_workspace_time", table_name="alerts")
-    op.drop_index("ix_alerts_vehicle_time", table_name="alerts")
+    op.drop_index(
+        "ix_alerts_vehicle_time",
+        table_name="alerts",
+        postgresql_include=["id", "raised_at", "acknowledged_at", "severity"],
+    )
     op.drop_index(
         "ix_alerts_unacknowledged",
         table_name="alerts",

@@ -20,7 +20,13 @@ class Alert(Base):
         Index("ix_alerts_workspace_time", "workspace_id", "recorded_at", "id"),
         Index("ix_alerts_severity_time", "workspace_id", "severity", "recorded_at"),
         Index("ix_alerts_raised_time", "workspace_id", "raised_at"),
-        Index("ix_alerts_vehicle_time", "vehicle_id", "recorded_at"),
+        # Covers every list filter, so a custodian's alerts are sorted without reading their rows.
+        Index(
+            "ix_alerts_vehicle_time",
+            "vehicle_id",
+            "recorded_at",
+            postgresql_include=["id", "raised_at", "acknowledged_at", "severity"],
+        ),
         Index("ix_alerts_operator_time", "operator_id", "recorded_at"),
         Index(
             "ix_alerts_unacknowledged",
