@@ -1,0 +1,26 @@
+import { getData } from './support/api';
+import { expect, test } from './support/fixtures';
+
+test('a manager renews an expired document', async ({
+  page,
+  api,
+  tracker: { vehicle },
+  signIn,
+}) => {
+  await getData(
+    api.POST('/compliance', {
+      body: { vehicleId: vehicle.id, kind: 'insurance', expiresOn: '2020-01-01' },
+    }),
+  );
+  await signIn('manager');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Compliance' }).click();
+
+  await page.getByRole('button', { name: `${vehicle.name} · 1 Jan 2020` }).click();
+  await page.getByRole('button', { name: '1 year' }).click();
+  await page.getByRole('button', { name: 'Renew' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await page.goto(`/vehicles/${vehicle.id}`);
+  await expect(page.getByRole('button', { name: 'Insurance Expires' })).toContainText('Valid');
+});
