@@ -31,7 +31,8 @@ import { VehicleRow } from './vehicle-row';
 
 export const COLLAPSED_LIST_HEIGHT = 146;
 export const LIST_SNAP_INDEXES = { collapsed: 0, half: 1, expanded: 2 };
-const SNAP_POINTS = [COLLAPSED_LIST_HEIGHT, '60%', '100%'];
+// Not 100%: the library ignores an initial position of 0 and leaves the sheet off the screen.
+const SNAP_POINTS = [COLLAPSED_LIST_HEIGHT, '60%', '99%'];
 const SKELETON_ROW_COUNT = 6;
 const CONNECTION_TONES = { connected: 'green', connecting: 'amber', disconnected: 'grey' } as const;
 
@@ -66,6 +67,7 @@ export function VehicleListPanel({
         index={hasMessage ? Math.max(snapIndex, LIST_SNAP_INDEXES.half) : snapIndex}
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
+        animateOnMount={false}
         topInset={topInset}
         onChange={hasMessage ? undefined : onSnapIndexChange}
       >
