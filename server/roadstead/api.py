@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from roadstead.alerts.router import router as alerts_router
 from roadstead.assets.router import router as assets_router
 from roadstead.auth.router import router as auth_router
+from roadstead.behavior.router import router as behavior_router
 from roadstead.commands.router import router as commands_router
 from roadstead.compliance.router import router as compliance_router
 from roadstead.dashboard.router import router as dashboard_router
@@ -19,7 +20,10 @@ from roadstead.notifications.router import router as notifications_router
 from roadstead.operators.router import router as operators_router
 from roadstead.photos.router import router as photos_router
 from roadstead.positions.router import router as positions_router
+from roadstead.reports.router import router as reports_router
+from roadstead.sso.router import router as sso_router
 from roadstead.trips.router import router as trips_router
+from roadstead.users.router import router as users_router
 from roadstead.vehicles.router import router as vehicles_router
 from roadstead.websocket.router import router as websocket_router
 
@@ -27,6 +31,8 @@ ROUTERS = [
     # Routes are matched in order, and these take by far the most requests.
     ingest_router,
     auth_router,
+    sso_router,
+    users_router,
     commands_router,
     health_router,
     dashboard_router,
@@ -38,6 +44,8 @@ ROUTERS = [
     operators_router,
     geofences_router,
     compliance_router,
+    behavior_router,
+    reports_router,
     trips_router,
     alerts_router,
     notifications_router,

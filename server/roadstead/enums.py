@@ -119,3 +119,8 @@ class RejectionReason(StrEnum):
     BEFORE_UNASSIGNMENT = auto()
     DEVICE_UNASSIGNED = auto()
     MALFORMED = auto()
+
+
+class ReportType(StrEnum):
+    UTILISATION = auto()
+    ACTIVITY = auto()

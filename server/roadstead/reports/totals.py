@@ -1,0 +1,90 @@
+"""A report's totals and chart, and the conditions that its rows share with them."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.orm import Session
+
+from roadstead.auth.scopes import Condition
+from roadstead.clock import get_current_time
+from roadstead.day_range import DayRange
+from roadstead.models import DailyTotal, Report, Vehicle
+from roadstead.reports.schemas import ReportMeasures, ReportPeriod, ReportTotals
+
+TRIP_COUNT = func.coalesce(func.sum(DailyTotal.trip_count), 0).label("trip_count")
+DISTANCE_KM = func.coalesce(func.sum(DailyTotal.distance_km), 0).label("distance_km")
+DRIVING_S = func.coalesce(func.sum(DailyTotal.driving_s), 0).label("driving_s")
+IDLE_S = func.coalesce(func.sum(DailyTotal.idle_s), 0).label("idle_s")
+ALERT_COUNT = func.coalesce(func.sum(DailyTotal.alert_count), 0).label("alert_count")
+MEASURES = (TRIP_COUNT, DISTANCE_KM, DRIVING_S, IDLE_S, ALERT_COUNT)
+
+
+def get_day_range(report: Report) -> DayRange:
+    return DayRange(report.first_day, report.last_day)
+
+
+def match_daily_totals(report: Report) -> Condition:
+    is_in_workspace = DailyTotal.workspace_id == report.workspace_id
+    return is_in_workspace & get_day_range(report).match_daily_totals()
+
+
+def match_vehicles(report: Report) -> Condition:
+    """An archived vehicle belongs only to the reports in whose range it has history."""
+    has_history = (
+        exists()
+        .where(DailyTotal.vehicle_id == Vehicle.id, get_day_range(report).match_daily_totals())
+        .correlate(Vehicle)
+    )
+    return (Vehicle.workspace_id == report.workspace_id) & (~Vehicle.archived | has_history)
+
+
+def get_elapsed_s(report: Report) -> float:
+    start, end = get_day_range(report).get_bounds(report.workspace.timezone)
+    return max((min(end, get_current_time()) - start).total_seconds(), 0)
+
+
+def get_utilisation_percent(engine_on_s: float, available_s: float) -> float:
+    # A tracker whose clock runs ahead can report more time than has elapsed.
+    return min(100 * engine_on_s / available_s, 100) if available_s else 0
+
+
+def list_chart_periods(session: Session, report: Report) -> list[ReportPeriod]:
+    rows = session.execute(
+        select(DailyTotal.day, *MEASURES).where(match_daily_totals(report)).group_by(DailyTotal.day)
+    )
+    measures_by_day = {row.day: ReportMeasures.model_validate(row) for row in rows}
+    periods = []
+    for period in get_day_range(report).list_chart_periods():
+        measures = _sum_measures(
+            [measures_by_day[day] for day in period.list_days() if day in measures_by_day]
+        )
+        periods.append(
+            ReportPeriod(**dict(measures), first_day=period.first_day, last_day=period.last_day)
+        )
+    return periods
+
+
+def get_totals(session: Session, report: Report, periods: Sequence[ReportPeriod]) -> ReportTotals:
+    measures = _sum_measures(periods)
+    vehicle_count = session.scalars(
+        select(func.count()).select_from(Vehicle).where(match_vehicles(report))
+    ).one()
+    elapsed_s = get_elapsed_s(report)
+    return ReportTotals(
+        **dict(measures),
+        vehicle_count=vehicle_count,
+        elapsed_s=elapsed_s,
+        utilisation_percent=get_utilisation_percent(
+            measures.driving_s + measures.idle_s, elapsed_s * vehicle_count
+        ),
+    )
+
+
+def _sum_measures(parts: Sequence[ReportMeasures]) -> ReportMeasures:
+    return ReportMeasures(
+        trip_count=sum(part.trip_count for part in parts),
+        distance_km=sum(part.distance_km for part in parts),
+        driving_s=sum(part.driving_s for part in parts),
+        idle_s=sum(part.idle_s for part in parts),
+        alert_count=sum(part.alert_count for part in parts),
+    )

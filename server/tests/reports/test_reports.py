@@ -1,0 +1,194 @@
+from datetime import UTC, datetime
+
+import pytest
+
+pytestmark = pytest.mark.time_machine(datetime(2027, 4, 1, 10, tzinfo=UTC), tick=False)
+
+
+def list_values(rows, field):
+    return [row[field] for row in rows]
+
+
+def test_utilisation_is_engine_time_over_elapsed_time(
+    create_report, create_daily_total, create_vehicle
+):
+    create_daily_total(create_vehicle(name="Used"), driving_s=36_000, idle_s=7200)
+    create_vehicle(name="Unused")
+
+    report = create_report()
+
+    assert list_values(report["rows"], "utilisationPercent") == [0, 25]
+    assert report["totals"]["utilisationPercent"] == 12.5
+
+
+@pytest.mark.parametrize(
+    ("start", "end", "expected_hours"),
+    [
+        pytest.param("2027-03-28T00:00+01:00", "2027-03-29T00:00+02:00", 23, id="DST start"),
+        pytest.param("2026-10-25T00:00+02:00", "2026-10-26T00:00+01:00", 25, id="DST end"),
+        pytest.param("2027-04-01T00:00+02:00", "2027-04-02T00:00+02:00", 12, id="today"),
+        pytest.param("2027-04-02T00:00+02:00", "2027-04-03T00:00+02:00", 0, id="future"),
+    ],
+)
+def test_elapsed_time_follows_the_local_clock(create_report, vehicle, start, end, expected_hours):
+    assert create_report(start=start, end=end)["totals"]["elapsedS"] == expected_hours * 3600
+
+
+def test_days_used_counts_each_day_with_a_trip_once(
+    create_report, create_daily_total, create_operator, vehicle
+):
+    create_daily_total(vehicle, "2027-01-07", trip_count=0, first_start_at=None, alert_count=1)
+    create_daily_total(vehicle, "2027-01-08")
+    create_daily_total(vehicle, "2027-01-08", operator_id=create_operator().id)
+
+    assert create_report()["rows"][0]["usedDayCount"] == 1
+
+
+def test_archived_vehicle_is_listed_only_with_history(
+    create_report, create_daily_total, create_vehicle
+):
+    create_daily_total(create_vehicle(name="Sold earlier", archived=True), "2027-01-06")
+    create_daily_total(create_vehicle(name="Sold later", archived=True), "2027-01-07")
+
+    report = create_report()
+
+    assert list_values(report["rows"], "vehicleName") == ["Sold later"]
+    assert report["totals"]["vehicleCount"] == 1
+
+
+def test_activity_row_merges_the_operators_of_a_day(
+    create_report, create_daily_total, create_operator, vehicle
+):
+    totals = {"distance_km": 20, "driving_s": 1200, "idle_s": 60, "alert_count": 1}
+    late_shift = {
+        "operator_id": create_operator().id,
+        "first_start_at": datetime(2027, 1, 8, 16, tzinfo=UTC),
+        "last_stop_at": datetime(2027, 1, 8, 20, tzinfo=UTC),
+    }
+    create_daily_total(vehicle, **totals, max_speed_kmh=90)
+    create_daily_total(vehicle, **totals, **late_shift, max_speed_kmh=70)
+
+    assert create_report("activity")["rows"] == [
+        {
+            "vehicleId": str(vehicle.id),
+            "vehicleName": "Van 07",
+            "plate": vehicle.plate,
+            "day": "2027-01-08",
+            "utilisationPercent": None,
+            "usedDayCount": 1,
+            "firstStartAt": "2027-01-08T07:00:00Z",
+            "lastStopAt": "2027-01-08T20:00:00Z",
+            "tripCount": 2,
+            "distanceKm": 40,
+            "drivingS": 2400,
+            "idleS": 120,
+            "maxSpeedKmh": 90,
+            "alertCount": 2,
+        }
+    ]
+
+
+@pytest.mark.parametrize(
+    ("report_type", "sort", "expected"),
+    [
+        ("utilisation", "vehicle", ["B", "A"]),
+        ("utilisation", "utilisation", ["B", "A"]),
+        ("utilisation", "distance", ["A", "B"]),
+        ("activity", "day", ["A", "B"]),
+        ("activity", "first_start", ["B", "A"]),
+        ("activity", "idle", ["B", "A"]),
+    ],
+)
+def test_rows_are_sorted_descending(
+    create_report, create_daily_total, create_vehicle, report_type, sort, expected
+):
+    noon = datetime(2027, 1, 7, 11, tzinfo=UTC)
+    create_daily_total(create_vehicle(name="A"), "2027-01-08", distance_km=9, driving_s=60)
+    create_daily_total(create_vehicle(name="B"), "2027-01-07", idle_s=90, first_start_at=noon)
+
+    report = create_report(report_type, sort=sort, descending=True)
+
+    assert list_values(report["rows"], "vehicleName") == expected
+
+
+def test_pages_hold_each_activity_row_once(
+    client, create_report, create_daily_total, create_vehicle
+):
+    for vehicle, distances in [(create_vehicle(), [1, 4]), (create_vehicle(), [3, 2])]:
+        create_daily_total(vehicle, "2027-01-07", distance_km=distances[0])
+        create_daily_total(vehicle, "2027-01-08", distance_km=distances[1])
+    path = f"/reports/{create_report('activity')['id']}/rows?sort=distance&limit=2"
+
+    first_page = client.get(path).json()
+    last_page = client.get(f"{path}&cursor={first_page['nextCursor']}").json()
+
+    assert list_values(first_page["items"] + last_page["items"], "distanceKm") == [1, 2, 3, 4]
+    assert last_page["nextCursor"] is None
+
+
+@pytest.mark.parametrize(
+    ("start", "expected_interval", "expected_count"),
+    [
+        ("2027-01-08", "day", 1),
+        ("2026-12-09", "day", 31),
+        ("2026-12-08", "week", 5),
+        ("2026-01-08", "month", 13),
+    ],
+)
+def test_chart_groups_long_ranges(
+    create_report, create_daily_total, vehicle, start, expected_interval, expected_count
+):
+    create_daily_total(vehicle, distance_km=42)
+
+    report = create_report(start=f"{start}T00:00+01:00")
+
+    assert report["chartInterval"] == expected_interval
+    assert len(report["chart"]) == expected_count
+    assert report["chart"][-1]["distanceKm"] == 42
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [
+        ({"start": "2026-01-07T00:00+01:00"}, "range_too_long"),
+        ({"start": "2027-01-09T00:00+01:00"}, "range_reversed"),
+        ({"sort": "day"}, "unknown_column"),
+    ],
+)
+def test_invalid_request_names_its_cause(post_report, fields, expected):
+    assert post_report(**fields).json()["fieldErrors"][0]["code"] == expected
+
+
+def test_reopened_report_moves_to_the_top_of_the_recent_list(client, create_report, time_machine):
+    for report_type in ["utilisation", "activity", "utilisation"]:
+        create_report(report_type)
+        time_machine.shift(1)
+
+    reports = client.get("/reports").json()["items"]
+
+    assert list_values(reports, "type") == ["utilisation", "activity"]
+
+
+@pytest.mark.parametrize("report_type", ["utilisation", "activity"])
+def test_report_omits_other_workspaces(
+    create_report, create_daily_total, create_vehicle, other_workspace, report_type
+):
+    create_daily_total(create_vehicle(workspace_id=other_workspace.id), distance_km=42)
+
+    report = create_report(report_type)
+
+    assert report["rows"] == []
+    assert report["totals"]["distanceKm"] == 0
+
+
+def test_another_workspace_cannot_download_a_report(
+    create_report, create_client, create_user, other_workspace
+):
+    client = create_client(create_user(workspace_id=other_workspace.id))
+
+    assert client.get(f"/reports/{create_report()['id']}/csv").status_code == 404
+
+
+@pytest.mark.parametrize("role", ["dispatcher", "operator", "custodian"])
+def test_role_without_the_permission_is_refused(create_client, create_user, role):
+    assert create_client(create_user(role)).get("/reports").status_code == 403
