@@ -10,6 +10,7 @@ import type { AppServices } from '@/context/services';
 import { defineMissedAlertTask } from '@/missed-alert-task';
 import { getAppConfig } from '@/services/app-config';
 import { createBugsnagReporter } from '@/services/crash-reporter';
+import { systemFileSharing } from '@/services/file-sharing';
 import { createExpoNotificationService } from '@/services/notifications/expo-notification-service';
 import { systemPhotoPicker } from '@/services/photo-picker';
 
@@ -21,6 +22,7 @@ const services: AppServices = {
   MapView: createYandexMapView(config.yandexMapsApiKey),
   cacheStorage: SqliteStorage,
   notifications: createExpoNotificationService(),
+  fileSharing: systemFileSharing,
   photoPicker: systemPhotoPicker,
 };
 

@@ -20,6 +20,7 @@ export function createTestServices(): AppServices {
     MapView: FakeMapView,
     cacheStorage: createMemoryStorage(),
     notifications: createFakeNotificationService(),
+    fileSharing: { shareFile: jest.fn(async () => {}) },
     photoPicker: { pickPhoto: jest.fn(async () => null) },
     crashReporter: { setUser: jest.fn(), reportError: jest.fn() },
   };

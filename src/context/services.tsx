@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
 import type { CrashReporter } from '@/services/crash-reporter';
+import type { FileSharing } from '@/services/file-sharing';
 import type { NotificationService } from '@/services/notifications/notification-service';
 import type { PhotoPicker } from '@/services/photo-picker';
 import type { CacheStorage } from '@/services/query-cache';
@@ -14,6 +15,7 @@ export interface AppServices {
   MapView: MapViewComponent;
   cacheStorage: CacheStorage;
   crashReporter: CrashReporter;
+  fileSharing: FileSharing;
   notifications: NotificationService;
   photoPicker: PhotoPicker;
 }

@@ -3,6 +3,8 @@ import type { FunctionComponent } from 'react';
 import { AlertsScreen } from '@/screens/alerts/alerts-screen';
 import { AlertDetailScreen } from '@/screens/alerts/detail/alert-detail-screen';
 import { AssetsScreen } from '@/screens/assets/assets-screen';
+import { BehaviorScreen } from '@/screens/behavior/behavior-screen';
+import { OperatorBehaviorScreen } from '@/screens/behavior/operator-behavior-screen';
 import { CommandsScreen } from '@/screens/commands/commands-screen';
 import { ComplianceScreen } from '@/screens/compliance/compliance-screen';
 import { DashboardScreen } from '@/screens/dashboard/dashboard-screen';
@@ -14,9 +16,14 @@ import { LiveMapScreen } from '@/screens/live-map/live-map-screen';
 import { MoreScreen } from '@/screens/more/more-screen';
 import { OperatorFormScreen } from '@/screens/operators/operator-form-screen';
 import { OperatorProfileScreen } from '@/screens/operators/operator-profile-screen';
+import { ProfileScreen } from '@/screens/profile/profile-screen';
 import { ProtectedTripsScreen } from '@/screens/protected-trips/protected-trips-screen';
+import { ReportsScreen } from '@/screens/reports/reports-screen';
+import { ChangePasswordScreen } from '@/screens/settings/change-password-screen';
+import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { TripPlaybackScreen } from '@/screens/trip-playback/trip-playback-screen';
 import { TripsScreen } from '@/screens/trips/trips-screen';
+import { UsersScreen } from '@/screens/users/users-screen';
 import { VehicleFormScreen } from '@/screens/vehicles/vehicle-form-screen';
 import { VehicleProfileScreen } from '@/screens/vehicles/vehicle-profile-screen';
 import type { ScreenName, ScreenProps } from '@/types/navigation';
@@ -28,6 +35,8 @@ export const SCREENS: ScreenRegistry = {
   AlertDetail: () => AlertDetailScreen,
   Alerts: () => AlertsScreen,
   Assets: () => AssetsScreen,
+  Behavior: () => BehaviorScreen,
+  ChangePassword: () => ChangePasswordScreen,
   Commands: () => CommandsScreen,
   Compliance: () => ComplianceScreen,
   Dashboard: () => DashboardScreen,
@@ -37,11 +46,16 @@ export const SCREENS: ScreenRegistry = {
   Geofences: () => GeofencesScreen,
   LiveMap: () => LiveMapScreen,
   More: () => MoreScreen,
+  OperatorBehavior: () => OperatorBehaviorScreen,
   OperatorForm: () => OperatorFormScreen,
   OperatorProfile: () => OperatorProfileScreen,
+  Profile: () => ProfileScreen,
   ProtectedTrips: () => ProtectedTripsScreen,
+  Reports: () => ReportsScreen,
+  Settings: () => SettingsScreen,
   TripPlayback: () => TripPlaybackScreen,
   Trips: () => TripsScreen,
+  Users: () => UsersScreen,
   VehicleForm: () => VehicleFormScreen,
   VehicleProfile: () => VehicleProfileScreen,
 };

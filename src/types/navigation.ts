@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
+import type { OperatorRole } from './api';
+
 /**
  * The route params of every signed-in screen. They also appear in deep links, so they hold ids and
  * short values, never records. A form without an id creates a record.
@@ -24,11 +26,13 @@ export type ScreenParams = {
   /** `vehicleId` preselects the vehicle of a new device. */
   DeviceForm: { deviceId?: string; vehicleId?: string } | undefined;
   OperatorProfile: { operatorId: string };
-  OperatorForm: { operatorId?: string } | undefined;
+  /** A new operator is assigned to `vehicleId`. */
+  OperatorForm: { operatorId?: string; vehicleId?: string; role?: OperatorRole } | undefined;
   Commands: { vehicleId: string };
   Compliance: undefined;
   Behavior: undefined;
-  OperatorBehavior: { operatorId: string; from?: string; to?: string };
+  /** The days are `yyyy-MM-dd`, both inclusive. */
+  OperatorBehavior: { operatorId: string; firstDay?: string; lastDay?: string };
   Reports: undefined;
   Users: undefined;
   Profile: undefined;

@@ -11,3 +11,6 @@ export { notificationHandlers } from './notifications';
 export { commandHandlers } from './commands';
 export { complianceHandlers } from './compliance';
 export { tripHandlers } from './trips';
+export { userHandlers } from './users';
+export { behaviorHandlers } from './behavior';
+export { reportHandlers } from './reports';

@@ -22,7 +22,7 @@ export { IconTile } from './icon-tile';
 export { KeyValueRow } from './key-value-row';
 export { ListRow } from './list-row';
 export { MapPanel } from './map-panel';
-export type { Option } from './option-list';
+export { OptionList, type Option } from './option-list';
 export { MultiOptionSheet, OptionSheet } from './option-sheet';
 export { PagedList } from './paged-list';
 export { Pill } from './pill';

@@ -21,3 +21,7 @@ export { devices } from './devices';
 export { operators } from './operators';
 export { vehicles } from './vehicles';
 export { playback, protectedTrips, trips } from './trips';
+export { changePassword, profile, settings, users } from './account';
+export { behavior } from './behavior';
+export { chart } from './chart';
+export { reports } from './reports';

@@ -7,7 +7,9 @@ import { AssignedVehiclesWidget } from './widgets/assigned-vehicles-widget';
 import { DocumentsDueWidget } from './widgets/documents-due-widget';
 import { FleetTodayWidget } from './widgets/fleet-today-widget';
 import { LatestEventsWidget } from './widgets/latest-events-widget';
+import { LowestScoresWidget } from './widgets/lowest-scores-widget';
 import { OperatorTodayWidget } from './widgets/operator-today-widget';
+import { OwnScoreWidget } from './widgets/own-score-widget';
 import { OwnVehicleWidget } from './widgets/own-vehicle-widget';
 import { ProtectedTripsWidget } from './widgets/protected-trips-widget';
 import { UnacknowledgedAlertsWidget } from './widgets/unacknowledged-alerts-widget';
@@ -33,7 +35,7 @@ export const WIDGETS_BY_ROLE: Record<Role, ComponentType<WidgetProps>[]> = {
     VehiclesWidget,
     LatestEventsWidget,
   ],
-  operator: [OwnVehicleWidget, OperatorTodayWidget, LatestEventsWidget],
+  operator: [OwnVehicleWidget, OperatorTodayWidget, OwnScoreWidget, LatestEventsWidget],
   custodian: [AssignedVehiclesWidget, LatestEventsWidget],
-  inspector: [DocumentsDueWidget, WeeklyDistanceWidget, ProtectedTripsWidget],
+  inspector: [DocumentsDueWidget, LowestScoresWidget, WeeklyDistanceWidget, ProtectedTripsWidget],
 };

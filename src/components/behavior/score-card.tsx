@@ -1,0 +1,78 @@
+import { daysInWeek } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, FigureRow, Pill, Skeleton, SkeletonRow, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/use-formatters';
+import { countDays, type DayRange } from '@/utils/days';
+import { joinDetails } from '@/utils/text';
+
+import { getIdleFigure, getScoreChange, type ScoreSummary } from './score-presentation';
+import { ScoreRing } from './score-ring';
+
+interface ScoreCardProps {
+  summary: ScoreSummary;
+  range: DayRange;
+  /** Defaults to the rating. */
+  title?: string;
+  /** Shown before the distance. */
+  detail?: string;
+  footnote?: string;
+}
+
+export function ScoreCard({ summary, range, title, detail, footnote }: ScoreCardProps) {
+  const { t } = useTranslation();
+  const { formatDistance, formatNumber } = useFormatters();
+  const { rating, distanceKm } = summary;
+  const change = getScoreChange(summary);
+  const period = t(`behavior.change.${countDays(range) === daysInWeek ? 'week' : 'period'}`);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.overview}>
+        <ScoreRing summary={summary} size="large" />
+        <View style={styles.text}>
+          <Text variant="section">
+            {title ?? t(rating ? `behavior.rating.${rating}` : 'behavior.noScore')}
+          </Text>
+          <Text variant="secondary">
+            {rating ? joinDetails(detail, formatDistance(distanceKm)) : t('behavior.noTrips')}
+          </Text>
+          {change && (
+            <Pill
+              label={t(`behavior.change.${change.direction}`, { count: change.count, period })}
+              tone={change.tone}
+              icon={change.icon}
+              style={styles.change}
+            />
+          )}
+        </View>
+      </View>
+      <FigureRow
+        figures={[
+          { label: t('behavior.figures.harsh'), value: formatNumber(summary.harshCount) },
+          { label: t('behavior.figures.speeding'), value: formatNumber(summary.speedingCount) },
+          { label: t('behavior.figures.idle'), ...getIdleFigure(summary.idleMinutes) },
+        ]}
+      />
+      {footnote ? <Text variant="caption">{footnote}</Text> : null}
+    </Card>
+  );
+}
+
+export function ScoreCardSkeleton() {
+  return (
+    <Card>
+      <SkeletonRow tileSize={76} />
+      <Skeleton height={40} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  overview: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1 },
+  change: { marginTop: spacing.xs },
+});

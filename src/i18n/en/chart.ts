@@ -1,0 +1,3 @@
+export const chart = {
+  prompt: 'Select a bar for its value',
+} as const;

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  DividedRows,
+  KeyValueRow,
+  ListRow,
+  Sheet,
+  type SheetControlProps,
+} from '@/components/ui';
+import { PlateBadge } from '@/components/vehicles/plate-badge';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenScreen } from '@/hooks/use-open-screen';
+import type { ReportRow, ReportType } from '@/types/api';
+import type { DayRange } from '@/utils/days';
+
+import { COLUMNS_BY_TYPE, formatCellWithUnit } from './report-columns';
+
+interface ReportRowSheetProps extends SheetControlProps {
+  row: ReportRow;
+  type: ReportType;
+  range: DayRange;
+}
+
+/** Every figure of one row, including the columns that the table has no room for. */
+export function ReportRowSheet({ row, type, range, ...sheetProps }: ReportRowSheetProps) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const openScreen = useOpenScreen();
+  const columns = COLUMNS_BY_TYPE[type].filter(
+    (column) => column !== 'vehicle' && column !== 'day',
+  );
+
+  function openTrips() {
+    sheetProps.onClose();
+    const lastUsedDay = row.lastStopAt ? formatters.getDay(row.lastStopAt) : range.lastDay;
+    openScreen('Trips', { vehicleId: row.vehicleId, date: row.day ?? lastUsedDay });
+  }
+
+  return (
+    <Sheet {...sheetProps}>
+      <DividedRows>
+        <ListRow
+          title={row.vehicleName}
+          subtitle={row.day ? formatters.formatDay(row.day) : formatters.formatDayRange(range)}
+          right={<PlateBadge plate={row.plate} />}
+        />
+        {columns.map((column) => (
+          <KeyValueRow
+            key={column}
+            label={t(`reports.columns.${column}`)}
+            value={formatCellWithUnit(row, column, formatters)}
+          />
+        ))}
+      </DividedRows>
+      {row.usedDayCount > 0 && (
+        <Button
+          variant="tonal"
+          icon="trail-sign-outline"
+          label={t('reports.table.viewTrips')}
+          onPress={openTrips}
+        />
+      )}
+    </Sheet>
+  );
+}
