@@ -2,10 +2,10 @@ import { infiniteQueryOptions, keepPreviousData } from '@tanstack/react-query';
 
 import { cursorPaging, selectItems } from './cursor-paging';
 
-export interface AssetListOptions {
-  enabled?: boolean;
-  refetchInterval?: number;
-}
+/** The socket updates visible vehicles, but not a device's contact or a status filter's result. */
+const POLL_INTERVAL_MS = 30_000;
+/** Each poll refetches every loaded page. */
+const MAX_POLLED_PAGE_COUNT = 4;
 
 export function buildAssetListQuery<Filter extends { search?: string }, Item>(
   listKey: string,
@@ -21,6 +21,8 @@ export function buildAssetListQuery<Filter extends { search?: string }, Item>(
     ...cursorPaging,
     select: selectItems,
     placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) =>
+      (state.data?.pages.length ?? 0) <= MAX_POLLED_PAGE_COUNT && POLL_INTERVAL_MS,
     meta: { resources: ['assets'], persist: !filter.search },
   });
 }

@@ -14,7 +14,7 @@ import {
 import type { DeviceRead, DeviceWithToken } from '@/types/api';
 import { createObservable } from '@/utils/observable';
 
-import { buildAssetListQuery, type AssetListOptions } from './asset-list-query';
+import { buildAssetListQuery } from './asset-list-query';
 import { useInvalidateResources } from './use-invalidate-resources';
 import { useListedItem } from './use-listed-item';
 
@@ -29,8 +29,8 @@ export function buildDeviceListQuery(filter: DeviceQuery) {
 }
 
 /** `data` holds the devices of all loaded pages. */
-export function useDevices(filter: DeviceQuery, options?: AssetListOptions) {
-  return useInfiniteQuery({ ...buildDeviceListQuery(filter), ...options });
+export function useDevices(filter: DeviceQuery, { enabled = true } = {}) {
+  return useInfiniteQuery({ ...buildDeviceListQuery(filter), enabled });
 }
 
 export function useDevice(deviceId: string | undefined, { isPolling = false } = {}) {

@@ -16,7 +16,7 @@ import {
 } from '@/services/endpoints/operators';
 import type { OperatorRead } from '@/types/api';
 
-import { buildAssetListQuery, type AssetListOptions } from './asset-list-query';
+import { buildAssetListQuery } from './asset-list-query';
 import { cursorPaging, selectItems } from './cursor-paging';
 import { useInvalidateResources } from './use-invalidate-resources';
 import { useListedItem } from './use-listed-item';
@@ -26,8 +26,8 @@ export function buildOperatorListQuery(filter: OperatorQuery) {
 }
 
 /** `data` holds the operators of all loaded pages. */
-export function useOperators(filter: OperatorQuery, options?: AssetListOptions) {
-  return useInfiniteQuery({ ...buildOperatorListQuery(filter), ...options });
+export function useOperators(filter: OperatorQuery, { enabled = true } = {}) {
+  return useInfiniteQuery({ ...buildOperatorListQuery(filter), enabled });
 }
 
 export function useOperator(operatorId: string | undefined) {

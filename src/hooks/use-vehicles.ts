@@ -12,7 +12,7 @@ import {
 import type { PickedPhoto } from '@/services/photo-picker';
 import type { VehicleRead } from '@/types/api';
 
-import { buildAssetListQuery, type AssetListOptions } from './asset-list-query';
+import { buildAssetListQuery } from './asset-list-query';
 import { useInvalidateResources } from './use-invalidate-resources';
 import { useListedItem } from './use-listed-item';
 
@@ -21,8 +21,8 @@ export function buildVehicleListQuery(filter: VehicleQuery) {
 }
 
 /** `data` holds the vehicles of all loaded pages. */
-export function useVehicles(filter: VehicleQuery, options?: AssetListOptions) {
-  return useInfiniteQuery({ ...buildVehicleListQuery(filter), ...options });
+export function useVehicles(filter: VehicleQuery, { enabled = true } = {}) {
+  return useInfiniteQuery({ ...buildVehicleListQuery(filter), enabled });
 }
 
 export function useVehicle(vehicleId: string | undefined) {

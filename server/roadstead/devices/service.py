@@ -41,11 +41,14 @@ def list_devices(session: Session, user: User, query: DeviceQuery) -> Page[Devic
         .options(selectinload(Device.vehicle))
     )
     if query.search:
-        statement = statement.outerjoin(Device.vehicle).where(
+        vehicle_ids = select(Vehicle.id).where(
+            Vehicle.workspace_id == user.workspace_id,
+            match_text(Vehicle.name, query.search) | match_code(Vehicle.plate, query.search),
+        )
+        statement = statement.where(
             match_code(Device.imei, query.search)
             | match_text(Device.model, query.search)
-            | match_text(Vehicle.name, query.search)
-            | match_code(Vehicle.plate, query.search)
+            | Device.vehicle_id.in_(vehicle_ids)
         )
     if query.assigned is not None:
         statement = statement.where(Device.vehicle_id.is_not(None) == query.assigned)

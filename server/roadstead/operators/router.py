@@ -17,6 +17,8 @@ from roadstead.operators.schemas import (
     OperatorUpdate,
 )
 from roadstead.pagination import Page
+from roadstead.vehicles.assignments import assign_by_role
+from roadstead.vehicles.service import get_vehicle
 
 router = APIRouter(prefix="/operators", tags=["operators"])
 
@@ -34,7 +36,10 @@ def list_operators(
 def create_operator(
     session: DatabaseSession, user: CurrentUser, request: OperatorCreate
 ) -> OperatorRead:
-    return OperatorRead.model_validate(service.create_operator(session, user, request))
+    operator = service.create_operator(session, user, request)
+    if request.vehicle_id:
+        assign_by_role(session, operator, get_vehicle(session, user, request.vehicle_id))
+    return OperatorRead.model_validate(operator)
 
 
 @router.get("/linkable-users", dependencies=[CAN_EDIT])

@@ -30,10 +30,13 @@ class OperatorQuery(PageQuery):
 
 
 class OperatorCreate(ApiModel):
+    """`vehicleId` makes a new custodian that vehicle's custodian, and anyone else its operator."""
+
     name: Name
     phone: PhoneNumber | None = None
     role: OperatorRole = OperatorRole.OPERATOR
     user_id: UUID | None = None
+    vehicle_id: UUID | None = None
 
 
 class OperatorUpdate(ApiModel):
@@ -62,10 +65,15 @@ class AssignedVehicle(VehicleSummary):
     custodian_id: UUID | None
 
 
-class OperatorRead(OperatorContact):
+class OperatorDetails(OperatorContact):
     role: OperatorRole
     status: OperatorStatus
     user_id: UUID | None
     user_name: str | None
+
+
+class OperatorRead(OperatorDetails):
+    """In a list, `vehicles` holds only the first few of `vehicleIds`."""
+
     vehicle_ids: list[UUID]
     vehicles: list[AssignedVehicle]

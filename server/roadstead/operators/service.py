@@ -1,6 +1,8 @@
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select, update
+from sqlalchemy import exists, func, select, update
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session, selectinload
 
 from roadstead.auth.scopes import build_operator_scope, build_vehicle_scope
@@ -8,9 +10,11 @@ from roadstead.enums import OperatorStatus, Role
 from roadstead.errors import NotFoundError
 from roadstead.models import Operator, User, Vehicle
 from roadstead.operators.schemas import (
+    AssignedVehicle,
     LinkableUser,
     LinkableUserQuery,
     OperatorCreate,
+    OperatorDetails,
     OperatorQuery,
     OperatorRead,
     OperatorUpdate,
@@ -21,26 +25,25 @@ from roadstead.websocket.publisher import Topic, publish_change
 
 # Only an admin may list the users of the other roles.
 LINKABLE_ROLES = (Role.OPERATOR, Role.CUSTODIAN, Role.INSPECTOR)
-
-
-def select_operators(user: User) -> Select[Operator]:
-    visible_vehicles = Operator.vehicles.and_(build_vehicle_scope(user))
-    return (
-        select(Operator)
-        .where(build_operator_scope(user))
-        .options(selectinload(visible_vehicles), selectinload(Operator.user))
-    )
+MAX_LISTED_VEHICLE_COUNT = 10
 
 
 def get_operator(session: Session, user: User, operator_id: UUID) -> Operator:
-    operator = session.scalar(select_operators(user).where(Operator.id == operator_id))
+    visible_vehicles = Operator.vehicles.and_(build_vehicle_scope(user))
+    operator = session.scalar(
+        select(Operator)
+        .where(build_operator_scope(user), Operator.id == operator_id)
+        .options(selectinload(visible_vehicles))
+    )
     if operator is None:
         raise NotFoundError("operator", operator_id)
     return operator
 
 
 def list_operators(session: Session, user: User, query: OperatorQuery) -> Page[OperatorRead]:
-    statement = select_operators(user)
+    statement = (
+        select(Operator).where(build_operator_scope(user)).options(selectinload(Operator.user))
+    )
     if query.search:
         statement = statement.where(
             match_text(Operator.name, query.search) | match_code(Operator.phone, query.search)
@@ -56,8 +59,7 @@ def list_operators(session: Session, user: User, query: OperatorQuery) -> Page[O
 
     sort_key = [Operator.name, Operator.id]
     operators, next_cursor = fetch_page(session, statement, query, sort_key=sort_key)
-    items = [OperatorRead.model_validate(operator) for operator in operators]
-    return Page(items=items, next_cursor=next_cursor)
+    return Page(items=_serialize_list_items(session, user, operators), next_cursor=next_cursor)
 
 
 def list_linkable_users(
@@ -78,7 +80,13 @@ def list_linkable_users(
 
 def create_operator(session: Session, user: User, request: OperatorCreate) -> Operator:
     _check_workspace_user(session, user.workspace_id, request.user_id)
-    operator = Operator(workspace_id=user.workspace_id, **dict(request))
+    operator = Operator(
+        workspace_id=user.workspace_id,
+        name=request.name,
+        phone=request.phone,
+        role=request.role,
+        user_id=request.user_id,
+    )
     session.add(operator)
     session.flush()
     publish_change(session, user.workspace_id, Topic.ASSETS)
@@ -99,6 +107,41 @@ def update_operator(session: Session, operator: Operator, request: OperatorUpdat
     session.flush()
     session.expire(operator, ["user"])
     publish_change(session, operator.workspace_id, Topic.ASSETS)
+
+
+def _serialize_list_items(
+    session: Session, user: User, operators: list[Operator]
+) -> list[OperatorRead]:
+    """Load only the first vehicles of each operator, because a custodian may have thousands."""
+    rows = session.execute(
+        select(Operator.id, func.array_agg(aggregate_order_by(Vehicle.id, Vehicle.name)))
+        .join(Operator.vehicles)
+        .where(Operator.id.in_([operator.id for operator in operators]), build_vehicle_scope(user))
+        .group_by(Operator.id)
+    )
+    vehicle_ids_by_operator: dict[UUID, Sequence[UUID]] = {
+        operator.id: [] for operator in operators
+    }
+    vehicle_ids_by_operator.update((operator_id, vehicle_ids) for operator_id, vehicle_ids in rows)
+    listed_ids = [
+        vehicle_id
+        for vehicle_ids in vehicle_ids_by_operator.values()
+        for vehicle_id in vehicle_ids[:MAX_LISTED_VEHICLE_COUNT]
+    ]
+    vehicles_by_id = {
+        vehicle.id: AssignedVehicle.model_validate(vehicle)
+        for vehicle in session.scalars(select(Vehicle).where(Vehicle.id.in_(listed_ids)))
+    }
+
+    def serialize_operator(operator: Operator) -> OperatorRead:
+        vehicle_ids = vehicle_ids_by_operator[operator.id]
+        return OperatorRead(
+            **dict(OperatorDetails.model_validate(operator)),
+            vehicle_ids=vehicle_ids,
+            vehicles=[vehicles_by_id[key] for key in vehicle_ids[:MAX_LISTED_VEHICLE_COUNT]],
+        )
+
+    return [serialize_operator(operator) for operator in operators]
 
 
 def _unassign_vehicles(session: Session, operator: Operator) -> None:

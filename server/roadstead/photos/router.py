@@ -27,7 +27,7 @@ def get_vehicle_photo(
 def upload_vehicle_photo(
     session: DatabaseSession, user: CurrentUser, vehicle_id: UUID, photo: UploadFile
 ) -> VehicleRead:
-    """Replace the photo with a JPEG, PNG or WebP image of at most 15 MB and 50 megapixels."""
+    """Replace the photo with a JPEG or PNG image of at most 15 MB and 50 megapixels."""
     vehicle = get_vehicle(session, user, vehicle_id)
     service.save_photo(session, vehicle, photo.file.read())
     return serialize_vehicle(session, user, vehicle)

@@ -10,7 +10,7 @@ from roadstead.devices.service import (
     get_device,
     unassign_device,
 )
-from roadstead.enums import OperatorStatus
+from roadstead.enums import OperatorRole, OperatorStatus
 from roadstead.errors import InvalidFieldError
 from roadstead.models import Operator, User, Vehicle
 from roadstead.operators.service import get_operator
@@ -33,6 +33,15 @@ def update_assignments(
         vehicle.custodian = _find_active_operator(
             session, user, request.custodian_id, "custodianId"
         )
+
+
+def assign_by_role(session: Session, operator: Operator, vehicle: Vehicle) -> None:
+    check_vehicle_assignable(vehicle)
+    if operator.role is OperatorRole.CUSTODIAN:
+        vehicle.custodian = operator
+    else:
+        vehicle.operator = operator
+    session.flush()
 
 
 def clear_assignments(session: Session, vehicle: Vehicle) -> None:

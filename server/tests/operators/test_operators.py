@@ -91,3 +91,36 @@ def test_linking_a_user_returns_the_user_name(client, create_operator, create_us
     response = client.patch(f"/operators/{create_operator().id}", json={"userId": str(user.id)})
 
     assert response.json()["userName"] == "Lena Kovac"
+
+
+@pytest.mark.parametrize(
+    ("role", "field"), [("operator", "operatorId"), ("custodian", "custodianId")]
+)
+def test_new_operator_is_assigned_by_role(client, vehicle, role, field):
+    request = {"name": "Lena Kovac", "role": role, "vehicleId": str(vehicle.id)}
+
+    operator = client.post("/operators", json=request).json()
+
+    assert operator["vehicles"][0][field] == operator["id"]
+
+
+def test_list_holds_every_vehicle_id_but_ten_vehicles(client, create_operator, create_vehicle):
+    custodian = create_operator()
+    for _ in range(11):
+        create_vehicle(custodian=custodian)
+
+    [operator] = client.get("/operators").json()["items"]
+
+    assert len(operator["vehicleIds"]) == 11
+    assert len(operator["vehicles"]) == 10
+
+
+def test_list_omits_vehicles_outside_the_scope_of_a_custodian(
+    create_client, create_user, create_operator, create_vehicle
+):
+    user = create_user("custodian")
+    create_vehicle(operator=create_operator(user=user))
+
+    [operator] = create_client(user).get("/operators").json()["items"]
+
+    assert operator["vehicleIds"] == []

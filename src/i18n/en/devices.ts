@@ -4,7 +4,7 @@ export const devices = {
   count_other: '{{total}} devices',
   add: 'Add device',
   edit: 'Edit device',
-  search: 'Search IMEI, model or vehicle',
+  search: 'Search IMEI or model',
   empty: {
     title: 'No devices yet',
     message: 'Add each GPS tracker with the IMEI on its label.',
@@ -55,7 +55,7 @@ export const devices = {
     imeiHint: "On the tracker's label. For a phone, dial *#06#.",
     imeiRequired: "Enter the 15 digits on the tracker's label.",
     model: 'Model',
-    modelPlaceholder: 'Teltonika FMB920',
+    modelPlaceholder: 'e.g. Teltonika FMB920',
     modelRequired: "Enter the tracker's model.",
     speedUnitHint: 'Traccar Client sends knots. OsmAnd and GPSLogger send m/s.',
     statusRequest: 'Status request',

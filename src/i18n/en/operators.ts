@@ -19,6 +19,7 @@ export const operators = {
   callLabel: 'Call {{name}}',
   form: {
     title: 'New operator',
+    forVehicle: 'For {{name}}',
     submit: 'Save operator',
     name: 'Name',
     nameRequired: "Enter the person's name.",
@@ -47,7 +48,7 @@ export const operators = {
     message: 'They stop seeing this vehicle in the app. Their past trips are kept.',
     confirm: 'Unassign',
   },
-  noneToAssign: 'Add people in Assets, under Operators',
+  addNew: 'Add a new person',
   archive: {
     action: 'Archive operator',
     title: 'Archive {{name}}?',

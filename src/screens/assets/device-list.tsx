@@ -57,7 +57,7 @@ function DeviceCard({ device }: { device: DeviceRead }) {
   return (
     <AssetCard
       title={device.model}
-      subtitle={t('devices.imeiValue', { imei: device.imei })}
+      subtitle={device.imei}
       left={<IconTile icon="hardware-chip-outline" size={sizes.touchTarget} />}
       right={<DeviceStatusPill device={device} />}
       footer={{

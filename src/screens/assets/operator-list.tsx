@@ -9,6 +9,7 @@ import { useOpenScreen } from '@/hooks/use-open-screen';
 import { useOperators } from '@/hooks/use-operators';
 import type { OperatorQuery } from '@/services/endpoints/operators';
 import type { OperatorRead } from '@/types/api';
+import { formatNumber } from '@/utils/numbers';
 import { joinDetails } from '@/utils/text';
 
 import { AssetCard } from './asset-card';
@@ -39,7 +40,7 @@ function buildFilterGroups(t: TFunction): FilterGroup<OperatorQuery>[] {
 export function OperatorList() {
   const { t } = useTranslation();
   const controls = useListControls<OperatorQuery>();
-  const query = useOperators(controls.params);
+  const query = useOperators(controls.params, controls.queryOptions);
   return (
     <AssetList
       kind="operators"
@@ -60,7 +61,11 @@ function renderOperator({ item }: { item: OperatorRead }) {
 function OperatorCard({ operator }: { operator: OperatorRead }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const vehicleNames = joinDetails(...operator.vehicles.map(({ name }) => name));
+  const count = operator.vehicleIds.length;
+  const vehicleNames = joinDetails(
+    count > 1 && t('vehicles.count', { count, total: formatNumber(count) }),
+    ...operator.vehicles.map(({ name }) => name),
+  );
   return (
     <AssetCard
       title={operator.name}

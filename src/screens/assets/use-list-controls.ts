@@ -4,9 +4,6 @@ import { useState } from 'react';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIsOffline } from '@/hooks/use-is-offline';
 
-/** The socket updates visible vehicles, but not a device's contact or a status filter's result. */
-const POLL_INTERVAL_MS = 30_000;
-
 /** Holds a list's search text and filter. Offline, the search runs on the cached list instead. */
 export function useListControls<Query extends object>() {
   const isFocused = useIsFocused();
@@ -22,7 +19,7 @@ export function useListControls<Query extends object>() {
     setFilter,
     isFiltered: search !== '' || Object.keys(filter).length > 0,
     params: { ...filter, search: isOffline ? '' : search },
-    queryOptions: { enabled: isFocused, refetchInterval: POLL_INTERVAL_MS },
+    queryOptions: { enabled: isFocused },
     localSearch: isOffline ? search : '',
   };
 }

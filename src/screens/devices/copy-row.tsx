@@ -24,7 +24,7 @@ export function CopyRow({ label, value, isMasked = false }: CopyRowProps) {
     <View style={styles.row}>
       <View style={styles.text}>
         <Text variant="secondary">{label}</Text>
-        <Text variant="rowTitle" selectable={!isMasked}>
+        <Text weight="medium" selectable={!isMasked}>
           {value}
         </Text>
       </View>

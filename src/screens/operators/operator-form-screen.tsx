@@ -11,7 +11,8 @@ import { MAX_NAME_LENGTH, useAssetForm } from '@/components/assets/use-asset-for
 import { FormScreen, FormTextField } from '@/components/ui';
 import { OPERATOR_ROLES } from '@/constants/operator-roles';
 import { useCreateOperator, useOperator, useUpdateOperator } from '@/hooks/use-operators';
-import type { OperatorRead } from '@/types/api';
+import { useVehicle } from '@/hooks/use-vehicles';
+import type { OperatorRead, OperatorRole } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { UserField } from './user-field';
@@ -30,16 +31,23 @@ type OperatorValues = z.infer<ReturnType<typeof createOperatorSchema>>;
 
 export function OperatorFormScreen({ route }: ScreenProps<'OperatorForm'>) {
   const { t } = useTranslation();
-  const operatorId = route.params?.operatorId;
+  const { operatorId, vehicleId, role = 'operator' } = route.params ?? {};
   const query = useOperator(operatorId);
   if (operatorId && !query.data) {
     return <FormPlaceholder title={t('operators.edit')} query={query} />;
   }
-  return <OperatorForm operator={query.data} />;
+  return <OperatorForm operator={query.data} vehicleId={vehicleId} initialRole={role} />;
 }
 
-function OperatorForm({ operator }: { operator: OperatorRead | undefined }) {
+interface OperatorFormProps {
+  operator: OperatorRead | undefined;
+  vehicleId: string | undefined;
+  initialRole: OperatorRole;
+}
+
+function OperatorForm({ operator, vehicleId, initialRole }: OperatorFormProps) {
   const { t } = useTranslation();
+  const { data: vehicle } = useVehicle(vehicleId);
   const createOperator = useCreateOperator();
   const updateOperator = useUpdateOperator();
   const form = useForm<OperatorValues>({
@@ -47,7 +55,7 @@ function OperatorForm({ operator }: { operator: OperatorRead | undefined }) {
     defaultValues: {
       name: operator?.name ?? '',
       phone: operator?.phone ?? '',
-      role: operator?.role ?? 'operator',
+      role: operator?.role ?? initialRole,
       userId: operator?.userId ?? null,
     },
   });
@@ -56,7 +64,7 @@ function OperatorForm({ operator }: { operator: OperatorRead | undefined }) {
     const fields = { ...values, phone: values.phone || null };
     const { id, name } = operator
       ? await updateOperator.mutateAsync({ id: operator.id, ...fields })
-      : await createOperator.mutateAsync(fields);
+      : await createOperator.mutateAsync({ vehicleId, ...fields });
     return { name, profileAction: StackActions.replace('OperatorProfile', { operatorId: id }) };
   }
 
@@ -68,7 +76,10 @@ function OperatorForm({ operator }: { operator: OperatorRead | undefined }) {
   });
 
   return (
-    <FormScreen {...screenProps}>
+    <FormScreen
+      {...screenProps}
+      subtitle={vehicle && t('operators.form.forVehicle', { name: vehicle.name })}
+    >
       <FormTextField
         control={form.control}
         name="name"

@@ -117,6 +117,7 @@ export function AssignmentSection({ vehicle }: { vehicle: VehicleRead }) {
           slot={slot}
           operatorId={vehicle[slot]?.id ?? null}
           onChange={(selected) => changeOperator(slot, selected)}
+          onAdd={() => openScreen('OperatorForm', { vehicleId: vehicle.id, role: slot })}
         />
       ))}
       <DevicePickerSheet

@@ -8,10 +8,13 @@ import { useSheetSearch } from '@/hooks/use-sheet-search';
 import type { OperatorRead } from '@/types/api';
 import { joinDetails } from '@/utils/text';
 
+const NEW_OPERATOR = 'new';
+
 interface OperatorPickerSheetProps extends SheetControlProps {
   slot: OperatorSlot;
   operatorId: string | null;
   onChange: (operator: OperatorRead | null) => void;
+  onAdd: () => void;
 }
 
 export function OperatorPickerSheet({
@@ -20,6 +23,7 @@ export function OperatorPickerSheet({
   slot,
   operatorId,
   onChange,
+  onAdd,
 }: OperatorPickerSheetProps) {
   const { t } = useTranslation();
   const { search, searchInput, closeSheet } = useSheetSearch(onClose);
@@ -33,13 +37,15 @@ export function OperatorPickerSheet({
     left: <Avatar name={name} size={sizes.menuTile} />,
   }));
   if (!search) {
-    options.unshift({
-      value: null,
-      label: t(`vehicles.assignment.none.${slot}`),
-      description: operators.length === 0 ? t('operators.noneToAssign') : null,
-      icon: 'remove',
-      tone: 'grey',
-    });
+    options.unshift(
+      { value: NEW_OPERATOR, label: t('operators.addNew'), icon: 'add' },
+      { value: null, label: t(`vehicles.assignment.none.${slot}`), icon: 'remove', tone: 'grey' },
+    );
+  }
+
+  function selectOption(value: string | null) {
+    if (value === NEW_OPERATOR) onAdd();
+    else if (value !== operatorId) onChange(operators.find(({ id }) => id === value) ?? null);
   }
 
   return (
@@ -49,7 +55,7 @@ export function OperatorPickerSheet({
       title={t(`vehicles.${slot}`)}
       options={options}
       value={operatorId}
-      onChange={(selectedId) => onChange(operators.find(({ id }) => id === selectedId) ?? null)}
+      onChange={selectOption}
       search={{ placeholder: t('operators.search'), remote: { ...searchInput, query } }}
     />
   );

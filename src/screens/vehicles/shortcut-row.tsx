@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
@@ -15,11 +15,15 @@ const SHORTCUTS = [
 ] as const;
 
 const HISTORY_SHORTCUT_KEYS = ['trips', 'alerts'];
+/** At the default text size, the narrowest screen that fits every label in one row. */
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 export function ShortcutRow({ vehicle }: { vehicle: VehicleRead }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { permissions } = useCurrentUser();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const shortcuts = SHORTCUTS.filter(
     ({ key, permission }) =>
       permissions.includes(permission) &&
@@ -31,7 +35,7 @@ export function ShortcutRow({ vehicle }: { vehicle: VehicleRead }) {
       {shortcuts.map(({ key, screen, icon }) => (
         <Card
           key={key}
-          style={styles.shortcut}
+          style={[styles.shortcut, { flexBasis: hasTwoColumns ? '40%' : 0 }]}
           onPress={() => openScreen(screen, { vehicleId: vehicle.id })}
         >
           <Icon name={icon} size={22} color="brand" />
@@ -45,9 +49,9 @@ export function ShortcutRow({ vehicle }: { vehicle: VehicleRead }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   shortcut: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: 5,
     paddingHorizontal: 0,

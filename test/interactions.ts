@@ -1,0 +1,18 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+export async function pressByRole(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressByRole('button', name);
+}
+
+export async function pressSheetButton(name: string | RegExp): Promise<void> {
+  const sheet = within(await screen.findByTestId('sheet'));
+  fireEvent.press(await sheet.findByRole('button', { name }));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
