@@ -6,7 +6,7 @@ import typer
 
 from dev.demo.accounts import load_accounts
 from dev.processes import run_processes
-from dev.seed import seed_demo
+from dev.seed import configure_demo_sso, seed_demo
 from dev.services import check_redis, prepare_database
 from dev.settings import DevSettings, load_dev_settings
 from roadstead.database import get_engine
@@ -22,6 +22,7 @@ def run_server(
     check_redis()
     prepare_database(reset=reset)
     seed_demo(history_days)
+    configure_demo_sso(settings.oidc_issuer)
     get_engine().dispose()
     print_logins(settings)
     raise typer.Exit(run_processes(settings, with_simulator=simulator))

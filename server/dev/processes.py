@@ -11,25 +11,28 @@ from honcho.manager import Manager
 from dev.paths import SERVER_DIRECTORY
 from dev.settings import DevSettings
 
-CELERY = "celery --app roadstead.worker --quiet"
+PYTHON = f"{shlex.quote(sys.executable)} -m"
+CELERY = f"{PYTHON} celery --app roadstead.worker --quiet"
 
 
 def list_commands(settings: DevSettings, state_directory: Path) -> dict[str, str]:
-    """Return the arguments of `python -m` for each process name."""
+    """Return the shell command of each process name."""
     schedule_path = shlex.quote(str(state_directory / "beat-schedule"))
     return {
         "api": (
-            f"uvicorn --factory roadstead.main:create_app --host {shlex.quote(settings.api_host)}"
-            f" --port {settings.api_port} --log-level warning --timeout-graceful-shutdown 2"
+            f"{PYTHON} uvicorn --factory roadstead.main:create_app"
+            f" --host {shlex.quote(settings.api_host)} --port {settings.api_port}"
+            " --log-level warning --timeout-graceful-shutdown 2"
         ),
         "worker": (
             f"{CELERY} worker --pool threads --concurrency 2"
             " --without-gossip --without-mingle --without-heartbeat"
         ),
         "beat": f"{CELERY} beat --schedule {schedule_path}",
-        "gateway": "roadstead.gateway",
-        "smtp": "dev.smtp_server",
-        "simulator": "dev.simulator",
+        "gateway": f"{PYTHON} roadstead.gateway",
+        "smtp": f"{PYTHON} dev.smtp_server",
+        "oidc": "node --import tsx ../dev/oidc-provider.ts",
+        "simulator": f"{PYTHON} dev.simulator",
     }
 
 
@@ -41,8 +44,7 @@ def run_processes(settings: DevSettings, *, with_simulator: bool) -> int:
         commands = list_commands(settings, Path(state_directory))
         if not with_simulator:
             del commands["simulator"]
-        for name, arguments in commands.items():
-            command = f"exec {shlex.quote(sys.executable)} -m {arguments}"
-            manager.add_process(name, command, env=environment, cwd=SERVER_DIRECTORY)
+        for name, command in commands.items():
+            manager.add_process(name, f"exec {command}", env=environment, cwd=SERVER_DIRECTORY)
         manager.loop()
     return int(manager.returncode)

@@ -23,6 +23,8 @@ from roadstead.enums import CommandType, ComplianceKind, DeviceProtocol
 from roadstead.geofences.service import create_geofence
 from roadstead.models import ComplianceItem, Device, Operator, User, Vehicle, Workspace
 from roadstead.photos.service import save_photo
+from roadstead.sso.schemas import SsoProviderConfig, parse_email_domain
+from roadstead.sso.service import save_provider
 from roadstead.users.schemas import UserCreate, WorkspaceCreate
 from roadstead.users.service import create_user, create_workspace, get_user_by_email
 from roadstead.vehicles.schemas import VehicleCreate
@@ -50,6 +52,17 @@ def seed_demo(history_days: int) -> None:
             print("Creating the demo workspaces", flush=True)
             create_demo_records(session)
     fill_history(history_days)
+
+
+def configure_demo_sso(issuer: str) -> None:
+    manager_email = load_accounts().manager_email
+    config = SsoProviderConfig(
+        issuer=issuer,
+        client_id="roadstead",
+        email_domains=[parse_email_domain(manager_email)],
+    )
+    with open_session() as session:
+        save_provider(session, get_user_by_email(session, manager_email).workspace, config)
 
 
 def create_demo_records(session: Session) -> None:

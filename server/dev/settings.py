@@ -12,10 +12,15 @@ class DevSettings(BaseSettings):
     api_host: str
     api_port: int
     mailbox_directory: Path
+    oidc_port: int
 
     @property
     def api_url(self) -> str:
         return f"http://{get_client_host(self.api_host)}:{self.api_port}"
+
+    @property
+    def oidc_issuer(self) -> str:
+        return f"http://127.0.0.1:{self.oidc_port}"
 
 
 def get_client_host(listen_host: str) -> str:

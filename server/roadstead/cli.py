@@ -6,10 +6,12 @@ from sqlalchemy.exc import OperationalError
 
 from roadstead.addresses import cli as addresses_cli
 from roadstead.errors import ApiError
+from roadstead.sso import cli as sso_cli
 from roadstead.users import cli as users_cli
 
 app = typer.Typer(help="Administer a Roadstead server.", no_args_is_help=True, add_completion=False)
 app.add_typer(users_cli.app)
+app.add_typer(sso_cli.app)
 app.add_typer(addresses_cli.app)
 
 

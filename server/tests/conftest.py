@@ -18,6 +18,7 @@ from roadstead.models import Base
 pytest_plugins = [
     "tests.fixtures.accounts",
     "tests.fixtures.assets",
+    "tests.fixtures.cli",
     "tests.fixtures.commands",
     "tests.fixtures.history",
     "tests.fixtures.mail",

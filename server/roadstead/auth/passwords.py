@@ -9,13 +9,13 @@ MAX_PASSWORD_BYTES = 72
 password_context = CryptContext(schemes=["bcrypt"])
 
 
-def hash_password(password: str) -> str:
+def hash_password(password: str, field_name: str = "password") -> str:
     if len(password) < MIN_PASSWORD_LENGTH:
         message = f"password is shorter than {MIN_PASSWORD_LENGTH} characters"
-        raise InvalidFieldError("password", "password_too_short", message)
+        raise InvalidFieldError(field_name, "password_too_short", message)
     if not _is_hashable(password):
         message = f"password is longer than {MAX_PASSWORD_BYTES} bytes or contains NUL"
-        raise InvalidFieldError("password", "password_too_long", message)
+        raise InvalidFieldError(field_name, "password_too_long", message)
     return password_context.hash(password)
 
 

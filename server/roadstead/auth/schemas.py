@@ -1,3 +1,4 @@
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, computed_field
@@ -6,10 +7,17 @@ from roadstead.auth.permissions import PERMISSIONS_BY_ROLE, Permission
 from roadstead.enums import DistanceUnit, Role, Severity
 from roadstead.schemas import ApiModel, SearchText
 
+Password = Annotated[str, Field(max_length=1024)]
+
 
 class LoginRequest(ApiModel):
     email: SearchText
-    password: str = Field(max_length=1024)
+    password: Password
+
+
+class PasswordChange(ApiModel):
+    current_password: Password
+    new_password: Password
 
 
 class WorkspaceRead(ApiModel):
@@ -25,6 +33,7 @@ class CurrentUserRead(ApiModel):
     name: str
     email: str
     role: Role
+    has_password: bool
     notify_severities: list[Severity]
     email_critical_alerts: bool
     operator_id: UUID | None

@@ -43,3 +43,11 @@ def authenticate_token(session: Session, token: str) -> UserSession:
 
 def revoke_sessions(session: Session, user: User) -> None:
     session.execute(delete(UserSession).where(UserSession.user_id == user.id))
+
+
+def revoke_other_sessions(session: Session, current_session: UserSession) -> None:
+    session.execute(
+        delete(UserSession).where(
+            UserSession.user_id == current_session.user_id, UserSession.id != current_session.id
+        )
+    )

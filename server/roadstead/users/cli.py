@@ -41,15 +41,27 @@ def create_workspace(
 
 
 @app.command()
+def list_workspaces() -> None:
+    """Print the id and name of each workspace."""
+    with open_session() as session:
+        for workspace in service.list_workspaces(session):
+            typer.echo(f"{workspace.id}  {workspace.name}")
+
+
+@app.command()
 def create_user(
     workspace_id: WorkspaceIdOption,
     email: EmailOption,
     name: Annotated[str, typer.Option()],
     role: RoleOption,
     password_stdin: PasswordStdinOption = False,
+    sso_only: Annotated[bool, typer.Option("--sso-only", help="Set no password.")] = False,
 ) -> None:
     """Create a user and print its id."""
-    request = UserCreate(name=name, email=email, role=role, password=read_password(password_stdin))
+    if sso_only and password_stdin:
+        raise typer.BadParameter("--sso-only and --password-stdin are mutually exclusive")
+    password = None if sso_only else read_password(password_stdin)
+    request = UserCreate(name=name, email=email, role=role, password=password)
     with open_session() as session:
         user = service.create_user(session, service.get_workspace(session, workspace_id), request)
     typer.echo(user.id)

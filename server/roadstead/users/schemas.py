@@ -1,9 +1,11 @@
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import EmailStr
 
 from roadstead.enums import DistanceUnit, Role
-from roadstead.schemas import ApiModel, Name
+from roadstead.pagination import PageQuery
+from roadstead.schemas import ApiModel, Name, SearchText
 
 
 class WorkspaceCreate(ApiModel):
@@ -16,4 +18,17 @@ class UserCreate(ApiModel):
     name: Name
     email: EmailStr
     role: Role
-    password: str
+    password: str | None
+
+
+class UserQuery(PageQuery):
+    search: SearchText = ""
+    role: Role | None = None
+
+
+class UserRead(ApiModel):
+    id: UUID
+    name: str
+    email: str
+    role: Role
+    active: bool

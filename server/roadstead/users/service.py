@@ -7,7 +7,9 @@ from roadstead.auth.passwords import hash_password
 from roadstead.auth.sessions import revoke_sessions
 from roadstead.errors import InvalidFieldError, NotFoundError
 from roadstead.models import User, Workspace
-from roadstead.users.schemas import UserCreate, WorkspaceCreate
+from roadstead.pagination import Page, fetch_page
+from roadstead.search import match_text
+from roadstead.users.schemas import UserCreate, UserQuery, UserRead, WorkspaceCreate
 
 
 def create_workspace(session: Session, request: WorkspaceCreate) -> Workspace:
@@ -24,6 +26,10 @@ def get_workspace(session: Session, workspace_id: UUID) -> Workspace:
     if workspace is None:
         raise NotFoundError("workspace", workspace_id)
     return workspace
+
+
+def list_workspaces(session: Session) -> list[Workspace]:
+    return list(session.scalars(select(Workspace).order_by(Workspace.name)))
 
 
 def normalize_email(email: str) -> str:
@@ -45,6 +51,17 @@ def list_workspace_users(session: Session, workspace: Workspace) -> list[User]:
     return list(session.scalars(select(User).filter_by(workspace=workspace).order_by(User.name)))
 
 
+def list_users(session: Session, workspace: Workspace, query: UserQuery) -> Page[UserRead]:
+    statement = select(User).where(
+        User.workspace_id == workspace.id,
+        match_text(User.name, query.search) | match_text(User.email, query.search),
+    )
+    if query.role:
+        statement = statement.where(User.role == query.role)
+    users, next_cursor = fetch_page(session, statement, query, sort_key=[User.name, User.id])
+    return Page(items=[UserRead.model_validate(user) for user in users], next_cursor=next_cursor)
+
+
 def create_user(session: Session, workspace: Workspace, request: UserCreate) -> User:
     if find_user_by_email(session, request.email):
         raise InvalidFieldError("email", "duplicate", f"user {request.email} already exists")
@@ -53,7 +70,7 @@ def create_user(session: Session, workspace: Workspace, request: UserCreate) -> 
         name=request.name,
         email=normalize_email(request.email),
         role=request.role,
-        password_hash=hash_password(request.password),
+        password_hash=None if request.password is None else hash_password(request.password),
     )
     session.add(user)
     session.flush()

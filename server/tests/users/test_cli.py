@@ -1,22 +1,4 @@
-import io
-
 import pytest
-
-from roadstead.cli import main
-
-
-@pytest.fixture
-def run_command(session, monkeypatch, capsys):
-    """Return the error message if the command fails, and its output otherwise."""
-
-    def run_command(*arguments, stdin=""):
-        monkeypatch.setattr("sys.argv", ["roadstead", *map(str, arguments)])
-        monkeypatch.setattr("sys.stdin", io.StringIO(stdin))
-        with pytest.raises(SystemExit) as exit_info:
-            main()
-        return exit_info.value.code or capsys.readouterr().out.strip()
-
-    return run_command
 
 
 def test_created_user_can_log_in(run_command, create_client):
@@ -81,3 +63,7 @@ def test_user_list_prints_names_as_text(run_command, workspace, create_user):
     create_user(name="[bold]Maya")
 
     assert "[bold]Maya" in run_command("list-users", "--workspace-id", workspace.id)
+
+
+def test_workspace_list_prints_ids(run_command, workspace):
+    assert run_command("list-workspaces") == f"{workspace.id}  Havel Freight"
