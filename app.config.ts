@@ -14,7 +14,8 @@ const config: ExpoConfig = {
   name: 'Roadstead',
   slug: 'roadstead',
   version: '1.0.0',
-  scheme: 'roadstead',
+  // The first is for deep links, the second for the single sign-on redirect.
+  scheme: ['roadstead', 'com.roadstead.app'],
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import type { paths, Role } from '@/types/api';
+import type { LoginRequest, paths, Role } from '@/types/api';
 import accounts from '@dev/accounts.json';
 
 import { API_URL } from './environment';
@@ -38,9 +38,11 @@ export function createApiClient(bearerToken?: string): ApiClient {
   });
 }
 
-export async function logInToApi(account: Account): Promise<ApiClient> {
-  const { token } = await getData(
-    createApiClient().POST('/auth/login', { body: getCredentials(account) }),
-  );
+export async function logInWithCredentials(credentials: LoginRequest): Promise<ApiClient> {
+  const { token } = await getData(createApiClient().POST('/auth/login', { body: credentials }));
   return createApiClient(token);
+}
+
+export function logInToApi(account: Account): Promise<ApiClient> {
+  return logInWithCredentials(getCredentials(account));
 }

@@ -17,8 +17,8 @@ import {
   sessionExpiry,
   startSession,
   updateSessionUser,
-  type Session,
 } from '@/services/session-store';
+import { authenticateWithSso } from '@/services/sso';
 import type { CurrentUserRead, LoginRequest, Permission } from '@/types/api';
 
 import { useServices } from './services';
@@ -30,8 +30,9 @@ interface SessionContextValue {
   /** True when the server, not the user, ended the last session. */
   hasExpired: boolean;
   signIn: (credentials: LoginRequest) => Promise<void>;
+  /** Resolves without a session if the user closes the provider's page. */
+  signInWithSso: (email: string) => Promise<void>;
   signOut: () => Promise<void>;
-  startSession: (session: Session) => Promise<void>;
   updateUser: (user: CurrentUserRead) => Promise<void>;
 }
 
@@ -60,12 +61,15 @@ export function SessionProvider({ children }: PropsWithChildren) {
       token: session?.token ?? null,
       hasExpired,
       signIn: async (credentials) => startSession(await logIn(credentials)),
+      async signInWithSso(email) {
+        const ssoSession = await authenticateWithSso(email);
+        if (ssoSession) await startSession(ssoSession);
+      },
       async signOut() {
         // Signing out must work offline, where the server's session is left to expire.
         logOut().catch(() => {});
         await endSession();
       },
-      startSession,
       updateUser: updateSessionUser,
     }),
     [session, hasExpired],

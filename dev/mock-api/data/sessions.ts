@@ -65,6 +65,7 @@ export function buildCurrentUser(role: Role): CurrentUserRead {
     ...account,
     id: `user-${role}`,
     role,
+    hasPassword: true,
     permissions: PERMISSIONS_BY_ROLE[role],
     notifySeverities: ['warning', 'critical'],
     emailCriticalAlerts: false,

@@ -14,6 +14,19 @@ export const authHandlers = [
       : response.untyped(buildErrorResponse(403, 'access_denied'));
   }),
 
+  // The mock API has no identity provider.
+  http.post('/auth/sso/start', ({ response }) =>
+    response.untyped(buildErrorResponse(409, 'sso_not_configured')),
+  ),
+
+  http.post('/auth/password', async ({ request, response }) => {
+    const { currentPassword } = await request.json();
+    const fieldErrors = [{ field: 'currentPassword', code: 'password_incorrect' }];
+    return currentPassword === accounts.password
+      ? response(204).empty()
+      : response.untyped(buildErrorResponse(422, 'validation_error', fieldErrors));
+  }),
+
   http.post('/auth/logout', ({ response }) => response(204).empty()),
 
   http.get('/auth/me', ({ request, response }) => {

@@ -10,6 +10,7 @@ export const signIn = {
   password: 'Password',
   passwordRequired: 'Enter your password.',
   submit: 'Sign in',
+  sso: 'Use single sign-on',
   accountNote: 'Your fleet admin creates accounts.',
 } as const;
 

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,7 +24,8 @@ function createSignInSchema(t: TFunction) {
 
 export function SignInForm() {
   const { t } = useTranslation();
-  const { signIn, hasExpired } = useSession();
+  const { signIn, signInWithSso, hasExpired } = useSession();
+  const [isSsoPending, setIsSsoPending] = useState(false);
   const form = useForm({
     resolver: zodResolver(createSignInSchema(t)),
     defaultValues: { email: '', password: '' },
@@ -38,6 +40,18 @@ export function SignInForm() {
       applyServerErrors(error, form);
     }
   });
+
+  async function submitSso() {
+    form.clearErrors();
+    if (!(await form.trigger('email', { shouldFocus: true }))) return;
+    setIsSsoPending(true);
+    try {
+      await signInWithSso(form.getValues('email'));
+    } catch (error) {
+      applyServerErrors(error, form);
+    }
+    setIsSsoPending(false);
+  }
 
   return (
     <>
@@ -56,6 +70,8 @@ export function SignInForm() {
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
+        // The form revalidates only after a submit, which single sign-on does not perform.
+        onChange={() => form.clearErrors('email')}
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
@@ -74,8 +90,17 @@ export function SignInForm() {
       <Button
         label={t('signIn.submit')}
         loading={isSubmitting}
+        disabled={isSsoPending}
         onPress={() => void submitForm()}
         style={styles.submitButton}
+      />
+      <Button
+        variant="outline"
+        icon="business-outline"
+        label={t('signIn.sso')}
+        loading={isSsoPending}
+        disabled={isSubmitting}
+        onPress={() => void submitSso()}
       />
     </>
   );

@@ -1,9 +1,27 @@
-import type { CurrentUserRead, LoginRequest, LoginResponse } from '@/types/api';
+import type {
+  CurrentUserRead,
+  LoginRequest,
+  LoginResponse,
+  PasswordChange,
+  SsoLoginRequest,
+  SsoStartRequest,
+  SsoStartResponse,
+} from '@/types/api';
 
 import { apiClient } from '../api-client';
 
 export async function logIn(credentials: LoginRequest): Promise<LoginResponse> {
   const response = await apiClient.post<LoginResponse>('/auth/login', credentials);
+  return response.data;
+}
+
+export async function startSso(request: SsoStartRequest): Promise<SsoStartResponse> {
+  const response = await apiClient.post<SsoStartResponse>('/auth/sso/start', request);
+  return response.data;
+}
+
+export async function logInWithSso(request: SsoLoginRequest): Promise<LoginResponse> {
+  const response = await apiClient.post<LoginResponse>('/auth/sso/login', request);
   return response.data;
 }
 
@@ -14,4 +32,8 @@ export async function logOut(): Promise<void> {
 export async function getCurrentUser(signal?: AbortSignal): Promise<CurrentUserRead> {
   const response = await apiClient.get<CurrentUserRead>('/auth/me', { signal });
   return response.data;
+}
+
+export async function changePassword(request: PasswordChange): Promise<void> {
+  await apiClient.post('/auth/password', request);
 }

@@ -8,7 +8,7 @@ import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { VehicleRead } from '@/types/api';
 import { formatVehicleLocation } from '@/utils/location';
 
-import { NoAssignmentCard } from './no-assignment-card';
+import { NoAssignmentCard } from '@/components/vehicles/no-assignment-card';
 import { VehiclesHeader } from './vehicles-widget';
 import type { WidgetProps } from './widget-props';
 

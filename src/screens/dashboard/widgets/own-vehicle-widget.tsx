@@ -10,7 +10,7 @@ import type { VehicleRead } from '@/types/api';
 import { formatVehicleLocation } from '@/utils/location';
 import { joinDetails } from '@/utils/text';
 
-import { NoAssignmentCard } from './no-assignment-card';
+import { NoAssignmentCard } from '@/components/vehicles/no-assignment-card';
 import type { WidgetProps } from './widget-props';
 
 function OwnVehicleCard({ vehicle }: { vehicle: VehicleRead }) {

@@ -1,0 +1,14 @@
+import type { UserRead } from '@/types/api';
+
+import { createMockStore } from '../store';
+import { buildCurrentUser, ROLES } from './sessions';
+
+export const mockUsers = createMockStore<UserRead[]>(() =>
+  ROLES.map(buildCurrentUser).map(({ id, name, email, role }) => ({
+    id,
+    name,
+    email,
+    role,
+    active: true,
+  })),
+);

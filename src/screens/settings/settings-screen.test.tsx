@@ -1,0 +1,110 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { storedDeviceSettings } from '@/context/device-settings';
+import accounts from '@dev/accounts.json';
+import { buildCurrentUser } from '@dev/mock-api/data/sessions';
+import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { pullToRefresh, setNetworkConnected } from '@test/device-events';
+import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
+import { renderScreen } from '@test/render-screen';
+
+describe('Settings', () => {
+  it("selects the workspace's unit by default", async () => {
+    const workspace = { ...buildCurrentUser('manager').workspace, distanceUnit: 'mi' } as const;
+
+    await renderScreen('Settings', { user: { workspace } });
+
+    expect(await screen.findByRole('tab', { name: 'Miles' })).toBeSelected();
+  });
+
+  it('stores the selected unit', async () => {
+    await renderScreen('Settings');
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Miles' }));
+
+    await screen.findByRole('tab', { name: 'Miles', selected: true });
+    expect(await storedDeviceSettings.load()).toMatchObject({ distanceUnit: 'mi' });
+  });
+
+  it('applies the dark appearance', async () => {
+    await renderScreen('Settings');
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Dark' }));
+
+    expect(await screen.findByText('Appearance')).toHaveStyle({ color: '#EEF3F1' });
+  });
+
+  it('reloads the user on pull-to-refresh', async () => {
+    const { user } = await renderScreen('Settings');
+    await screen.findByText('Your workspace uses kilometres');
+    user.workspace.distanceUnit = 'mi';
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('Your workspace uses miles')).toBeVisible();
+  });
+
+  it('keeps the display settings available offline', async () => {
+    disconnectApi();
+
+    await renderScreen('Settings');
+    await setNetworkConnected(false);
+
+    expect(screen.getByRole('tab', { name: 'Miles' })).toBeEnabled();
+  });
+
+  it('omits Change password for a user without a password', async () => {
+    await renderScreen('Settings', { user: { hasPassword: false } });
+
+    await screen.findByText('Appearance');
+
+    expect(screen.queryByText('Change password')).toBeNull();
+  });
+});
+
+describe('Change password', () => {
+  function submitPasswords(current: string, newPassword: string, confirmation = newPassword) {
+    fireEvent.changeText(screen.getByLabelText('Current password'), current);
+    fireEvent.changeText(screen.getByLabelText('New password'), newPassword);
+    fireEvent.changeText(screen.getByLabelText('Repeat new password'), confirmation);
+    fireEvent.press(screen.getByRole('button', { name: 'Save password' }));
+  }
+
+  beforeEach(() => renderScreen('ChangePassword'));
+
+  it('sends the passwords as typed and closes the form', async () => {
+    const requests = recordRequests('post', '/auth/password');
+
+    submitPasswords(accounts.password, ' battery staple ');
+
+    await waitFor(() => expect(screen.queryByLabelText('New password')).not.toBeOnTheScreen());
+    expect(requests[0].body).toEqual({
+      currentPassword: accounts.password,
+      newPassword: ' battery staple ',
+    });
+  });
+
+  it.each([
+    ['', 'battery staple', 'battery staple', 'Enter your current password.'],
+    ['wrong horse', 'battery staple', 'battery staple', "That isn't your current password."],
+    ['correct horse', 'short', 'short', 'This password is too short. Use at least 8 characters.'],
+    ['correct horse', 'battery staple', 'battery', "The passwords don't match."],
+    ['correct horse', 'correct horse', 'correct horse', /differs from the current one/],
+  ])('rejects %j, %j, %j', async (current, newPassword, confirmation, expectedMessage) => {
+    submitPasswords(current, newPassword, confirmation);
+
+    expect(await screen.findByText(expectedMessage)).toBeVisible();
+  });
+
+  it('explains the rate limit', async () => {
+    mockServer.use(
+      http.post('/auth/password', ({ response }) =>
+        response.untyped(buildErrorResponse(429, 'too_many_attempts')),
+      ),
+    );
+
+    submitPasswords(accounts.password, 'battery staple');
+
+    expect(await screen.findByText(/Wait 15 minutes/)).toBeVisible();
+  });
+});

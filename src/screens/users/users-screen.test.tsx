@@ -1,0 +1,51 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { mockUsers } from '@dev/mock-api/data/users';
+import { pullToRefresh, setNetworkConnected } from '@test/device-events';
+import { disconnectApi } from '@test/mock-server';
+import { renderScreen } from '@test/render-screen';
+
+function listEmails() {
+  return screen.queryAllByText(/@lakeshore/).map((element) => element.props.children);
+}
+
+function enterSearch(text: string) {
+  fireEvent.changeText(screen.getByPlaceholderText('Search name or e-mail'), text);
+}
+
+beforeEach(async () => {
+  await renderScreen('Users', { role: 'admin' });
+  await screen.findByText('Alex Chen (you)');
+});
+
+it('filters by role', async () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Dispatcher' }));
+
+  await waitFor(() => expect(listEmails()).toEqual(['noor@lakeshore.example']));
+});
+
+it('offers to clear a search without matches', async () => {
+  enterSearch('nobody');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+
+  expect(await screen.findByText('Maya Okafor')).toBeVisible();
+});
+
+it('shows a deactivation after pull-to-refresh', async () => {
+  mockUsers.value[1].active = false;
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Deactivated')).toBeVisible();
+});
+
+it('searches the cached list offline', async () => {
+  disconnectApi();
+  await setNetworkConnected(false);
+
+  enterSearch('RAMAN');
+
+  await waitFor(() => expect(listEmails()).toEqual(['dev@lakeshore.example']));
+  expect(screen.getByText(/Offline — data from/)).toBeVisible();
+});
