@@ -43,7 +43,7 @@ test('a manager opens a snapshot, then sees a restricted-zone alert arrive', asy
   await page.getByRole('tab', { name: 'Dashboard' }).click();
   await tracker.sendPositions([{ ...GEOFENCE_CENTER, speedKmh: 30 }]);
 
-  await expect(page.getByText(`Entered ${geofenceName}`)).toBeVisible({
+  await expect(page.getByText(`Entered ${geofenceName}`, { exact: true })).toBeVisible({
     timeout: SOCKET_TIMEOUT_MS,
   });
 });

@@ -1,4 +1,5 @@
 import './app-environment';
+import './mock-notifications-native';
 import './mock-yandex-native';
 
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';

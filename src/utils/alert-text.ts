@@ -31,7 +31,9 @@ export function formatAlertTitle(
 export function formatAlertLocation(alert: AlertRead): string {
   const geofenceName = alert.geofence?.name;
   if (alert.kind === 'speeding' && geofenceName) return geofenceName;
-  return formatLocation({ ...alert, geofenceName });
+  // An address is "Street, District", and a row has room for the street only.
+  const street = alert.address?.split(', ')[0];
+  return formatLocation({ ...alert, address: street, geofenceName });
 }
 
 /** The server stops counting unacknowledged alerts just above this. */

@@ -48,13 +48,13 @@ export function buildAlertDetail(overrides: Partial<AlertDetail> = {}): AlertDet
   return {
     operatorName: 'Dev Raman',
     operatorContact: { id: 'operator-1', name: 'Dev Raman', phone: '+14165550107' },
-    acknowledgedByName: alert.acknowledgedAt && 'Maya Okafor',
     playableTripId: alert.tripId,
     trail: [
       { lat: 43.6428, lon: -79.4075 },
       { lat: 43.6412, lon: -79.4151 },
     ],
     ...alert,
+    acknowledgedByName: alert.acknowledgedAt && 'Maya Okafor',
   };
 }
 

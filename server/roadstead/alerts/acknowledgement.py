@@ -11,7 +11,7 @@ from roadstead.models import Alert, User
 from roadstead.websocket.publisher import Topic, publish_change
 
 # Bounds the duration of a request and the time for which it locks rows that tracking updates.
-MAX_BATCH_SIZE = 500
+MAX_BATCH_SIZE = 200
 
 
 def acknowledge_alert(session: Session, user: User, alert_id: UUID) -> None:
@@ -23,9 +23,14 @@ def acknowledge_alerts(
 ) -> AcknowledgementResult:
     alert_ids = select_unacknowledged_ids(user, selection)
     # Waiting for a row that tracking has locked could deadlock; the next batch includes it.
-    batch = alert_ids.limit(MAX_BATCH_SIZE).with_for_update(key_share=True, skip_locked=True).cte()
+    batch = (
+        select(Alert.id)
+        .where(Alert.id.in_(alert_ids.limit(MAX_BATCH_SIZE)))
+        .with_for_update(key_share=True, skip_locked=True)
+        .cte()
+    )
     alert_count = _acknowledge_matching_alerts(session, user, Alert.id.in_(select(batch)))
-    has_more = session.scalar(alert_ids.limit(1)) is not None
+    has_more = alert_count == MAX_BATCH_SIZE or session.scalar(alert_ids.limit(1)) is not None
     return AcknowledgementResult(acknowledged_count=alert_count, has_more=has_more)
 
 

@@ -1,8 +1,9 @@
 from collections.abc import Collection
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy import Select, func, literal, select
+from sqlalchemy.orm import Session, load_only, selectinload
 
 from roadstead.alerts.schemas import (
     MAX_UNACKNOWLEDGED_COUNT,
@@ -12,11 +13,17 @@ from roadstead.alerts.schemas import (
     AlertRead,
 )
 from roadstead.auth.scopes import Condition, build_alert_scope
+from roadstead.clock import get_current_time
+from roadstead.enums import Role
 from roadstead.models import Alert, User
-from roadstead.pagination import fetch_page
+from roadstead.pagination import decode_cursor, fetch_page
 from roadstead.vehicles.schemas import VehicleSummary
 
 SELECT_ALERTS = select(Alert).options(selectinload(Alert.vehicle))
+# Reads only indexed columns, which allows an index-only scan.
+SELECT_SORT_KEYS = select(Alert).options(load_only(Alert.recorded_at))
+SORT_KEY = (Alert.recorded_at, Alert.id)
+SORT_WINDOW = timedelta(days=14)
 
 
 def build_alert_conditions(user: User, alert_filter: AlertFilter) -> list[Condition]:
@@ -35,26 +42,46 @@ def list_alerts(session: Session, user: User, query: AlertQuery) -> AlertPage:
     latest_raised_at = session.scalar(
         select(func.max(Alert.raised_at)).where(Alert.workspace_id == user.workspace_id)
     )
-    statement = SELECT_ALERTS.where(*build_alert_conditions(user, query))
-    if query.unacknowledged_only:
-        statement = statement.where(Alert.acknowledged_at.is_(None))
-    alerts, next_cursor = fetch_page(
-        session, statement, query, sort_key=[Alert.recorded_at, Alert.id], descending=True
-    )
-    items = [serialize_alert(alert) for alert in alerts]
+    alerts, next_cursor = _fetch_sort_keys(session, user, query)
+    items = find_alerts(session, [alert.id for alert in alerts])[::-1]
     return AlertPage(items=items, next_cursor=next_cursor, latest_raised_at=latest_raised_at)
 
 
+def _fetch_sort_keys(
+    session: Session, user: User, query: AlertQuery
+) -> tuple[list[Alert], str | None]:
+    statement = SELECT_SORT_KEYS.where(*build_alert_conditions(user, query))
+    if query.unacknowledged_only:
+        statement = statement.where(Alert.acknowledged_at.is_(None))
+
+    # No index orders the alerts of several vehicles, so try to avoid sorting their whole history.
+    if user.role is Role.CUSTODIAN:
+        window = statement.where(Alert.recorded_at > literal(_get_page_end(query)) - SORT_WINDOW)
+        alerts, next_cursor = fetch_page(session, window, query, sort_key=SORT_KEY, descending=True)
+        if next_cursor:
+            return alerts, next_cursor
+    return fetch_page(session, statement, query, sort_key=SORT_KEY, descending=True)
+
+
+def _get_page_end(query: AlertQuery) -> datetime:
+    if not query.cursor:
+        return query.end or get_current_time()
+    cursor_time: datetime = decode_cursor(query.cursor, [datetime, UUID])[0]
+    return cursor_time
+
+
 def find_alerts(session: Session, alert_ids: Collection[UUID]) -> list[AlertRead]:
-    statement = SELECT_ALERTS.where(Alert.id.in_(alert_ids)).order_by(Alert.recorded_at)
+    statement = SELECT_ALERTS.where(Alert.id.in_(alert_ids)).order_by(Alert.recorded_at, Alert.id)
     return [serialize_alert(alert) for alert in session.scalars(statement)]
 
 
 def select_unacknowledged_ids(user: User, alert_filter: AlertFilter) -> Select[UUID]:
+    """Sort in the order of the scope's index, so that a limit ends the scan early."""
+    ordering = Alert.vehicle_id if user.role is Role.CUSTODIAN else Alert.recorded_at.desc()
     return (
         select(Alert.id)
         .where(*build_alert_conditions(user, alert_filter), Alert.acknowledged_at.is_(None))
-        .order_by(Alert.recorded_at.desc())
+        .order_by(ordering)
     )
 
 

@@ -37,6 +37,8 @@ def list_missed_alerts(session: Session, user: User, raised_after: datetime | No
     statement = (
         SELECT_ALERTS.where(
             build_alert_scope(user),
+            # Implied by the scope, but it is the first column of ix_alerts_raised_time.
+            Alert.workspace_id == user.workspace_id,
             Alert.raised_at > raised_after,
             # An upgrade to critical notifies even if the warning was acknowledged.
             Alert.acknowledged_at.is_(None) | (Alert.acknowledged_at < Alert.raised_at),

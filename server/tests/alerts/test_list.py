@@ -1,4 +1,6 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
+
+import pytest
 
 from roadstead.enums import Severity
 
@@ -54,6 +56,22 @@ def test_operator_lists_own_alerts_only(
     create_alert(vehicle)
 
     assert list_values(create_client(user), "id") == [str(own_alert.id)]
+
+
+@pytest.mark.time_machine(NOON)
+def test_custodian_pages_past_sort_window(
+    create_client, create_user, create_operator, create_vehicle, create_alert
+):
+    user = create_user("custodian")
+    vehicle = create_vehicle(custodian_id=create_operator(user_id=user.id).id)
+    for age_days in (1, 2, 3, 100):
+        create_alert(vehicle, recorded_at=NOON - timedelta(days=age_days), value=age_days)
+    client = create_client(user)
+
+    first_page = client.get("/alerts?limit=2").json()
+
+    assert [item["value"] for item in first_page["items"]] == [1, 2]
+    assert list_values(client, "value", cursor=first_page["nextCursor"]) == [3, 100]
 
 
 def test_summary_counts_unacknowledged_alerts_of_filter(client, vehicle, create_alert):

@@ -2,8 +2,6 @@ import type { IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import type { AlertKind, AlertRead, Severity } from '@/types/api';
 
-export { formatAlertLocation, formatAlertTitle } from '@/utils/alert-text';
-
 export const SEVERITY_APPEARANCE: Record<Severity, { tone: Tone; icon: IconName }> = {
   critical: { tone: 'red', icon: 'alert-circle' },
   warning: { tone: 'amber', icon: 'warning' },

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, type Option, type SheetControlProps } from '@/components/ui';
 import { sizes } from '@/constants/theme';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useSheetSearch } from '@/hooks/use-sheet-search';
 import { useVehicles } from '@/hooks/use-vehicles';
 import type { VehicleRead } from '@/types/api';
 import { joinDetails } from '@/utils/text';
@@ -42,19 +41,13 @@ export function VehiclePickerSheet({
   noneLabel,
 }: VehiclePickerSheetProps) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { search, searchInput, closeSheet } = useSheetSearch(onClose);
   const query = useVehicles({ search }, { enabled: isOpen });
   const vehicles = query.data ?? [];
 
   const options = vehicles.map(buildOption);
   if (noneLabel && !search) {
     options.unshift({ value: null, label: noneLabel, left: renderPhoto(null) });
-  }
-
-  function closeSheet() {
-    setSearchText('');
-    onClose();
   }
 
   return (
@@ -67,7 +60,7 @@ export function VehiclePickerSheet({
       onChange={(selectedId) => onChange(vehicles.find(({ id }) => id === selectedId) ?? null)}
       search={{
         placeholder: t('vehiclePicker.searchPlaceholder'),
-        remote: { text: searchText, onChangeText: setSearchText, query },
+        remote: { ...searchInput, query },
       }}
     />
   );

@@ -61,9 +61,15 @@ export const alertDetail = {
     title: "This alert isn't available",
     message: 'It was removed, or it belongs to a vehicle that you no longer have access to.',
   },
+  zones: {
+    restricted: 'a restricted zone',
+    allowed: 'an allowed zone',
+    speed: 'a speed zone',
+    alert: 'an alert zone',
+  },
   descriptions: {
-    enter: 'The vehicle drove into this geofence.',
-    exit: 'The vehicle drove out of this geofence.',
+    enter: 'The vehicle drove into {{zone}}.',
+    exit: 'The vehicle drove out of {{zone}}.',
     speeding: 'The vehicle stayed above the speed limit.',
     harsh_brake: 'The tracker detected sudden braking.',
     harsh_accel: 'The tracker detected sudden acceleration.',

@@ -10,6 +10,7 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { useUnacknowledgedAlertCount } from '@/hooks/use-unacknowledged-alert-count';
 import type { AlertSelection } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
+import type { AlertFilter } from '@/utils/alert-filter';
 import { formatAlertCount } from '@/utils/alert-text';
 
 import { AcknowledgeAllSheet } from './acknowledge-all-sheet';
@@ -33,6 +34,11 @@ export function AlertsScreen({ route }: ScreenProps<'Alerts'>) {
   const [pendingSelection, setPendingSelection] = useState<AlertSelection | null>(null);
 
   useEffect(scrollToTop, [scrollToTop, filter.vehicleId]);
+
+  function changeFilter(changes: Partial<AlertFilter>) {
+    resetActivity();
+    updateFilter(changes);
+  }
 
   return (
     <Screen
@@ -63,8 +69,8 @@ export function AlertsScreen({ route }: ScreenProps<'Alerts'>) {
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={renderListItem}
-        header={<AlertFilters filter={filter} onChange={updateFilter} />}
-        empty={<EmptyAlerts filter={filter} onChange={updateFilter} />}
+        header={<AlertFilters filter={filter} onChange={changeFilter} />}
+        empty={<EmptyAlerts filter={filter} onChange={changeFilter} />}
       />
       {deferredCount > 0 && (
         <View aria-live="polite" style={styles.newAlerts}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapDetailPanel } from '@/components/map/map-detail-panel';
@@ -20,9 +20,11 @@ import { ApiError } from '@/utils/api-error';
 
 import { AlertActions } from './alert-actions';
 import { AlertMap } from './alert-map';
-import { AlertSummary, HEADING_HEIGHT } from './alert-summary';
+import { AlertFacts, AlertSummary, HEADING_HEIGHT } from './alert-summary';
 
 const SUMMARY_SKELETON_HEIGHT = 200;
+/** In a shorter window the panel scrolls, so the actions precede the facts to stay visible. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
   const { t } = useTranslation();
@@ -33,6 +35,8 @@ export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
   const listedAlert = useListedAlert(route.params.alertId);
   const isNotFound = query.error instanceof ApiError && query.error.code === 'not_found';
   const alert = query.data ?? listedAlert;
+  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
 
   return (
     <View style={styles.screen}>
@@ -52,14 +56,14 @@ export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
             message={t('alertDetail.notFound.message')}
           />
         ) : (
-          <QueryState
-            compact
-            query={query}
-            header={alert && <AlertSummary alert={alert} />}
-            skeleton={<DetailSkeleton hasSummary={!alert} />}
-          >
-            {(detail) => <AlertActions alert={detail} />}
-          </QueryState>
+          <>
+            {alert && <AlertSummary alert={alert} />}
+            {alert && isTallWindow && <AlertFacts alert={alert} />}
+            <QueryState compact query={query} skeleton={<DetailSkeleton hasSummary={!alert} />}>
+              {(detail) => <AlertActions alert={detail} />}
+            </QueryState>
+            {alert && !isTallWindow && <AlertFacts alert={alert} />}
+          </>
         )}
       </MapDetailPanel>
     </View>

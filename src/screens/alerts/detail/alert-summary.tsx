@@ -13,10 +13,9 @@ import { ValueCard } from './value-card';
 
 export const HEADING_HEIGHT = 48;
 
-export function AlertSummary({ alert }: { alert: AlertRead | AlertDetail }) {
+export function AlertSummary({ alert }: { alert: AlertRead }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatLocation } = useFormatters();
-  const { vehicle, geofence } = alert;
+  const { formatDateTime } = useFormatters();
 
   return (
     <>
@@ -31,6 +30,17 @@ export function AlertSummary({ alert }: { alert: AlertRead | AlertDetail }) {
         <SeverityPill severity={alert.severity} />
       </View>
       <ValueCard alert={alert} />
+    </>
+  );
+}
+
+export function AlertFacts({ alert }: { alert: AlertRead | AlertDetail }) {
+  const { t } = useTranslation();
+  const { formatLocation } = useFormatters();
+  const { vehicle, geofence } = alert;
+
+  return (
+    <>
       <DividedRows>
         <KeyValueRow
           label={t('alertDetail.vehicle')}

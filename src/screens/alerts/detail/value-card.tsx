@@ -25,9 +25,10 @@ export function ValueCard({ alert }: { alert: AlertRead }) {
 
   if (!comparison) {
     const duration = formatters.formatDuration((alert.value ?? 0) * secondsInMinute);
+    const zone = t(`alertDetail.zones.${alert.geofence?.type ?? 'alert'}`);
     return (
       <Card variant="inset">
-        <Text>{t(`alertDetail.descriptions.${alert.kind}`, { duration })}</Text>
+        <Text>{t(`alertDetail.descriptions.${alert.kind}`, { duration, zone })}</Text>
       </Card>
     );
   }
