@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapPanel, SheetContent } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
-const HANDLE_HEIGHT = 29;
+export const HANDLE_HEIGHT = 29;
 const DEFAULT_MIN_MAP_RATIO = 0.34;
 const COLLAPSED_INDEX = 0;
 const EXPANDED_INDEX = 1;

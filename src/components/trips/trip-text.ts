@@ -17,7 +17,10 @@ export function formatTripTimes({ start, end }: TripRead, formatters: Formatters
 
 /** "Port Lands to The Annex". Within one district it names the streets. */
 export function formatTripTitle(trip: TripRead, formatters: Formatters): string {
-  if (!trip.startAddress) return formatTripTimes(trip, formatters);
+  if (!trip.startAddress) {
+    const end = trip.endAddress;
+    return end ? i18n.t('trips.route.to', { end }) : formatTripTimes(trip, formatters);
+  }
   const start = splitAddress(trip.startAddress);
   const end = splitAddress(trip.endAddress ?? trip.startAddress);
   if (start.district !== end.district) {

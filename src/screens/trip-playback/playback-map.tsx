@@ -19,9 +19,10 @@ import type { Segment } from './segments';
 import { useOffsetListener } from './use-playback';
 import { usePlaybackCamera } from './use-playback-camera';
 import {
+  createVehicleMarker,
   getCoordinate,
-  usePlaybackMarkers,
-  usePlaybackPolylines,
+  useRouteMarkers,
+  useRoutePolylines,
   VEHICLE_MARKER_ID,
 } from './use-playback-overlays';
 
@@ -39,17 +40,23 @@ export function PlaybackMap({ trip, segments, offset, panelHeight }: PlaybackMap
   const canProtect = usePermission('protect_trips');
   const mapRef = useRef<MapViewHandle>(null);
   const [isMapAvailable, setIsMapAvailable] = useState(true);
-  const padding = { top: useSafeAreaInsets().top + spacing.xxl, bottom: panelHeight };
+  const padding = { top: useSafeAreaInsets().top + spacing.xxl, bottom: panelHeight + spacing.sm };
   const camera = usePlaybackCamera(trip.path, padding);
-  const markers = usePlaybackMarkers(trip);
-  const polylines = usePlaybackPolylines(trip.path, segments);
+  const routeMarkers = useRouteMarkers(trip);
+  const polylines = useRoutePolylines(trip.path, segments);
 
-  useOffsetListener(offset, (offsetS) => {
+  function getPose(offsetS: number) {
     const point = interpolatePath(trip.path, offsetS);
-    const coordinate = getCoordinate(point);
-    const pose = { coordinate, heading: point.heading, label: formatSpeed(point.speedKmh) };
+    const label = formatSpeed(point.speedKmh);
+    return { coordinate: getCoordinate(point), heading: point.heading, label };
+  }
+
+  // `moveMarker` has no effect until the map has mounted the marker with this pose.
+  const vehicleMarker = createVehicleMarker(trip.vehicle.name, getPose(offset.get()));
+  useOffsetListener(offset, (offsetS) => {
+    const pose = getPose(offsetS);
     mapRef.current?.moveMarker(VEHICLE_MARKER_ID, pose);
-    camera.followMarker(coordinate);
+    camera.followMarker(pose.coordinate);
   });
 
   function openAlert(markerId: string): void {
@@ -64,7 +71,7 @@ export function PlaybackMap({ trip, segments, offset, panelHeight }: PlaybackMap
         ref={mapRef}
         target={camera.target}
         padding={padding}
-        markers={markers}
+        markers={[...routeMarkers, vehicleMarker]}
         polylines={polylines}
         onMarkerPress={openAlert}
         onGestureStart={camera.handleGestureStart}

@@ -7,6 +7,7 @@ import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertRow } from '@/components/alerts/alert-row';
+import { HANDLE_HEIGHT } from '@/components/map/map-detail-panel';
 import { MapPanel, QueryState } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
@@ -21,8 +22,6 @@ import { SegmentsHeader } from './segments-header';
 import { PANEL_GUTTER, SpeedChart } from './speed-chart';
 import { TripSummary } from './trip-summary';
 import type { Playback } from './use-playback';
-
-const HANDLE_HEIGHT = 29;
 
 type Row = Segment | AlertRead;
 
@@ -131,7 +130,10 @@ export function PlaybackPanel({
         }
         refreshing={isRefreshing}
         onRefresh={refreshTrip}
-        windowSize={5}
+        // No row is visible at first, so the rows must not delay the first frame.
+        initialNumToRender={1}
+        maxToRenderPerBatch={4}
+        windowSize={3}
         contentContainerStyle={{ paddingHorizontal: PANEL_GUTTER, paddingBottom: insets.bottom }}
       />
     </MapPanel>

@@ -61,7 +61,7 @@ export function Scrubber({ trip, playback, children }: ScrubberProps) {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('playback.scrubber')}
       aria-valuetext={positionLabel}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

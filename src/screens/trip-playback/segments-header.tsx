@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Dot, Icon, PressableScale, Text } from '@/components/ui';
-import { sizes, spacing } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 
 import { SPEED_BANDS } from './segments';
@@ -27,7 +27,7 @@ function SpeedLegend() {
     >
       {SPEED_BANDS.map(({ tone }, index) => (
         <View key={tone} style={styles.item}>
-          <Dot tone={tone} />
+          <Dot tone={tone} size={7} />
           <Text variant="caption">{labels[index]}</Text>
         </View>
       ))}
@@ -52,7 +52,7 @@ export function SegmentsHeader({ isExpanded, onPress }: SegmentsHeaderProps) {
         <Text variant="rowTitle" weight="bold">
           {t('playback.segments')}
         </Text>
-        <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={16} color="iconMuted" />
+        <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={14} color="iconMuted" />
       </PressableScale>
       <SpeedLegend />
     </View>
@@ -60,13 +60,13 @@ export function SegmentsHeader({ isExpanded, onPress }: SegmentsHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   title: { minHeight: sizes.touchTarget },
   legend: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    columnGap: 6,
   },
 });

@@ -16,7 +16,7 @@ import { useOffsetListener, type Playback } from './use-playback';
 export const PANEL_GUTTER = spacing.xl;
 const CHART_HEIGHT = 72;
 const THUMB_SIZE = 18;
-const SAMPLE_INTERVAL_COUNT = 90;
+const SAMPLE_INTERVAL_COUNT = 150;
 /** Keeps the chart of a slow trip low. */
 const MIN_AXIS_SPEED_KMH = 30;
 

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Skeleton } from '@/components/ui';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
@@ -17,6 +17,7 @@ import { usePlayback } from './use-playback';
 
 /** Used until the panel has been measured. */
 const ESTIMATED_PANEL_HEIGHT = 366;
+const MIN_MAP_HEIGHT = 160;
 
 interface TripPlayerProps {
   query: UseQueryResult<TripDetail>;
@@ -30,7 +31,8 @@ export function TripPlayer({ query, trip, initialTime }: TripPlayerProps) {
   const formatters = useFormatters();
   const playback = usePlayback(trip, initialTime);
   const segments = useMemo(() => buildSegments(trip.path, formatters), [trip.path, formatters]);
-  const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
+  const [measuredHeight, setMeasuredHeight] = useState(ESTIMATED_PANEL_HEIGHT);
+  const panelHeight = Math.min(measuredHeight, useWindowDimensions().height - MIN_MAP_HEIGHT);
 
   return (
     <View style={styles.screen}>
@@ -46,7 +48,7 @@ export function TripPlayer({ query, trip, initialTime }: TripPlayerProps) {
         segments={segments}
         playback={playback}
         collapsedHeight={panelHeight}
-        onCollapsedHeightChange={setPanelHeight}
+        onCollapsedHeightChange={setMeasuredHeight}
       />
     </View>
   );

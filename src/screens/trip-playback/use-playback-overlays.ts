@@ -6,7 +6,7 @@ import { createTrailPolylines } from '@/components/map/overlay-styles';
 import { lightTheme } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { AlertRead, TripDetail } from '@/types/api';
-import type { Coordinate, MapMarker, MapPolyline } from '@/types/map';
+import type { Coordinate, MapMarker, MapPolyline, MarkerPose } from '@/types/map';
 import { formatAlertTitle } from '@/utils/alert-text';
 import type { Formatters } from '@/utils/formatters';
 
@@ -20,6 +20,18 @@ const { colors, tones } = lightTheme;
 /** Drops a path point's other fields, which would be copied to the native map. */
 export function getCoordinate({ lat, lon }: Coordinate): Coordinate {
   return { lat, lon };
+}
+
+export function createVehicleMarker(
+  name: string,
+  { heading, ...pose }: Required<MarkerPose>,
+): MapMarker {
+  return {
+    id: VEHICLE_MARKER_ID,
+    icon: { kind: 'vehicle', color: tones.green.fill, heading, hasHalo: true },
+    accessibilityLabel: name,
+    ...pose,
+  };
 }
 
 function createAlertMarkers(alerts: AlertRead[], formatters: Formatters): MapMarker[] {
@@ -36,7 +48,7 @@ function createAlertMarkers(alerts: AlertRead[], formatters: Formatters): MapMar
 }
 
 /** An alert's marker has the id of the alert. */
-export function usePlaybackMarkers(trip: TripDetail): MapMarker[] {
+export function useRouteMarkers(trip: TripDetail): MapMarker[] {
   const { t } = useTranslation();
   const formatters = useFormatters();
 
@@ -53,19 +65,13 @@ export function usePlaybackMarkers(trip: TripDetail): MapMarker[] {
       icon: { kind: 'badge', color: colors.text, text: t('playback.markers.stopBadge') },
       accessibilityLabel: t('playback.markers.stop'),
     };
-    const vehicleMarker: MapMarker = {
-      id: VEHICLE_MARKER_ID,
-      coordinate: trip.startPos,
-      icon: { kind: 'vehicle', color: tones.green.fill, heading: 0, hasHalo: true },
-      accessibilityLabel: trip.vehicle.name,
-    };
     const endMarkers = trip.end ? [startMarker, stopMarker] : [startMarker];
-    return [...createAlertMarkers(trip.alerts, formatters), ...endMarkers, vehicleMarker];
+    return [...createAlertMarkers(trip.alerts, formatters), ...endMarkers];
   }, [trip, formatters, t]);
 }
 
 /** One casing for the whole path, below one colored line per segment. */
-export function usePlaybackPolylines(path: Coordinate[], segments: Segment[]): MapPolyline[] {
+export function useRoutePolylines(path: Coordinate[], segments: Segment[]): MapPolyline[] {
   return useMemo(() => {
     const [casing, { width }] = createTrailPolylines(path.map(getCoordinate));
     const lines = segments.map(({ points, tone }, index) => ({

@@ -2,23 +2,15 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getMetersPerPoint, projectToWorld } from '@/components/map/projection';
+import { getDistanceM } from '@/components/map/distance';
 import { splitAddress } from '@/components/trips/trip-text';
 import { Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { TripRead } from '@/types/api';
-import type { Coordinate } from '@/types/map';
 import { formatDuration } from '@/utils/duration';
 
 /** Beyond this the vehicle moved between the trips: in a reporting gap, or with another operator. */
 const MAX_PARKED_DISPLACEMENT_M = 500;
-
-function getDistanceM(start: Coordinate, end: Coordinate): number {
-  const startPoint = projectToWorld(start, 0);
-  const endPoint = projectToWorld(end, 0);
-  const distance = Math.hypot(endPoint.x - startPoint.x, endPoint.y - startPoint.y);
-  return distance * getMetersPerPoint(start.lat, 0);
-}
 
 interface StopRowProps {
   previousTrip: TripRead;

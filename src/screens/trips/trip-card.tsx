@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -47,7 +48,7 @@ interface TripCardProps {
   hasVehicleName: boolean;
 }
 
-export function TripCard({ trip, day, hasVehicleName }: TripCardProps) {
+export const TripCard = memo(function TripCard({ trip, day, hasVehicleName }: TripCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
@@ -102,7 +103,7 @@ export function TripCard({ trip, day, hasVehicleName }: TripCardProps) {
       <MidnightNote trip={trip} day={day} />
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { gap: 10, paddingVertical: 14 },

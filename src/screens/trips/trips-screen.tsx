@@ -65,9 +65,12 @@ export function TripsScreen({ route }: ScreenProps<'Trips'>) {
     <>
       <TripFilters selection={selection} vehicleName={vehicle?.name} />
       {(dayQuery.isPending || dayTrips.length > 0) && (
-        <DaySummaryCard query={totalsQuery}>
-          {!isFleetList && <DayTimeline trips={dayTrips} selection={selection} />}
-        </DaySummaryCard>
+        <DaySummaryCard
+          query={totalsQuery}
+          trips={dayTrips}
+          selection={selection}
+          isFleet={isFleetList}
+        />
       )}
       {timeWindow && <SectionHeader title={t('trips.window.heading', { ...timeWindow })} />}
     </>

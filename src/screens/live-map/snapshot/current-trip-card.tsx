@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, FigureRow, Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { usePermission } from '@/context/session';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { TripRead } from '@/types/api';
@@ -12,7 +11,6 @@ export function CurrentTripCard({ trip }: { trip: TripRead | null }) {
   const { t } = useTranslation();
   const { formatTime, getDistanceFigure, getDurationFigure } = useFormatters();
   const openScreen = useOpenScreen();
-  const canPlayTrip = usePermission(trip?.protected ? 'view_protected_trips' : 'view_trips');
 
   if (!trip) {
     return (
@@ -24,13 +22,10 @@ export function CurrentTripCard({ trip }: { trip: TripRead | null }) {
   }
 
   return (
-    <Card
-      variant="inset"
-      onPress={canPlayTrip ? () => openScreen('TripPlayback', { tripId: trip.id }) : undefined}
-    >
+    <Card variant="inset" onPress={() => openScreen('TripPlayback', { tripId: trip.id })}>
       <View style={styles.titleRow}>
         <Text variant="rowTitle">{t('snapshot.trip.title')}</Text>
-        {canPlayTrip && <Icon name="chevron-forward" size={18} color="iconMuted" />}
+        <Icon name="chevron-forward" size={18} color="iconMuted" />
       </View>
       <FigureRow
         figures={[

@@ -1,0 +1,239 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import {
+  buildProtectedTrip,
+  buildRunningTrip,
+  buildTrip,
+  mockTrips,
+} from '@dev/mock-api/data/trips';
+import { mockVehicles } from '@dev/mock-api/data/vehicles';
+import { pullToRefresh, setNetworkConnected } from '@test/device-events';
+import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
+import { renderScreen } from '@test/render-screen';
+
+const TRUCK = { id: 'vehicle-2', name: 'Truck 12', plate: 'AX 41207', photoUrl: null };
+// Times on the screen are in America/Toronto, five hours earlier.
+const morningTrip = buildTrip({ id: 'morning', start: '2027-01-08T14:00:00Z' });
+const noonTrip = buildTrip({ id: 'noon', start: '2027-01-08T17:00:00Z' });
+const truckTrip = { ...noonTrip, id: 'truck', vehicleId: TRUCK.id, vehicle: TRUCK };
+
+function renderVehicleTrips(date?: string) {
+  return renderScreen('Trips', { params: { vehicleId: 'vehicle-1', date } });
+}
+
+function findTripCards() {
+  return screen.findAllByRole('button', { name: /max \d+/ });
+}
+
+async function pressButton(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+async function applyTimeWindow(start: string, end: string) {
+  await pressButton('Time window: All day');
+  await fireEventAsync.changeText(screen.getByLabelText('From'), start);
+  await fireEventAsync.changeText(screen.getByLabelText('To'), end);
+  await pressButton('Apply');
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T19:22:00Z') });
+  mockTrips.value = [noonTrip, morningTrip];
+});
+
+describe('a day', () => {
+  it('shows the times, alerts, addresses and figures of a trip', async () => {
+    mockTrips.value = [{ ...morningTrip, alertCount: 2, highestAlertSeverity: 'warning' }];
+
+    await renderVehicleTrips();
+
+    expect((await findTripCards())[0]).toHaveTextContent(
+      /09:00 – 09:142 alertsCherry St, Port LandsSpadina Ave, Downtown5.3 km · 14 min · max 72 km\/h/,
+    );
+  });
+
+  it('shows the totals and the timeline', async () => {
+    await renderVehicleTrips();
+
+    expect(await screen.findByText('10.6 km')).toBeOnTheScreen();
+    expect(screen.getByText('26 min')).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: /over 24 hours/ })).toBeOnTheScreen();
+  });
+
+  it('adds a trip that starts while the screen is open', async () => {
+    await renderVehicleTrips();
+    await findTripCards();
+
+    mockTrips.value.unshift(buildRunningTrip());
+    await act(() => jest.advanceTimersByTimeAsync(31_000));
+
+    expect(await screen.findByRole('button', { name: /14:08 – now/ })).toHaveTextContent(
+      /In progress/,
+    );
+  });
+
+  it.each([
+    ['Parked 2 h 46 min at Spadina Ave', morningTrip.endPos],
+    ['2 h 46 min between trips', morningTrip.startPos],
+  ])('describes the stop as "%s"', async (expected, startPos) => {
+    mockTrips.value = [{ ...noonTrip, startPos }, morningTrip];
+
+    await renderVehicleTrips();
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-01-07', 'Ended Fri 8 Jan · 4 km on this day'],
+    ['2027-01-08', 'Started Thu 7 Jan · 1.3 km on this day'],
+  ])('shows a trip across midnight on %s', async (date, expected) => {
+    const days = [
+      { day: '2027-01-07', distanceKm: 4 },
+      { day: '2027-01-08', distanceKm: 1.3 },
+    ];
+    mockTrips.value = [buildTrip({ start: '2027-01-08T04:53:00Z', days })];
+
+    await renderVehicleTrips(date);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('opens playback from a trip', async () => {
+    const { navigation } = await renderVehicleTrips();
+
+    await pressButton(/09:00 – 09:14/);
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'TripPlayback',
+      params: { tripId: 'morning' },
+    });
+  });
+});
+
+describe('filters', () => {
+  it('changes the day from the week strip', async () => {
+    await renderVehicleTrips();
+
+    await pressButton('Wed 6 Jan');
+
+    expect(await screen.findByText('No trips for this date')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2026-03-08', '2026-03-08T05:00:00.000Z', '2026-03-09T04:00:00.000Z'],
+    ['not-a-date', '2027-01-08T05:00:00.000Z', '2027-01-09T05:00:00.000Z'],
+  ])('requests the workspace day for the date %s', async (date, from, to) => {
+    const requests = recordRequests('get', '/trips');
+
+    await renderVehicleTrips(date);
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(requests[0].query).toMatchObject({ vehicleId: 'vehicle-1', from, to });
+  });
+
+  it('lists only the trips in a typed time window', async () => {
+    await renderVehicleTrips();
+
+    await applyTimeWindow('8', '930');
+
+    expect(await findTripCards()).toHaveLength(1);
+    expect(screen.getByText('Between 08:00 and 09:30')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['14', '9', 'Enter a time after the start.'],
+    ['99', '', 'Enter a time such as 9:30 or 1730.'],
+  ])('refuses the window from %j to %j', async (start, end, expected) => {
+    await renderVehicleTrips();
+
+    await applyTimeWindow(start, end);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('narrows the whole fleet to a picked vehicle', async () => {
+    mockTrips.value = [truckTrip, morningTrip];
+    await renderScreen('Trips', { role: 'inspector' });
+    expect(await findTripCards()).toHaveLength(2);
+
+    await pressButton('Vehicle: All vehicles');
+    await fireEventAsync.press(await screen.findByRole('radio', { name: /Truck 12/ }));
+
+    expect(await screen.findByRole('button', { name: 'Vehicle: Truck 12' })).toBeOnTheScreen();
+    expect(await findTripCards()).toHaveLength(1);
+  });
+
+  it('shows an operator their trips in a vehicle that is no longer theirs', async () => {
+    mockVehicles.value = [];
+    mockTrips.value = [truckTrip];
+
+    await renderScreen('Trips', { role: 'operator' });
+
+    expect((await findTripCards())[0]).toHaveTextContent(/Truck 12/);
+  });
+});
+
+describe('loading', () => {
+  it('refreshes the trips and the totals on a pull', async () => {
+    await renderVehicleTrips();
+    await findTripCards();
+
+    mockTrips.value.unshift(buildRunningTrip());
+    await pullToRefresh();
+
+    expect(await screen.findByText('15.9 km')).toBeOnTheScreen();
+    expect(await findTripCards()).toHaveLength(3);
+  });
+
+  it('keeps the trips under the offline banner', async () => {
+    await renderVehicleTrips();
+    await findTripCards();
+
+    await setNetworkConnected(false);
+
+    expect(screen.getByText('Offline — data from 14:22')).toBeOnTheScreen();
+    expect(await findTripCards()).toHaveLength(2);
+  });
+
+  it('loads the trips on Retry', async () => {
+    disconnectApi();
+    await renderVehicleTrips();
+    await screen.findByRole('button', { name: 'Retry' });
+
+    mockServer.resetHandlers();
+    await pressButton('Retry');
+
+    expect(await findTripCards()).toHaveLength(2);
+  });
+});
+
+describe('Protected Trips', () => {
+  it('shows who protected each trip, when and why', async () => {
+    mockTrips.value.push(buildProtectedTrip());
+
+    await renderScreen('ProtectedTrips');
+
+    expect(await screen.findByRole('button', { name: /Port Lands to Downtown/ })).toHaveTextContent(
+      /Insurance claimProtected by Maya Okafor · Today, 13:52/,
+    );
+  });
+
+  it('replaces the empty state after a pull', async () => {
+    await renderScreen('ProtectedTrips');
+    await screen.findByText('No protected trips yet');
+
+    mockTrips.value.push(buildProtectedTrip());
+    await pullToRefresh();
+
+    expect(await screen.findByText('Insurance claim')).toBeOnTheScreen();
+  });
+
+  it("plays a recent one from the inspector's dashboard", async () => {
+    mockTrips.value.push(buildProtectedTrip());
+    await renderScreen('Dashboard', { role: 'inspector' });
+
+    await pressButton(/Insurance claim/);
+
+    expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+});
