@@ -481,6 +481,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
         postgresql_with={"fillfactor": 70},
     )
+    op.create_index(
+        "ix_trips_long",
+        "trips",
+        ["workspace_id", "started_at"],
+        unique=False,
+        postgresql_where=sa.text("(ended_at IS NULL OR ended_at - started_at > interval '1 day')"),
+    )
     op.create_index("ix_trips_operator_time", "trips", ["operator_id", "started_at"], unique=False)
     op.create_index(
         "ix_trips_protected",
@@ -790,6 +797,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("protected_at IS NOT NULL"),
     )
     op.drop_index("ix_trips_operator_time", table_name="trips")
+    op.drop_index(
+        "ix_trips_long",
+        table_name="trips",
+        postgresql_where=sa.text("(ended_at IS NULL OR ended_at - started_at > interval '1 day')"),
+    )
     op.drop_table("trips")
     op.drop_index("uq_devices_imei", table_name="devices", postgresql_where=sa.text("NOT archived"))
     op.drop_index(op.f("ix_devices_workspace_id"), table_name="devices")

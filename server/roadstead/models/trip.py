@@ -10,6 +10,8 @@ from roadstead.models.operator import Operator
 from roadstead.models.user import User
 from roadstead.models.vehicle import Vehicle
 
+IS_RUNNING_OR_OVER_A_DAY = "(ended_at IS NULL OR ended_at - started_at > interval '1 day')"
+
 
 class Trip(Base):
     """While a trip runs, `ended_at` is null and the end columns describe its latest fix."""
@@ -24,6 +26,12 @@ class Trip(Base):
             "workspace_id",
             "protected_at",
             postgresql_where=text("protected_at IS NOT NULL"),
+        ),
+        Index(
+            "ix_trips_long",
+            "workspace_id",
+            "started_at",
+            postgresql_where=text(IS_RUNNING_OR_OVER_A_DAY),
         ),
         {"postgresql_with": {"fillfactor": 70}},
     )
