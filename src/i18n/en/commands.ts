@@ -35,7 +35,7 @@ export const commands = {
       parked: 'Parked, {{speed}}',
       offline: 'Offline, last at {{speed}}',
     },
-    tooFast: 'The engine can be locked only below {{speedLimit}}.',
+    tooFast: 'Locks only below {{speedLimit}}',
     offline: 'Offline — reconnect to send commands',
   },
   history: {

@@ -61,7 +61,10 @@ export function LockConfirmationSheet({
     if (isOffline) {
       return <Banner icon="cloud-offline-outline" message={t('commands.lock.offline')} />;
     }
-    if (vehicle.position && vehicle.position.speedKmh >= LOCK_SPEED_LIMIT_KMH) {
+    if (
+      vehicle.position?.status === 'online' &&
+      vehicle.position.speedKmh >= LOCK_SPEED_LIMIT_KMH
+    ) {
       const speedLimit = formatSpeed(LOCK_SPEED_LIMIT_KMH);
       return <Banner message={t('commands.lock.tooFast', { speedLimit })} />;
     }

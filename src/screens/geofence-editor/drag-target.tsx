@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -10,12 +12,17 @@ const MIN_DRAG_DISTANCE = 2;
 interface DragTargetProps {
   id: string;
   point: ScreenPoint;
-  onDragStart?: () => void;
-  onDrag: (point: ScreenPoint) => void;
+  onDragStart: (id: string) => void;
+  onDrag: (id: string, point: ScreenPoint) => void;
 }
 
 /** An invisible touch target over a handle's marker, because map markers cannot be dragged. */
-export function DragTarget({ id, point, onDragStart, onDrag }: DragTargetProps) {
+export const DragTarget = memo(function DragTarget({
+  id,
+  point,
+  onDragStart,
+  onDrag,
+}: DragTargetProps) {
   // From the finger to the handle's center, so that the handle does not jump when it is grabbed.
   const grabOffset = useSharedValue({ x: 0, y: 0 });
 
@@ -27,10 +34,10 @@ export function DragTarget({ id, point, onDragStart, onDrag }: DragTargetProps) 
     .onBegin(({ absoluteX, absoluteY }) => {
       grabOffset.set({ x: point.x - absoluteX, y: point.y - absoluteY });
     })
-    .onStart(() => onDragStart?.())
+    .onStart(() => onDragStart(id))
     .onUpdate(({ absoluteX, absoluteY }) => {
       const { x, y } = grabOffset.get();
-      onDrag({ x: absoluteX + x, y: absoluteY + y });
+      onDrag(id, { x: absoluteX + x, y: absoluteY + y });
     });
 
   return (
@@ -38,7 +45,7 @@ export function DragTarget({ id, point, onDragStart, onDrag }: DragTargetProps) 
       <View collapsable={false} style={[styles.target, { left: point.x, top: point.y }]} />
     </GestureDetector>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   target: {

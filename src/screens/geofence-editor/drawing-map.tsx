@@ -1,13 +1,12 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { AppMap } from '@/components/map/app-map';
-import { createGeofenceOverlays } from '@/components/map/geofence-overlays';
 import { projectToScreen } from '@/components/map/projection';
 import { GEOFENCE_TYPE_TONES } from '@/constants/geofence-type';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { useGeofences } from '@/hooks/use-geofences';
 import type { Coordinate, MapMarker, MapViewHandle, ScreenPoint } from '@/types/map';
 
 import { DragTarget } from './drag-target';
@@ -16,19 +15,8 @@ import { DrawingToolbar } from './drawing-toolbar';
 import { useCircleDrawing } from './use-circle-drawing';
 import type { EditorCamera } from './use-editor-camera';
 import type { GeofenceFormProps } from './use-geofence-form';
+import { useNearbyOverlays } from './use-nearby-overlays';
 import { usePolygonDrawing } from './use-polygon-drawing';
-
-/** The other geofences are drawn as if paused, so that only the edited one has a color. */
-function useOtherGeofenceOverlays(editedId: string | undefined) {
-  const { tones } = useAppTheme();
-  const { data: geofences } = useGeofences();
-  return useMemo(() => {
-    const otherGeofences = (geofences ?? [])
-      .filter(({ id }) => id !== editedId)
-      .map((geofence) => ({ ...geofence, active: false }));
-    return createGeofenceOverlays(otherGeofences, tones);
-  }, [geofences, editedId, tones]);
-}
 
 function buildHandleMarker(handle: DrawingHandle, color: string): MapMarker {
   const { id, coordinate, accessibilityLabel, isFilled } = handle;
@@ -45,7 +33,7 @@ export function DrawingMap({ geofenceId, camera, ...formProps }: DrawingMapProps
   const mapRef = useRef<MapViewHandle>(null);
   const [isMapAvailable, setIsMapAvailable] = useState(true);
   const { target, padding, viewport, setViewport, stopFitting } = camera;
-  const otherOverlays = useOtherGeofenceOverlays(geofenceId);
+  const nearbyOverlays = useNearbyOverlays(geofenceId, viewport?.center);
 
   const { control } = formProps.form;
   const { field: shapeField } = useController({ control, name: 'shape' });
@@ -64,10 +52,15 @@ export function DrawingMap({ geofenceId, camera, ...formProps }: DrawingMapProps
     }
   }
 
-  function dragHandle(handle: DrawingHandle, point: ScreenPoint) {
+  // Stable callbacks let a drag render only its own target.
+  const findHandle = (handleId: string) => drawing.handles.find(({ id }) => id === handleId);
+  const handleDragStart = useLatestCallback((handleId: string) => {
     stopFitting();
-    void mapRef.current?.getCoordinateAt(point).then(handle.onDrag);
-  }
+    findHandle(handleId)?.onDragStart?.();
+  });
+  const handleDrag = useLatestCallback((handleId: string, point: ScreenPoint) => {
+    void mapRef.current?.getCoordinateAt(point).then(findHandle(handleId)?.onDrag);
+  });
 
   return (
     <>
@@ -75,8 +68,8 @@ export function DrawingMap({ geofenceId, camera, ...formProps }: DrawingMapProps
         ref={mapRef}
         target={target}
         padding={padding}
-        circles={[...otherOverlays.circles, ...drawing.overlays.circles]}
-        polygons={[...otherOverlays.polygons, ...drawing.overlays.polygons]}
+        circles={[...nearbyOverlays.circles, ...drawing.overlays.circles]}
+        polygons={[...nearbyOverlays.polygons, ...drawing.overlays.polygons]}
         polylines={drawing.overlays.polylines}
         markers={drawing.handles.map((handle) => buildHandleMarker(handle, color))}
         onPress={handleMapPress}
@@ -90,8 +83,8 @@ export function DrawingMap({ geofenceId, camera, ...formProps }: DrawingMapProps
             key={handle.id}
             id={handle.id}
             point={projectToScreen(handle.coordinate, viewport)}
-            onDragStart={handle.onDragStart}
-            onDrag={(point) => dragHandle(handle, point)}
+            onDragStart={handleDragStart}
+            onDrag={handleDrag}
           />
         ))}
       <DrawingToolbar

@@ -2,7 +2,8 @@ import round from 'lodash/round';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getMetersPerPoint, offsetCoordinate, projectToWorld } from '@/components/map/projection';
+import { getDistanceM } from '@/components/map/distance';
+import { getMetersPerPoint, offsetCoordinate } from '@/components/map/projection';
 import type { Coordinate } from '@/types/map';
 
 import type { Drawing, DrawingHandle } from './drawing';
@@ -10,12 +11,6 @@ import type { GeofenceFormProps } from './use-geofence-form';
 
 /** Keeps the two handles of a new circle apart at any zoom. */
 const INITIAL_RADIUS_POINTS = 70;
-
-function getDistanceM(center: Coordinate, point: Coordinate): number {
-  const start = projectToWorld(center, 0);
-  const end = projectToWorld(point, 0);
-  return Math.hypot(end.x - start.x, end.y - start.y) * getMetersPerPoint(center.lat, 0);
-}
 
 function getEasternmostPoint(center: Coordinate, radiusM: number): Coordinate {
   return offsetCoordinate(center, { x: radiusM / getMetersPerPoint(center.lat, 0), y: 0 }, 0);
