@@ -8,6 +8,7 @@ import { usePermission } from '@/context/session';
 import { useAcknowledgeAlert } from '@/hooks/use-alerts';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { AlertDetail } from '@/types/api';
@@ -49,10 +50,11 @@ export function AlertActions({ alert }: { alert: AlertDetail }) {
 function AcknowledgeButton({ alertId }: { alertId: string }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isNarrowScreen = useIsNarrowScreen();
   const { mutate, isPending } = useAcknowledgeAlert();
   return (
     <Button
-      icon="checkmark"
+      icon={isNarrowScreen ? undefined : 'checkmark'}
       label={t('alertDetail.acknowledge')}
       loading={isPending}
       disabled={isOffline}

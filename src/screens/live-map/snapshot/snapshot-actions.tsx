@@ -5,10 +5,9 @@ import { useCallOperator } from '@/components/operators/use-call-operator';
 import { Button } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { usePermission } from '@/context/session';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { VehicleRead } from '@/types/api';
-
-import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
   const { t } = useTranslation();

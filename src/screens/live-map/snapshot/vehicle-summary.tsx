@@ -8,10 +8,9 @@ import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
 import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useNow } from '@/hooks/use-now';
 import type { LatestPosition } from '@/types/api';
-
-import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 const PHOTO_WIDTH = 88;
 const NARROW_PHOTO_WIDTH = 66;
