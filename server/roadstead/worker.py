@@ -37,7 +37,7 @@ app.conf.update(
 @setup_logging.connect
 def configure_worker_logging(**_: object) -> None:
     configure_logging()
-    # At INFO these log every task, and the outbox task runs up to 50 times a second.
+    # At INFO these log every task, and the outbox task runs many times a second.
     for logger_name in (
         "celery.app.trace",
         "celery.beat",

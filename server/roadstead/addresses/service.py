@@ -4,6 +4,7 @@ from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from roadstead.addresses.projection import get_scale_factor, project_point
+from roadstead.sql_arrays import format_array
 
 MAX_STREET_DISTANCE_M = 150
 
@@ -61,9 +62,9 @@ def find_addresses(session: Session, points: Sequence[tuple[float, float]]) -> l
         return []
     projected_points = [project_point(lat, lon) for lat, lon in points]
     parameters = {
-        "x_values": [x for x, _ in projected_points],
-        "y_values": [y for _, y in projected_points],
-        "scale_factors": [get_scale_factor(lat) for lat, _ in points],
+        "x_values": format_array([x for x, _ in projected_points]),
+        "y_values": format_array([y for _, y in projected_points]),
+        "scale_factors": format_array([get_scale_factor(lat) for lat, _ in points]),
         "max_street_distance_m": MAX_STREET_DISTANCE_M,
     }
     return list(session.scalars(ADDRESS_QUERY, parameters))

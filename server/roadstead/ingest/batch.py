@@ -7,7 +7,13 @@ from roadstead.config import get_settings
 from roadstead.database import get_engine
 from roadstead.enums import RejectionReason
 from roadstead.ingest.normalization import PositionRow, ReportNormalizer
-from roadstead.ingest.storage import DeviceRow, insert_positions, lock_devices, update_devices
+from roadstead.ingest.storage import (
+    DeviceRow,
+    DeviceUpdate,
+    insert_positions,
+    lock_devices,
+    update_devices,
+)
 from roadstead.ingest.submission import (
     DeviceIdentity,
     ImeiIdentity,
@@ -22,24 +28,30 @@ def store_submissions(submissions: Sequence[Submission]) -> list[Receipt | None]
     """Commit `submissions` and return a receipt for each, or None if its device is unknown."""
     receipts: list[Receipt | None] = []
     batch_rows: list[PositionRow] = []
+    retention = timedelta(days=get_settings().retention_days)
     with get_engine().begin() as connection:
         devices = lock_devices(connection, [submission.identity for submission in submissions])
         devices_by_identity = _index_devices(devices)
+        updates_by_imei = {
+            device.imei: DeviceUpdate(device.id, device.report_state) for device in devices
+        }
         for submission in submissions:
             device = devices_by_identity.get(submission.identity)
             if device is None:
                 receipts.append(None)
                 continue
-            rows, rejections_by_index = _normalize_submission(submission, device)
+            rows, rejections_by_index = _normalize_submission(submission, device, retention)
             batch_rows += rows
-            device.last_seen_at = submission.received_at
-            device.connection_id = submission.connection_id or device.connection_id
+            update = updates_by_imei[device.imei]
+            update.last_seen_at = submission.received_at
+            update.connection_id = submission.connection_id or update.connection_id
             for reason in rejections_by_index.values():
                 device.rejection_counts[reason.value] = device.rejection_counts.get(reason, 0) + 1
-                device.last_rejected_at = submission.received_at
+                update.rejection_counts = device.rejection_counts
+                update.last_rejected_at = submission.received_at
             receipts.append(Receipt(device.id, rejections_by_index, device.has_queued_commands))
         insert_positions(connection, batch_rows)
-        update_devices(connection, devices)
+        update_devices(connection, updates_by_imei.values())
     return receipts
 
 
@@ -52,7 +64,7 @@ def _index_devices(devices: Sequence[DeviceRow]) -> dict[DeviceIdentity, DeviceR
 
 
 def _normalize_submission(
-    submission: Submission, device: DeviceRow
+    submission: Submission, device: DeviceRow, retention: timedelta
 ) -> tuple[list[PositionRow], dict[int, RejectionReason]]:
     reports = submission.reports
     if device.vehicle_id is None:
@@ -64,7 +76,7 @@ def _normalize_submission(
         state=device.report_state,
         unassigned_at=device.unassigned_at,
         received_at=submission.received_at,
-        retention=timedelta(days=get_settings().retention_days),
+        retention=retention,
     )
     normalizer.add_reports(reports)
     return normalizer.rows, normalizer.rejections_by_index

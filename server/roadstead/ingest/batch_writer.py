@@ -4,8 +4,8 @@ import asyncio
 import logging
 from collections import deque
 from concurrent.futures import ThreadPoolExecutor
-from typing import NamedTuple
 
+from msgspec import Struct
 from sqlalchemy.exc import OperationalError
 
 from roadstead.ingest.batch import store_submissions
@@ -18,7 +18,7 @@ COLLECTION_INTERVAL_S = 0.005
 MAX_BATCH_REPORT_COUNT = 2000
 
 
-class PendingSubmission(NamedTuple):
+class PendingSubmission(Struct, frozen=True):
     submission: Submission
     receipt: asyncio.Future[Receipt | None]
 

@@ -1,7 +1,6 @@
 """Turns a device's reports into position rows. Does no I/O."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
@@ -28,8 +27,7 @@ class PositionRow(msgspec.Struct, omit_defaults=True):
     satellite_count: int | None = None
 
 
-@dataclass(slots=True)
-class ReportNormalizer:
+class ReportNormalizer(msgspec.Struct):
     """Collects the rows and rejections of one submission, and advances `state`."""
 
     vehicle_id: UUID
@@ -37,14 +35,14 @@ class ReportNormalizer:
     unassigned_at: datetime | None
     received_at: datetime
     retention: timedelta
-    rows: list[PositionRow] = field(default_factory=list)
-    rejections_by_index: dict[int, RejectionReason] = field(default_factory=dict)
+    rows: list[PositionRow] = msgspec.field(default_factory=list)
+    rejections_by_index: dict[int, RejectionReason] = msgspec.field(default_factory=dict)
 
     def add_reports(self, reports: Sequence[Report | None]) -> None:
-        last_timed_index = max(
-            (index for index, report in enumerate(reports) if report and report.recorded_at),
-            default=None,
-        )
+        last_timed_index = None
+        for index, report in enumerate(reports):
+            if report and report.recorded_at:
+                last_timed_index = index
         for index, report in enumerate(reports):
             if reason := self._add_report(report, is_last=index == last_timed_index):
                 self.rejections_by_index[index] = reason

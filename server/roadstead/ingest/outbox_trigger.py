@@ -14,7 +14,8 @@ from roadstead.tracking.tasks import process_outbox_task
 
 logger = logging.getLogger(__name__)
 
-MIN_TRIGGER_INTERVAL_S = 0.02
+# A pass costs several milliseconds of CPU time however few positions it evaluates.
+MIN_TRIGGER_INTERVAL_S = 0.05
 RETRY_INTERVAL_S = 5
 # One task drains the whole outbox, so more would only pile up while workers are busy or down.
 MAX_QUEUED_TASK_COUNT = 2

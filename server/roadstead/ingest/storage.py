@@ -11,6 +11,7 @@ from roadstead.enums import DeviceProtocol, SpeedUnit
 from roadstead.ingest.normalization import PositionRow
 from roadstead.ingest.report_state import ReportState
 from roadstead.ingest.submission import DeviceIdentity, ImeiIdentity, TokenIdentity
+from roadstead.sql_arrays import format_array
 
 
 class DeviceRow(msgspec.Struct):
@@ -24,8 +25,15 @@ class DeviceRow(msgspec.Struct):
     has_queued_commands: bool
     report_state: ReportState
     rejection_counts: dict[str, int]
-    # Not loaded: the update keeps the stored value unless the batch sets a later one.
+
+
+class DeviceUpdate(msgspec.Struct, omit_defaults=True):
+    """A field that is None keeps its stored value."""
+
+    id: UUID
+    report_state: ReportState
     last_seen_at: datetime | None = None
+    rejection_counts: dict[str, int] | None = None
     last_rejected_at: datetime | None = None
     connection_id: UUID | None = None
 
@@ -71,9 +79,9 @@ UPDATE_DEVICES = text("""
         last_seen_at = greatest(devices.last_seen_at, batch.last_seen_at),
         last_rejected_at = greatest(devices.last_rejected_at, batch.last_rejected_at),
         connection_id = coalesce(batch.connection_id, devices.connection_id),
-        rejection_counts = batch.rejection_counts,
+        rejection_counts = coalesce(batch.rejection_counts, devices.rejection_counts),
         report_state = batch.report_state
-    FROM json_to_recordset(:devices) AS batch (
+    FROM json_to_recordset(:updates) AS batch (
         id uuid, last_seen_at timestamptz, last_rejected_at timestamptz, connection_id uuid,
         rejection_counts jsonb, report_state jsonb
     )
@@ -82,10 +90,9 @@ UPDATE_DEVICES = text("""
 
 
 def lock_devices(connection: Connection, identities: Sequence[DeviceIdentity]) -> list[DeviceRow]:
-    parameters = {
-        "token_hashes": [item.token_hash for item in identities if isinstance(item, TokenIdentity)],
-        "imeis": [item.imei for item in identities if isinstance(item, ImeiIdentity)],
-    }
+    token_hashes = [item.token_hash for item in identities if isinstance(item, TokenIdentity)]
+    imeis = [item.imei for item in identities if isinstance(item, ImeiIdentity)]
+    parameters = {"token_hashes": format_array(token_hashes), "imeis": format_array(imeis)}
     devices_json = connection.execute(LOCK_DEVICES, parameters).scalar_one()
     return msgspec.json.decode(devices_json, type=list[DeviceRow])
 
@@ -96,8 +103,8 @@ def insert_positions(connection: Connection, rows: Iterable[PositionRow]) -> Non
     connection.execute(INSERT_POSITIONS, {"rows": rows_json})
 
 
-def update_devices(connection: Connection, devices: Sequence[DeviceRow]) -> None:
-    connection.execute(UPDATE_DEVICES, {"devices": msgspec.json.encode(devices).decode()})
+def update_devices(connection: Connection, updates: Iterable[DeviceUpdate]) -> None:
+    connection.execute(UPDATE_DEVICES, {"updates": msgspec.json.encode(list(updates)).decode()})
 
 
 def _merge_duplicates(rows: Iterable[PositionRow]) -> list[PositionRow]:

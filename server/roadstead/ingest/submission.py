@@ -1,21 +1,21 @@
 """The input and output of the batch writer."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
 from datetime import datetime
-from typing import NamedTuple
 from uuid import UUID
+
+from msgspec import Struct, field
 
 from roadstead.clock import get_current_time
 from roadstead.enums import DeviceProtocol, RejectionReason
 from roadstead.protocols.messages import Report
 
 
-class TokenIdentity(NamedTuple):
+class TokenIdentity(Struct, frozen=True):
     token_hash: str
 
 
-class ImeiIdentity(NamedTuple):
+class ImeiIdentity(Struct, frozen=True):
     imei: str
     protocol: DeviceProtocol
 
@@ -23,8 +23,7 @@ class ImeiIdentity(NamedTuple):
 DeviceIdentity = TokenIdentity | ImeiIdentity
 
 
-@dataclass(slots=True)
-class Submission:
+class Submission(Struct):
     """The reports of one HTTP request or TCP read, from a device that is not yet authenticated."""
 
     identity: DeviceIdentity
@@ -37,7 +36,7 @@ class Submission:
     received_at: datetime = field(default_factory=get_current_time)
 
 
-class Receipt(NamedTuple):
+class Receipt(Struct, frozen=True):
     """The result of a committed submission."""
 
     device_id: UUID

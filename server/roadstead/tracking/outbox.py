@@ -5,13 +5,13 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from msgspec import Struct, field
-from sqlalchemy import BigInteger, any_, bindparam, delete, func, select, true
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import bindparam, delete, func, select, true
 from sqlalchemy.orm import Session
 
 from roadstead.clock import get_current_time
 from roadstead.models import OutboxEntry, Position, VehicleState
 from roadstead.rules.state import PositionRecord
+from roadstead.sql_arrays import bind_any
 from roadstead.tracking.positions import POSITION_RECORD_COLUMNS
 from roadstead.tracking.sql import extract_timestamp, force_index_lookups
 
@@ -50,8 +50,8 @@ HEAD_QUERY = (
     .order_by(func.min(_head.c.id))
 )
 
-_is_selected = OutboxEntry.id == any_(bindparam("entry_ids", type_=ARRAY(BigInteger)))
-PENDING_VEHICLE_QUERY = select(OutboxEntry.vehicle_id).where(_is_selected).distinct()
+_is_selected = OutboxEntry.id == bind_any("entry_ids")
+PENDING_ENTRY_QUERY = select(OutboxEntry.id).where(_is_selected)
 
 _deleted = (
     delete(OutboxEntry)
@@ -90,14 +90,13 @@ def collect_entry_ids(entries: Sequence[VehicleEntries]) -> list[int]:
 def filter_pending_entries(
     session: Session, entries: Sequence[VehicleEntries]
 ) -> list[VehicleEntries]:
-    """Omit the vehicles whose entries another worker has processed since they were read."""
+    """Omit the vehicles whose oldest entry another worker has processed since it was read."""
     if not entries:
         return []
-    parameters = {"entry_ids": collect_entry_ids(entries)}
-    vehicle_ids = set(session.connection().scalars(PENDING_VEHICLE_QUERY, parameters))
-    return [
-        vehicle_entries for vehicle_entries in entries if vehicle_entries.vehicle_id in vehicle_ids
-    ]
+    entries_by_first_id = {min(item.entry_ids): item for item in entries}
+    parameters = {"entry_ids": list(entries_by_first_id)}
+    pending_ids = session.connection().scalars(PENDING_ENTRY_QUERY, parameters)
+    return [entries_by_first_id[entry_id] for entry_id in pending_ids.all()]
 
 
 def take_pending_positions(session: Session, entry_ids: list[int]) -> dict[UUID, PendingPositions]:

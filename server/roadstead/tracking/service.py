@@ -37,13 +37,18 @@ RETRY_DELAY = timedelta(seconds=30)
 def process_outbox(session: Session) -> bool:
     """Evaluate and commit the oldest outbox entries. Return whether a backlog remains."""
     head = read_outbox_head(session, MAX_PASS_ENTRY_COUNT)
+    has_backlog = len(collect_entry_ids(head)) == MAX_PASS_ENTRY_COUNT
     deferred_entries = []
     for start in range(0, len(head), MAX_BATCH_VEHICLE_COUNT):
-        deferred_entries += _process_batch(session, head[start : start + MAX_BATCH_VEHICLE_COUNT])
+        batch = head[start : start + MAX_BATCH_VEHICLE_COUNT]
+        pending_batch = filter_pending_entries(session, batch) if start else batch
+        # Another worker has taken the omitted vehicles, but perhaps not their newest entries.
+        has_backlog |= len(pending_batch) < len(batch)
+        deferred_entries += _process_batch(session, pending_batch)
     for entries in deferred_entries:
         _process_single_vehicle(session, entries.vehicle_id, list(entries.entry_ids))
     session.commit()
-    return len(collect_entry_ids(head)) == MAX_PASS_ENTRY_COUNT
+    return has_backlog
 
 
 def reset_vehicle_tracking(session: Session, vehicle_id: UUID) -> None:

@@ -3,6 +3,7 @@
 import asyncio
 from collections import defaultdict
 from collections.abc import Callable
+from math import ceil
 from uuid import UUID
 
 import msgspec
@@ -23,6 +24,8 @@ from roadstead.websocket.race import run_until_first_completes
 from roadstead.websocket.schemas import AlertsMessage, ChangedMessage, PositionsMessage
 
 POSITION_INTERVAL_S = 1.0
+# A large fleet's positions are spread over the interval, so that no alert waits behind all of them.
+MAX_MESSAGE_POSITION_COUNT = 200
 
 
 class PendingIds:
@@ -78,16 +81,21 @@ class WorkspaceFeed:
 
     async def _forward_positions(self) -> None:
         while True:
-            vehicle_ids = await self._vehicle_ids.take_ids()
-            self._broadcast_positions(await run_in_threadpool(load_positions, vehicle_ids))
-            await asyncio.sleep(POSITION_INTERVAL_S)
+            vehicle_ids = list(await self._vehicle_ids.take_ids())
+            message_count = ceil(len(vehicle_ids) / MAX_MESSAGE_POSITION_COUNT)
+            for index in range(message_count):
+                await asyncio.gather(
+                    self._broadcast_positions(vehicle_ids[index::message_count]),
+                    asyncio.sleep(POSITION_INTERVAL_S / message_count),
+                )
 
     async def _forward_alerts(self) -> None:
         while True:
             alert_ids = await self._alert_ids.take_ids()
             self._broadcast_alerts(await run_in_threadpool(load_alerts, alert_ids))
 
-    def _broadcast_positions(self, positions_by_id: dict[UUID, LatestPosition]) -> None:
+    async def _broadcast_positions(self, changed_ids: list[UUID]) -> None:
+        positions_by_id = await run_in_threadpool(load_positions, changed_ids)
         vehicle_ids = frozenset(positions_by_id)
 
         def build_message(access: Access) -> PositionsMessage | None:
@@ -118,7 +126,7 @@ class WorkspaceFeed:
                     connection.enqueue_message(text)
 
 
-def load_positions(vehicle_ids: set[UUID]) -> dict[UUID, LatestPosition]:
+def load_positions(vehicle_ids: list[UUID]) -> dict[UUID, LatestPosition]:
     with open_session() as session:
         positions = find_latest_positions(session, vehicle_ids)
     return {position.vehicle_id: position for position in positions}

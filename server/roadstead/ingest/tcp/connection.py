@@ -73,7 +73,7 @@ class TrackerConnection:
     async def _serve_frames(self, identity: ImeiIdentity, command_channel: CommandChannel) -> None:
         """Run until the stream is closed and every frame that it received is stored."""
         while True:
-            if frames := self._pop_frames():
+            if self.stream.buffer and (frames := self._pop_frames()):
                 await self._handle_frames(frames, identity, command_channel)
             elif not self.stream.is_open:
                 return

@@ -1,0 +1,28 @@
+"""Array parameters for hot statements. psycopg's list adapter costs microseconds per element."""
+
+from collections.abc import Callable, Sequence
+from typing import Any
+from uuid import UUID
+
+import msgspec
+from sqlalchemy import ColumnElement, Dialect, any_, bindparam
+from sqlalchemy.types import UserDefinedType
+
+ArrayValues = Sequence[UUID | float | str]
+
+
+def format_array(values: ArrayValues) -> str:
+    """Return a PostgreSQL array literal. Strings in `values` must hold no control characters."""
+    return "{" + msgspec.json.encode(values).decode()[1:-1] + "}"
+
+
+class ArrayLiteral(UserDefinedType[ArrayValues]):
+    cache_ok = True
+
+    def bind_processor(self, dialect: Dialect) -> Callable[[ArrayValues | None], str]:
+        return lambda values: format_array(values or [])
+
+
+def bind_any(parameter_name: str) -> ColumnElement[Any]:
+    """Return `ANY(:parameter_name)`. PostgreSQL infers the element type from the comparison."""
+    return any_(bindparam(parameter_name, type_=ArrayLiteral()))
