@@ -2,13 +2,14 @@ from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, func, select, true
+from sqlalchemy import Select, func, select, text
 from sqlalchemy.orm import Session, selectinload, undefer
 
 from roadstead.auth.scopes import Condition, build_daily_total_scope, build_trip_scope
 from roadstead.clock import get_current_time
 from roadstead.errors import ConflictError, NotFoundError
-from roadstead.models import DailyTotal, Trip, User, Vehicle
+from roadstead.models import DailyTotal, Trip, User
+from roadstead.models.trip import IS_RUNNING_OR_OVER_A_DAY
 from roadstead.pagination import Page, PageQuery, fetch_page
 from roadstead.trips.schemas import TripFilter, TripQuery, TripRead, TripTotals, TripUpdate
 from roadstead.trips.serialization import serialize_trips
@@ -56,7 +57,7 @@ def list_trips(session: Session, user: User, query: TripQuery) -> Page[TripRead]
     if query.start:
         statement = statement.where(
             (Trip.started_at >= query.start) | _match_trips_ending_after(query.start),
-            Trip.started_at >= _get_earliest_start(session, user, query.vehicle_id, query.start),
+            Trip.started_at >= _get_earliest_start(session, user, query.start),
         )
     if query.end:
         statement = statement.where(Trip.started_at < query.end)
@@ -70,28 +71,21 @@ def _match_trips_ending_after(time: datetime) -> Condition:
     return func.coalesce(Trip.ended_at, get_current_time()) > time
 
 
-def _get_earliest_start(
-    session: Session, user: User, vehicle_id: UUID | None, time: datetime
-) -> datetime:
-    """Return the start of the oldest trip that is in progress at `time`, else `time`.
+def _get_earliest_start(session: Session, user: User, time: datetime) -> datetime:
+    """Return a lower bound on the start of any trip that is in progress at `time`.
 
     This bounds the index scan for overlapping trips, which would otherwise read all history.
     """
-    preceding_trip = (
-        select(Trip.started_at, _match_trips_ending_after(time).label("is_in_progress"))
-        .where(Trip.vehicle_id == Vehicle.id, Trip.started_at < time)
-        .order_by(Trip.started_at.desc())
-        .limit(1)
-        .lateral()
+    day_before = time - timedelta(days=1)
+    long_trip_start = session.scalar(
+        select(func.min(Trip.started_at)).where(
+            Trip.workspace_id == user.workspace_id,
+            text(IS_RUNNING_OR_OVER_A_DAY),
+            Trip.started_at < day_before,
+            _match_trips_ending_after(time),
+        )
     )
-    statement = (
-        select(func.min(preceding_trip.c.started_at))
-        .join_from(Vehicle, preceding_trip, true())
-        .where(Vehicle.workspace_id == user.workspace_id, preceding_trip.c.is_in_progress)
-    )
-    if vehicle_id:
-        statement = statement.where(Vehicle.id == vehicle_id)
-    return session.scalar(statement) or time
+    return long_trip_start or day_before
 
 
 def list_protected_trips(session: Session, user: User, query: PageQuery) -> Page[TripRead]:

@@ -61,6 +61,13 @@ def test_time_window_is_half_open(client, create_trip, vehicle, start, end, expe
     assert len(trips) == expected_count
 
 
+@pytest.mark.parametrize("ended_at", [None, datetime.fromisoformat("2026-05-31T23:00Z")])
+def test_trip_of_several_days_is_listed_on_its_last_day(client, create_trip, vehicle, ended_at):
+    trip = create_trip(vehicle, datetime.fromisoformat("2026-05-25T10:00Z"), ended_at=ended_at)
+
+    assert list_trip_ids(client, JUNE_1) == [str(trip.id)]
+
+
 def test_running_trip_is_first(client, record_trip):
     ended_trip = record_trip("2026-06-01T08:00Z")
     running_trip = record_trip("2026-06-01T10:00Z", is_running=True)

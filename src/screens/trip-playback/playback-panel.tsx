@@ -130,8 +130,8 @@ export function PlaybackPanel({
         }
         refreshing={isRefreshing}
         onRefresh={refreshTrip}
-        // No row is visible at first, so the rows must not delay the first frame.
-        initialNumToRender={1}
+        // No row is visible at first, so small batches keep the first frames short.
+        initialNumToRender={3}
         maxToRenderPerBatch={4}
         windowSize={3}
         contentContainerStyle={{ paddingHorizontal: PANEL_GUTTER, paddingBottom: insets.bottom }}

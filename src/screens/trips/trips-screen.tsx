@@ -19,7 +19,6 @@ import { formatDayLabel } from '@/utils/days';
 import { joinDetails } from '@/utils/text';
 
 import { DaySummaryCard } from './day-summary-card';
-import { DayTimeline } from './day-timeline';
 import { StopRow } from './stop-row';
 import { TripCard } from './trip-card';
 import { TripFilters } from './trip-filters';
