@@ -64,6 +64,7 @@ export function useReport(type: ReportType, range: DayRange, order: ReportOrder)
     ...rowPaging,
     select: selectReport,
     placeholderData: keepPreviousDataWithin(keyPrefix),
+    meta: { resources: ['assets'] },
   });
 }
 

@@ -28,8 +28,8 @@ export function buildOperatorBehavior(score: BehaviorScore): OperatorBehavior {
     ...score,
     trendInterval: 'day',
     trend: [
-      { firstDay: '2027-01-02', lastDay: '2027-01-02', score: null, rating: null, distanceKm: 0 },
-      { firstDay: '2027-01-03', lastDay: '2027-01-03', score: 90, rating: 'good', distanceKm: 100 },
+      { firstDay: '2027-01-02', lastDay: '2027-01-02', score: null, rating: null },
+      { firstDay: '2027-01-03', lastDay: '2027-01-03', score: 90, rating: 'good' },
     ],
     deductions: score.score === null ? [] : DEDUCTIONS,
   };

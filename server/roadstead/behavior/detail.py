@@ -1,5 +1,7 @@
 """One operator's score, its trend, and the events that lowered it."""
 
+from datetime import date
+
 from sqlalchemy.orm import Session
 
 from roadstead.alerts.service import SELECT_ALERTS, serialize_alert
@@ -13,7 +15,7 @@ from roadstead.behavior.schemas import (
 )
 from roadstead.behavior.service import NO_DRIVING, build_summary
 from roadstead.behavior.totals import get_totals, group_totals
-from roadstead.day_range import DayRange
+from roadstead.day_range import ChartInterval, DayRange
 from roadstead.enums import AlertKind, Severity
 from roadstead.models import Alert, DailyTotal, Operator
 from roadstead.pagination import Page, fetch_page
@@ -45,15 +47,18 @@ CONDITION_BY_PENALTY: dict[Penalty | None, Condition] = {
 def get_operator_behavior(
     session: Session, operator: Operator, day_range: DayRange
 ) -> OperatorBehavior:
-    scope = DailyTotal.operator_id == operator.id
-    totals_by_day = group_totals(session, DailyTotal.day, scope, day_range)
-    totals = sum_totals(totals_by_day.values())
-    previous_totals = get_totals(session, scope, day_range.get_previous_range())
+    previous_range = day_range.get_previous_range()
+    totals_by_day = group_totals(
+        session,
+        DailyTotal.day,
+        DailyTotal.operator_id == operator.id,
+        DayRange(previous_range.first_day, day_range.last_day),
+    )
+    totals = _sum_days(totals_by_day, day_range)
+    previous_totals = _sum_days(totals_by_day, previous_range)
     trend = [
-        _build_trend_period(
-            period, sum_totals(totals_by_day.get(day, NO_DRIVING) for day in period.list_days())
-        )
-        for period in day_range.list_chart_periods()
+        _build_trend_period(period, _sum_days(totals_by_day, period))
+        for period in _list_trend_periods(day_range)
     ]
     return OperatorBehavior(
         **dict(build_summary(day_range, totals, previous_totals)),
@@ -91,14 +96,23 @@ def list_score_events(
     return Page(items=events, next_cursor=next_cursor)
 
 
+def _sum_days(totals_by_day: dict[date, DrivingTotals], day_range: DayRange) -> DrivingTotals:
+    return sum_totals(totals_by_day.get(day, NO_DRIVING) for day in day_range.list_days())
+
+
+def _list_trend_periods(day_range: DayRange) -> list[DayRange]:
+    if day_range.chart_interval is not ChartInterval.DAY:
+        return day_range.list_chart_periods()
+    # One day is often under REFERENCE_DISTANCE_KM, so every single day could score higher than
+    # the range. A rolling window as long as the range ends at the range's own score.
+    window = day_range.last_day - day_range.first_day
+    return [DayRange(day - window, day) for day in day_range.list_days()]
+
+
 def _build_trend_period(period: DayRange, totals: DrivingTotals) -> TrendPeriod:
     score = calculate_score(totals)
     return TrendPeriod(
-        first_day=period.first_day,
-        last_day=period.last_day,
-        score=score,
-        rating=get_rating(score),
-        distance_km=totals.distance_km,
+        first_day=period.first_day, last_day=period.last_day, score=score, rating=get_rating(score)
     )
 
 

@@ -56,7 +56,6 @@ class TrendPeriod(ApiModel):
     last_day: date
     score: int | None
     rating: ScoreRating | None
-    distance_km: float
 
 
 class Deduction(ApiModel):
@@ -68,7 +67,7 @@ class Deduction(ApiModel):
 
 class OperatorBehavior(BehaviorScore):
     trend_interval: ChartInterval
-    trend: list[TrendPeriod]
+    trend: list[TrendPeriod] = Field(description="By day: rolling windows as long as the range.")
     deductions: list[Deduction] = Field(description="Their `scoreLoss` sums to 100 less `score`.")
 
 

@@ -14,13 +14,13 @@ Key = TypeVar("Key")
 
 # In the order of the fields of `DrivingTotals`.
 TOTAL_COLUMNS = (
-    func.count(DailyTotal.first_start_at),
-    func.sum(DailyTotal.distance_km),
-    func.sum(DailyTotal.harsh_brake_count),
-    func.sum(DailyTotal.harsh_accel_count),
-    func.sum(DailyTotal.speeding_count),
-    func.sum(DailyTotal.critical_speeding_count),
-    func.sum(DailyTotal.long_idle_s) / 60,
+    func.count(DailyTotal.first_start_at).label("trip_day_count"),
+    func.sum(DailyTotal.distance_km).label("distance_km"),
+    func.sum(DailyTotal.harsh_brake_count).label("harsh_brake_count"),
+    func.sum(DailyTotal.harsh_accel_count).label("harsh_accel_count"),
+    func.sum(DailyTotal.speeding_count).label("speeding_count"),
+    func.sum(DailyTotal.critical_speeding_count).label("critical_speeding_count"),
+    (func.sum(DailyTotal.long_idle_s) / 60).label("idle_minutes"),
 )
 
 
@@ -36,5 +36,5 @@ def group_totals(
         select(key_column, *TOTAL_COLUMNS)
         .where(scope, day_range.match_daily_totals())
         .group_by(key_column)
-    )
-    return {key: DrivingTotals._make(values) for key, *values in rows}
+    ).all()
+    return {row[0]: DrivingTotals._make(row[1:]) for row in rows}

@@ -6,6 +6,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, func, null, select, tuple_
 from sqlalchemy.orm import Session
 
+from roadstead.aggregation import configure_aggregation
 from roadstead.enums import ReportType
 from roadstead.errors import InvalidFieldError
 from roadstead.models import DailyTotal, Report, Vehicle
@@ -38,6 +39,7 @@ KeyStatement = Select[Any, Any]
 
 
 def list_rows(session: Session, report: Report, query: ReportRowQuery) -> Page[ReportRow]:
+    configure_aggregation(session)
     # Sorting aggregates one column over the whole range; the others only for the page's rows.
     statement = _select_row_keys(report, query)
     keys = session.execute(statement.offset(get_offset(query)).limit(query.limit + 1)).all()
@@ -52,14 +54,19 @@ def list_rows(session: Session, report: Report, query: ReportRowQuery) -> Page[R
 
 
 def iterate_all_rows(session: Session, report: Report, order: ReportOrder) -> Iterator[ReportRow]:
+    configure_aggregation(session)
     return _fetch_rows(session, report, _select_row_keys(report, order))
 
 
 def _fetch_rows(session: Session, report: Report, statement: KeyStatement) -> Iterator[ReportRow]:
     elapsed_s = totals.get_elapsed_s(report)
-    for row in session.execute(statement.add_columns(*ROW_COLUMNS)).mappings():
+    has_utilisation = report.type is ReportType.UTILISATION
+    result = session.connection().execute(statement.add_columns(*ROW_COLUMNS))
+    field_names = list(result.keys())
+    for values in result.all():
+        row = dict(zip(field_names, values, strict=True))
         percent = None
-        if report.type is ReportType.UTILISATION:
+        if has_utilisation:
             percent = totals.get_utilisation_percent(row["driving_s"] + row["idle_s"], elapsed_s)
         yield ReportRow(**row, utilisation_percent=percent)
 

@@ -75,6 +75,22 @@ def test_operators_are_sorted_and_searched(client, params, expected):
     assert list_names(get_week(client, **params)) == expected
 
 
+def test_ranking_weighs_events_as_the_score_does(
+    client, create_operator, create_daily_total, vehicle
+):
+    for totals in [
+        {"harsh_accel_count": 1, "distance_km": 5},
+        {"speeding_count": 1, "distance_km": 200},
+        {"long_idle_s": 1500},
+        {"harsh_brake_count": 1},
+        {"speeding_count": 1, "critical_speeding_count": 1},
+        {"harsh_brake_count": 3},
+    ]:
+        create_daily_total(vehicle, operator_id=create_operator().id, **totals)
+
+    assert [item["score"] for item in get_week(client)["items"]] == [82, 84, 94, 95, 96, 97]
+
+
 @pytest.mark.usefixtures("ranked_operators")
 def test_next_page_continues_the_ranking(client):
     page = get_week(client, limit=2, cursor=get_week(client, limit=2)["nextCursor"])
@@ -147,13 +163,13 @@ def test_role_without_the_permission_is_refused(create_client, create_user, role
     assert create_client(create_user(role)).get("/behavior", params=WEEK).status_code == 403
 
 
-def test_trend_scores_each_day_with_trips(client, create_daily_total, vehicle, operator):
+def test_daily_trend_is_a_rolling_score(client, create_daily_total, vehicle, operator):
     create_daily_total(vehicle, "2027-01-03", operator_id=operator.id, speeding_count=1)
-    create_daily_total(vehicle, "2027-01-08", operator_id=operator.id)
+    create_daily_total(vehicle, "2027-01-08", operator_id=operator.id, speeding_count=1)
 
     trend = get_week(client, f"/behavior/{operator.id}")["trend"]
 
-    assert [period["score"] for period in trend] == [None, 92, None, None, None, None, 100]
+    assert [period["score"] for period in trend] == [None, 92, 92, 92, 92, 92, 84]
 
 
 def test_deductions_split_the_lost_points_by_kind(client, create_daily_total, vehicle, operator):

@@ -23,10 +23,11 @@ interface ScoreCardProps {
 
 export function ScoreCard({ summary, range, title, detail, footnote }: ScoreCardProps) {
   const { t } = useTranslation();
-  const { formatDistance, formatNumber } = useFormatters();
+  const { formatDistance, formatNumber, getToday } = useFormatters();
   const { rating, distanceKm } = summary;
   const change = getScoreChange(summary);
-  const period = t(`behavior.change.${countDays(range) === daysInWeek ? 'week' : 'period'}`);
+  const isCurrentWeek = countDays(range) === daysInWeek && range.lastDay === getToday();
+  const period = t(`behavior.change.${isCurrentWeek ? 'week' : 'period'}`);
 
   return (
     <Card style={styles.card}>

@@ -6,7 +6,6 @@ import { spacing } from '@/constants/theme';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { BehaviorScore } from '@/types/api';
 import type { DayRange } from '@/utils/days';
-import { formatMeasurement } from '@/utils/numbers';
 
 import { getIdleFigure, getScoreChange } from './score-presentation';
 import { ScoreRing } from './score-ring';
@@ -32,7 +31,7 @@ export function ScoreRow({ score, range }: { score: BehaviorScore; range: DayRan
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { operatorId, operatorName, harshCount, speedingCount } = score;
-  const idle = formatMeasurement(getIdleFigure(score.idleMinutes));
+  const idle = getIdleFigure(score.idleMinutes);
 
   return (
     <PressableScale
@@ -49,7 +48,7 @@ export function ScoreRow({ score, range }: { score: BehaviorScore; range: DayRan
         </View>
         <Text variant="secondary">
           {score.rating
-            ? t('behavior.counts', { harshCount, speedingCount, idle })
+            ? t('behavior.counts', { harshCount, speedingCount, ...idle })
             : t('behavior.noTrips')}
         </Text>
       </View>

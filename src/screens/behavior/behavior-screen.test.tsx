@@ -12,14 +12,14 @@ describe('Driver Behavior', () => {
     await renderScreen('Behavior');
 
     expect(await screen.findByLabelText('Score 86 of 100, Good')).toBeOnTheScreen();
-    expect(screen.getByText('3 up on week before')).toBeOnTheScreen();
+    expect(screen.getByText('3 up on last week')).toBeOnTheScreen();
   });
 
   it("shows an operator's counts and change", async () => {
     await renderScreen('Behavior');
 
     expect(await screen.findByText('8 harsh · 11 speeding · 96 min idle')).toBeOnTheScreen();
-    expect(screen.getByLabelText('7 down on period before')).toBeOnTheScreen();
+    expect(screen.getByLabelText('7 down on last period')).toBeOnTheScreen();
   });
 
   it('requests 30 whole days in the workspace time zone', async () => {

@@ -57,6 +57,7 @@ export function DeductionsSection({
           amount,
           t('behavior.deductions.points', { points: formatNumber(points, 1) }),
         )}
+        subtitleLineCount={2}
         left={
           isSelected ? <IconTile icon="checkmark" /> : <IconTile {...PENALTY_APPEARANCE[penalty]} />
         }
@@ -83,6 +84,7 @@ export function DeductionsSection({
             points: formatNumber(sumBy(behavior.deductions, 'points'), 1),
             distance: formatDistance(behavior.distanceKm),
           })}
+          subtitleLineCount={2}
           right={<Text variant="figure">{behavior.score}</Text>}
         />
       </CardGroup>

@@ -4,15 +4,13 @@ import { MAX_SCORE, RATING_TONES } from '@/components/behavior/score-presentatio
 import type { ChartBar } from '@/components/charts/chart-layout';
 import { PeriodChart } from '@/components/charts/period-chart';
 import { Card, SectionHeader, Text } from '@/components/ui';
-import { useFormatters } from '@/hooks/use-formatters';
 import type { OperatorBehavior, TrendPeriod } from '@/types/api';
 
 export function TrendSection({ behavior }: { behavior: OperatorBehavior }) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
   if (behavior.score === null || behavior.trend.length === 1) return null;
 
-  function buildBar({ score, rating, distanceKm, firstDay, lastDay }: TrendPeriod): ChartBar {
+  function buildBar({ score, rating, firstDay, lastDay }: TrendPeriod): ChartBar {
     // A daily bar is a rolling window, named by its last day.
     const period = { firstDay: behavior.trendInterval === 'day' ? lastDay : firstDay, lastDay };
     if (score === null || rating === null) {
@@ -22,7 +20,7 @@ export function TrendSection({ behavior }: { behavior: OperatorBehavior }) {
       ...period,
       // A score of 0 keeps a visible bar, which sets it apart from a period without trips.
       segments: [{ value: Math.max(score, 1), tone: RATING_TONES[rating] }],
-      details: [t('behavior.trend.score', { score }), formatDistance(distanceKm)],
+      details: [t('behavior.trend.score', { score })],
     };
   }
 

@@ -83,7 +83,6 @@ export function ReportOverview({ report }: { report: ReportRead }) {
     <Card style={styles.card}>
       <FigureRow figures={buildFigures(report, formatters)} />
       <PeriodChart
-        key={report.id}
         bars={bars}
         interval={report.chartInterval}
         accessibilityLabel={t(`reports.chart.${report.type}`)}

@@ -92,6 +92,8 @@ export function ReportsScreen() {
       footer={report && <ShareButton report={report} order={order} />}
     >
       <PagedList
+        // Another report starts at the top, with no bar selected.
+        key={[type, range.firstDay, range.lastDay].join()}
         query={query}
         data={rows}
         layout="rows"

@@ -1,0 +1,83 @@
+"""Ranks the operators and totals the fleet in one pass over `daily_totals`."""
+
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import CTE, ColumnElement, Double, Select, case, func, select
+from sqlalchemy.orm import Session
+
+from roadstead.aggregation import configure_aggregation
+from roadstead.auth.scopes import build_daily_total_scope, build_operator_scope
+from roadstead.behavior.schemas import BehaviorQuery, ScoreOrder
+from roadstead.behavior.totals import TOTAL_COLUMNS
+from roadstead.day_range import DayRange
+from roadstead.enums import OperatorRole, OperatorStatus
+from roadstead.models import DailyTotal, Operator, User
+from roadstead.offset_pagination import get_offset
+from roadstead.rules.score import POINTS_BY_PENALTY, REFERENCE_DISTANCE_KM, DrivingTotals, Penalty
+from roadstead.search import match_text
+
+IS_ACTIVE_DRIVER = (Operator.role == OperatorRole.OPERATOR) & (
+    Operator.status == OperatorStatus.ACTIVE
+)
+
+
+class Ranking(NamedTuple):
+    # The requested page, and one more id if a next page exists.
+    operator_ids: list[UUID]
+    scored_operator_count: int
+    unassigned_distance_km: float
+    fleet_totals: DrivingTotals
+
+
+def rank_operators(
+    session: Session, user: User, query: BehaviorQuery, day_range: DayRange
+) -> Ranking:
+    totals = (
+        select(DailyTotal.operator_id, *TOTAL_COLUMNS)
+        .where(build_daily_total_scope(user), day_range.match_daily_totals())
+        .group_by(DailyTotal.operator_id)
+        .cte()
+    )
+    statement = select(
+        func.array(_select_page_ids(user, query, totals).scalar_subquery()),
+        func.count(totals.c.operator_id).filter(totals.c.trip_day_count > 0),
+        func.sum(totals.c.distance_km).filter(totals.c.operator_id.is_(None)),
+        # Without the cast, PostgreSQL sums the counts as numeric, which is read as Decimal.
+        *(func.sum(totals.c[column.name]).cast(column.type) for column in TOTAL_COLUMNS),
+    )
+    configure_aggregation(session)
+    operator_ids, operator_count, unassigned_km, *sums = session.execute(statement).one()
+    fleet_totals = DrivingTotals._make(value or 0 for value in sums)
+    return Ranking(operator_ids, operator_count, unassigned_km or 0, fleet_totals)
+
+
+def _select_page_ids(user: User, query: BehaviorQuery, totals: CTE) -> Select[UUID]:
+    """Select everyone who drove in the range, and the active drivers who did not."""
+    has_score = totals.c.trip_day_count > 0
+    statement = (
+        select(Operator.id)
+        .outerjoin(totals, totals.c.operator_id == Operator.id)
+        .where(build_operator_scope(user), has_score | IS_ACTIVE_DRIVER)
+    )
+    if query.search:
+        statement = statement.where(match_text(Operator.name, query.search))
+    if query.order is not ScoreOrder.NAME:
+        rate = case((has_score, _build_points_per_km(totals)))
+        ordering = rate.desc() if query.order is ScoreOrder.LOWEST else rate.asc()
+        statement = statement.order_by(ordering.nulls_last())
+    statement = statement.order_by(Operator.name, Operator.id)
+    return statement.offset(get_offset(query)).limit(query.limit + 1)
+
+
+def _build_points_per_km(totals: CTE) -> ColumnElement[Any]:
+    """Sorts like `calculate_score`, and also separates scores that round or clamp to one value."""
+    critical_count = totals.c.critical_speeding_count
+    points = (
+        totals.c.harsh_brake_count * POINTS_BY_PENALTY[Penalty.HARSH_BRAKE]
+        + totals.c.harsh_accel_count * POINTS_BY_PENALTY[Penalty.HARSH_ACCEL]
+        + (totals.c.speeding_count - critical_count) * POINTS_BY_PENALTY[Penalty.SPEEDING]
+        + critical_count * POINTS_BY_PENALTY[Penalty.CRITICAL_SPEEDING]
+        + totals.c.idle_minutes * POINTS_BY_PENALTY[Penalty.IDLE]
+    )
+    return points / func.greatest(totals.c.distance_km, REFERENCE_DISTANCE_KM, type_=Double)
