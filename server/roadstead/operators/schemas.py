@@ -11,15 +11,19 @@ from roadstead.schemas import ApiModel, Name, SearchText
 from roadstead.search import remove_separators
 from roadstead.vehicles.schemas import OperatorContact, VehicleSummary
 
+# Contact apps wrap a copied number in these invisible characters.
+DIRECTION_MARKS = re.compile(r"[\u200e\u200f\u202a-\u202e\u2066-\u2069]")
 
-def check_phone_number(text: str) -> str:
+
+def parse_phone_number(text: str) -> str:
     """Accept local numbers too: the workspace has no country to resolve them against."""
-    if not re.fullmatch(r"\+?[0-9]{3,15}", remove_separators(text)):
+    text = DIRECTION_MARKS.sub("", text)
+    if not re.fullmatch(r"\+?[0-9]{3,15}", remove_separators(text).replace("/", "")):
         raise PydanticCustomError("invalid_phone", "phone must have 3 to 15 digits")
     return text
 
 
-PhoneNumber = Annotated[Name, AfterValidator(check_phone_number)]
+PhoneNumber = Annotated[Name, AfterValidator(parse_phone_number)]
 
 
 class OperatorQuery(PageQuery):

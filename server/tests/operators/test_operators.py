@@ -5,7 +5,13 @@ from roadstead.enums import OperatorRole
 
 @pytest.mark.parametrize(
     ("phone", "expected_status"),
-    [("+1 (416) 555-0107", 201), ("030 555 01", 201), ("call me", 422), ("*21*555#", 422)],
+    [
+        ("+1 (416) 555-0107", 201),
+        ("\u202a+1 416 555\u20110107\u202c", 201),
+        ("030/555 01", 201),
+        ("call me", 422),
+        ("*21*555#", 422),
+    ],
 )
 def test_phone_must_be_a_number(client, phone, expected_status):
     response = client.post("/operators", json={"name": "Dev Raman", "phone": phone})
