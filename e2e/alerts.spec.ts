@@ -1,6 +1,7 @@
 import { getData } from './support/api';
 import { expect, test } from './support/fixtures';
-import { buildUniqueName, createTracker } from './support/tracker';
+import { createRestrictedGeofence } from './support/geofences';
+import { createTracker } from './support/tracker';
 
 /** Outside the demo city, so that the alert shows coordinates instead of an address. */
 const GEOFENCE_CENTER = { lat: 44.5, lon: -80.2 };
@@ -13,19 +14,7 @@ test('a restricted-zone entry notifies, and a tap opens the map at that point', 
   tracker,
   signIn,
 }) => {
-  const geofenceName = buildUniqueName('Yard');
-  await getData(
-    api.POST('/geofences', {
-      body: {
-        name: geofenceName,
-        type: 'restricted',
-        shape: 'circle',
-        center: GEOFENCE_CENTER,
-        radiusM: 100,
-        notifyOn: ['enter'],
-      },
-    }),
-  );
+  const geofenceName = await createRestrictedGeofence(api, GEOFENCE_CENTER);
   // After the first check, an alert notifies even if the socket is still connecting.
   const firstCheck = page.waitForResponse('**/notifications/missed-alerts', { timeout: 0 });
   await signIn('dispatcher');

@@ -1,6 +1,5 @@
-import { getData } from './support/api';
 import { expect, test } from './support/fixtures';
-import { buildUniqueName } from './support/tracker';
+import { createRestrictedGeofence } from './support/geofences';
 
 const GEOFENCE_CENTER = { lat: 43.67, lon: -79.42 };
 const POINT_OUTSIDE_GEOFENCE = { lat: 43.672, lon: -79.42 };
@@ -14,19 +13,7 @@ test('a manager opens a snapshot, then sees a restricted-zone alert arrive', asy
   tracker,
   signIn,
 }) => {
-  const geofenceName = buildUniqueName('Yard');
-  await getData(
-    api.POST('/geofences', {
-      body: {
-        name: geofenceName,
-        type: 'restricted',
-        shape: 'circle',
-        center: GEOFENCE_CENTER,
-        radiusM: 100,
-        notifyOn: ['enter'],
-      },
-    }),
-  );
+  const geofenceName = await createRestrictedGeofence(api, GEOFENCE_CENTER);
   const ts = new Date(Date.now() - 20_000).toISOString();
   await tracker.sendPositions([{ ...POINT_OUTSIDE_GEOFENCE, ts, speedKmh: 42, satellites: 11 }]);
   await signIn('manager');
