@@ -4,10 +4,12 @@ import asyncio
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import cache
 from http import HTTPStatus
+from ssl import SSLContext
 
 from authlib.integrations.starlette_client import OAuth, OAuthError, StarletteOAuth2App
-from httpx2 import HTTPError
+from httpx2 import HTTPError, create_ssl_context
 from pydantic import AliasChoices, BaseModel, Field, HttpUrl
 
 from roadstead.errors import ApiError, ForbiddenError
@@ -57,6 +59,12 @@ async def fetch_verified_email(provider: SsoProvider, request: SsoLoginRequest) 
     return claims.email
 
 
+@cache
+def _get_ssl_context() -> SSLContext:
+    """Authlib opens an HTTP client per request, and loading CA certificates blocks the loop."""
+    return create_ssl_context()
+
+
 @asynccontextmanager
 async def _open_client(provider: SsoProvider) -> AsyncIterator[StarletteOAuth2App]:
     """Yield a client for `provider`, and convert its failures to ApiError."""
@@ -65,6 +73,7 @@ async def _open_client(provider: SsoProvider) -> AsyncIterator[StarletteOAuth2Ap
         issuer=provider.issuer,
         client_id=provider.client_id,
         client_secret=provider.client_secret,
+        client_kwargs={"verify": _get_ssl_context()},
         server_metadata_url=f"{provider.issuer.rstrip('/')}/.well-known/openid-configuration",
     )
     try:
