@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { mockVehicles } from '@dev/mock-api/data/vehicles';
 import { pullToRefresh } from '@test/device-events';
@@ -25,9 +25,9 @@ it.each([
 ])("links an operator's %s row to %s", async (rowTitle, expectedScreenName) => {
   const { navigation } = await renderScreen('Profile', { role: 'operator' });
 
-  await fireEventAsync.press(await screen.findByText(rowTitle));
+  fireEvent.press(await screen.findByText(rowTitle));
 
-  expect(navigation.getCurrentRoute()?.name).toBe(expectedScreenName);
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe(expectedScreenName));
 });
 
 it('reloads the vehicles on pull-to-refresh', async () => {

@@ -16,7 +16,7 @@ export function UserRow({ user }: { user: UserRead }) {
       <Avatar name={name} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
             {isCurrentUser ? t('users.ownName', { name }) : name}
           </Text>
           <Pill label={t(`labels.role.${role}`)} tone={active ? 'brand' : 'grey'} />
@@ -37,11 +37,6 @@ export function UserRow({ user }: { user: UserRead }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   lines: { flex: 1 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
 });
