@@ -1,4 +1,4 @@
-"""Converts every expected exception into the one error shape."""
+"""Converts every exception into the one error shape."""
 
 import logging
 from http import HTTPStatus
@@ -71,6 +71,13 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RedisError)
     async def handle_connection_error(_: Request, error: Exception) -> JSONResponse:
         message = "PostgreSQL or Redis is unavailable"
-        logger.error(message, exc_info=error)
+        # No traceback: during an outage this runs for every tracker's request.
+        logger.error("%s: %s", message, error.__cause__ or error)
         status = HTTPStatus.SERVICE_UNAVAILABLE
         return build_error_response(ApiError(status, "service_unavailable", message))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        """Starlette raises the exception again after this response, and Uvicorn logs it."""
+        status = HTTPStatus.INTERNAL_SERVER_ERROR
+        return build_error_response(ApiError(status, "internal_error", "unexpected server error"))

@@ -10,6 +10,7 @@ from roadstead.config import get_settings
 from roadstead.error_handlers import register_error_handlers
 from roadstead.garbage_collection import configure_garbage_collector
 from roadstead.logs import configure_logging
+from roadstead.request_log import RequestLogMiddleware
 
 
 def create_app() -> FastAPI:
@@ -26,5 +27,6 @@ def create_app() -> FastAPI:
             allow_methods=["*"],
             allow_headers=["*"],
         )
+    app.add_middleware(RequestLogMiddleware)
     configure_garbage_collector()
     return app

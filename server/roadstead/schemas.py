@@ -18,6 +18,8 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
         allow_inf_nan=False,
+        # A ValidationError can reach the log, and its input can be a password or a token.
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 

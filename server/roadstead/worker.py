@@ -4,7 +4,7 @@ import gc
 import logging
 
 from celery.schedules import crontab
-from celery.signals import setup_logging, worker_init
+from celery.signals import beat_init, setup_logging, worker_init
 
 from roadstead.logs import configure_logging
 from roadstead.task_queue import celery_app
@@ -45,6 +45,11 @@ def configure_worker_logging(**_: object) -> None:
         "celery.worker.strategy",
     ):
         logging.getLogger(logger_name).setLevel(logging.WARNING)
+
+
+@beat_init.connect
+def log_beat_start(**_: object) -> None:
+    logging.getLogger(__name__).info("beat is starting")
 
 
 @worker_init.connect

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 from redis import Redis
+from sqlalchemy import create_engine
 
 from roadstead.clock import get_current_time
 from roadstead.models import OutboxEntry, Position
@@ -30,3 +31,13 @@ def test_unreachable_redis_gives_503(create_client, monkeypatch, tmp_path):
     response = create_client().get("/health")
 
     assert (response.status_code, response.json()["redis"]) == (503, False)
+
+
+def test_unreachable_database_gives_503_without_an_age(create_client, monkeypatch, tmp_path):
+    unreachable_engine = create_engine(f"postgresql+psycopg:///roadstead?host={tmp_path}")
+    monkeypatch.setattr("roadstead.database.get_engine", lambda: unreachable_engine)
+
+    response = create_client().get("/health")
+
+    assert response.status_code == 503
+    assert response.json() == {"database": False, "redis": True, "oldestUnprocessedAgeS": None}
