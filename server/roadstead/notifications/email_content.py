@@ -65,6 +65,6 @@ def _format_speeding(alert: Alert, unit: DistanceUnit) -> str | None:
 
 
 def _format_speed(speed_kmh: float, unit: DistanceUnit) -> str:
-    if unit is DistanceUnit.MI:
-        return f"{speed_kmh / KM_PER_MILE:.0f} mph"
-    return f"{speed_kmh:.0f} km/h"
+    """Give both units, because only the user's phone knows which one they chose."""
+    metric, imperial = f"{speed_kmh:.0f} km/h", f"{speed_kmh / KM_PER_MILE:.0f} mph"
+    return f"{imperial} ({metric})" if unit is DistanceUnit.MI else f"{metric} ({imperial})"

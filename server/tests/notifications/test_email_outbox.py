@@ -59,7 +59,10 @@ def test_warning_is_not_emailed(subscriber, tracker, mailbox):
 
 @pytest.mark.parametrize(
     ("distance_unit", "expected_line"),
-    [("km", "Speed: 85 km/h, limit 60 km/h"), ("mi", "Speed: 53 mph, limit 37 mph")],
+    [
+        ("km", "Speed: 85 km/h (53 mph), limit 60 km/h (37 mph)"),
+        ("mi", "Speed: 53 mph (85 km/h), limit 37 mph (60 km/h)"),
+    ],
 )
 def test_upgrade_to_critical_is_emailed(
     subscriber,
