@@ -4,14 +4,11 @@ import type { ReportRead } from '@/types/api';
 import { buildReport, buildReportRow, REPORT_RECIPIENTS } from '@dev/mock-api/data/reports';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
+import { pressButton } from '@test/interactions';
 import { mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T19:00:00Z') }));
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function mockReport(overrides: Partial<ReportRead>) {
   mockServer.use(
