@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { QUERY_CACHE_KEY } from '@/services/query-cache';
 import type { Role } from '@/types/api';
@@ -13,6 +13,7 @@ import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { getMapMarker, getMapProps } from '@test/fake-map-view';
 import { emitSocketMessage } from '@test/fake-web-socket';
+import { fillField, pressButton, pressSheetButton } from '@test/interactions';
 import { mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -22,7 +23,7 @@ const START = '2027-01-08T17:00:00Z';
 async function renderPlayer(role: Role = 'manager', at?: string) {
   const params = { tripId: mockTrips.value[0].id, at };
   const result = await renderScreen('TripPlayback', { role, params });
-  await screen.findByRole('button', { name: 'Play' });
+  await screen.findByLabelText('Play');
   return result;
 }
 
@@ -32,14 +33,6 @@ function advanceTime(durationMs: number) {
 
 function getScrubber() {
   return screen.getByRole('adjustable', { name: 'Playback position' });
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
-function confirmInSheet(name: string) {
-  return fireEventAsync.press(within(screen.getByTestId('sheet')).getByRole('button', { name }));
 }
 
 beforeEach(() => {
@@ -81,16 +74,16 @@ describe('the map', () => {
 
 describe('playing', () => {
   it.each([
-    ['1×', /12:00:02/],
-    ['4×', /12:00:08/],
-    ['16×', /12:00:32/],
-    ['60×', /12:02:0/],
+    ['1×', /12:00:01/],
+    ['4×', /12:00:04/],
+    ['16×', /12:00:16/],
+    ['60×', /12:01:0/],
   ])('advances at %s', async (rate, expectedTime) => {
     await renderPlayer();
 
     await fireEventAsync.press(screen.getByRole('tab', { name: rate }));
     await pressButton('Play');
-    await advanceTime(2030);
+    await advanceTime(1030);
     await pressButton('Pause');
     await advanceTime(1000);
 
@@ -198,8 +191,8 @@ describe('protection', () => {
     await renderPlayer();
 
     await pressButton('Protect trip');
-    await fireEventAsync.changeText(screen.getByLabelText('Reason (optional)'), 'Claim 4471');
-    await confirmInSheet('Protect trip');
+    await fillField('Reason (optional)', 'Claim 4471');
+    await pressSheetButton('Protect trip');
 
     expect(await screen.findByText('Protected')).toBeOnTheScreen();
     expect(requests[0].body).toEqual({ protected: true, reason: 'Claim 4471' });
@@ -212,7 +205,7 @@ describe('protection', () => {
     await pressButton('Remove protection');
     await advanceTime(100);
     expect(screen.getByText('Protected')).toBeOnTheScreen();
-    await confirmInSheet('Remove protection');
+    await pressSheetButton('Remove protection');
 
     expect(await screen.findByRole('button', { name: 'Protect trip' })).toBeOnTheScreen();
   });
@@ -226,8 +219,8 @@ describe('protection', () => {
     await renderPlayer();
 
     await pressButton('Protect trip');
-    await fireEventAsync.changeText(screen.getByLabelText('Reason (optional)'), 'Claim 4471');
-    await confirmInSheet('Protect trip');
+    await fillField('Reason (optional)', 'Claim 4471');
+    await pressSheetButton('Protect trip');
 
     expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('Claim 4471');

@@ -8,6 +8,7 @@ import {
 } from '@dev/mock-api/data/trips';
 import { mockVehicles } from '@dev/mock-api/data/vehicles';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
+import { fillField, pressButton } from '@test/interactions';
 import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -25,14 +26,10 @@ function findTripCards() {
   return screen.findAllByRole('button', { name: /max \d+/ });
 }
 
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
 async function applyTimeWindow(start: string, end: string) {
   await pressButton('Time window: All day');
-  await fireEventAsync.changeText(screen.getByLabelText('From'), start);
-  await fireEventAsync.changeText(screen.getByLabelText('To'), end);
+  await fillField('From', start);
+  await fillField('To', end);
   await pressButton('Apply');
 }
 
