@@ -10,11 +10,9 @@ from roadstead.auth.permissions import Permission, has_permission
 from roadstead.auth.scopes import build_alert_scope, build_operator_scope, build_trip_scope
 from roadstead.errors import NotFoundError
 from roadstead.models import Alert, Operator, Trip, User
-from roadstead.rules.fixes import filter_position
-from roadstead.rules.state import OutlierFilter
 from roadstead.schemas import Coordinate
-from roadstead.tracking.positions import stream_positions
 from roadstead.trips.serialization import can_view_path
+from roadstead.trips.trail import load_trail_between
 from roadstead.vehicles.schemas import OperatorContact
 
 TRAIL_DURATION = timedelta(minutes=3)
@@ -51,14 +49,4 @@ def _load_trail(session: Session, alert: Alert, trip: Trip) -> list[Coordinate]:
     # The range never leaves `trip`, because an adjacent trip may be protected.
     end = min(alert.recorded_at, trip.ended_at or alert.recorded_at)
     after = max(end - TRAIL_DURATION, trip.started_at) - timedelta.resolution
-    outlier_filter = OutlierFilter()
-    trail: list[Coordinate] = []
-    for position in stream_positions(session, alert.vehicle_id, after.timestamp(), end):
-        previous_fix, fix, _ = filter_position(outlier_filter, position)
-        if fix is None:
-            continue
-        # A relocation: no segment joins this fix to the earlier ones.
-        if previous_fix is None:
-            trail.clear()
-        trail.append(Coordinate(lat=fix.latitude, lon=fix.longitude))
-    return trail
+    return load_trail_between(session, alert.vehicle_id, after, end)

@@ -5,9 +5,9 @@ from zoneinfo import ZoneInfo
 from roadstead.enums import AlertKind, DistanceUnit
 from roadstead.mail import build_message
 from roadstead.models import Alert, User, Workspace
+from roadstead.units import KM_PER_UNIT, SPEED_UNIT_LABELS
 
 MAX_LISTED_ALERT_COUNT = 20
-KM_PER_MILE = 1.609344
 ALERT_LINK = "roadstead://alerts/{alert_id}"
 FOOTER = "To stop these e-mails, open Settings in Roadstead and turn off E-mail critical alerts."
 
@@ -66,5 +66,8 @@ def _format_speeding(alert: Alert, unit: DistanceUnit) -> str | None:
 
 def _format_speed(speed_kmh: float, unit: DistanceUnit) -> str:
     """Give both units, because only the user's phone knows which one they chose."""
-    metric, imperial = f"{speed_kmh:.0f} km/h", f"{speed_kmh / KM_PER_MILE:.0f} mph"
+    metric, imperial = (
+        f"{speed_kmh / KM_PER_UNIT[text_unit]:.0f} {SPEED_UNIT_LABELS[text_unit]}"
+        for text_unit in (DistanceUnit.KM, DistanceUnit.MI)
+    )
     return f"{imperial} ({metric})" if unit is DistanceUnit.MI else f"{metric} ({imperial})"

@@ -17,11 +17,10 @@ from roadstead.models import DailyTotal, Report
 from roadstead.reports.rows import iterate_all_rows
 from roadstead.reports.schemas import ReportExport, ReportRow
 from roadstead.reports.totals import match_daily_totals
+from roadstead.units import KM_PER_UNIT, SPEED_UNIT_LABELS
 
 # About 13 MB, which mail servers still accept as an attachment.
 MAX_ACTIVITY_ROW_COUNT = 200_000
-KM_PER_UNIT = {DistanceUnit.KM: 1, DistanceUnit.MI: 1.609344}
-SPEED_UNIT_LABELS = {DistanceUnit.KM: "km/h", DistanceUnit.MI: "mph"}
 
 # A spreadsheet whose list separator is ";" starts a new cell there. U+FFxx are full-width forms.
 FORMULA_START = re.compile(r"(^|;)(?=[\s\"]*[=+\-@\uff1d\uff0b\uff0d\uff20])")

@@ -1,6 +1,7 @@
-"""The recent part of a running trip's path. Its cost does not grow with the trip."""
+"""The part of a trip's path before a given time. Its cost does not grow with the trip."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
+from uuid import UUID
 
 from shapely import LineString
 from sqlalchemy import select
@@ -19,14 +20,6 @@ TRAIL_TOLERANCE_DEGREES = 0.00003
 
 
 def load_trail(session: Session, trip: Trip) -> list[Coordinate]:
-    points = _load_recent_points(session, trip)
-    if len(points) < 2:
-        return []
-    line = LineString(points).simplify(TRAIL_TOLERANCE_DEGREES, preserve_topology=False)
-    return [Coordinate(lat=lat, lon=lon) for lat, lon in line.coords]
-
-
-def _load_recent_points(session: Session, trip: Trip) -> list[tuple[float, float]]:
     ended_at = trip.started_at + timedelta(seconds=trip.duration_s)
     last_omitted_at = session.scalar(
         select(Position.recorded_at)
@@ -36,13 +29,18 @@ def _load_recent_points(session: Session, trip: Trip) -> list[tuple[float, float
         .offset(MAX_TRAIL_POSITION_COUNT)
         .limit(1)
     )
-    if last_omitted_at is None:
-        return [(point.latitude, point.longitude) for point in load_trip_path(session, trip)]
+    if last_omitted_at:
+        return load_trail_between(session, trip.vehicle_id, last_omitted_at, ended_at)
+    path = load_trip_path(session, trip)
+    return _simplify_trail([(point.latitude, point.longitude) for point in path])
 
+
+def load_trail_between(
+    session: Session, vehicle_id: UUID, after: datetime, until: datetime
+) -> list[Coordinate]:
     outlier_filter = OutlierFilter()
     points: list[tuple[float, float]] = []
-    positions = stream_positions(session, trip.vehicle_id, last_omitted_at.timestamp(), ended_at)
-    for position in positions:
+    for position in stream_positions(session, vehicle_id, after.timestamp(), until):
         previous_fix, fix, _ = filter_position(outlier_filter, position)
         if fix is None:
             continue
@@ -50,4 +48,11 @@ def _load_recent_points(session: Session, trip: Trip) -> list[tuple[float, float
         if previous_fix is None:
             points.clear()
         points.append((fix.latitude, fix.longitude))
-    return points
+    return _simplify_trail(points)
+
+
+def _simplify_trail(points: list[tuple[float, float]]) -> list[Coordinate]:
+    if len(points) < 2:
+        return []
+    line = LineString(points).simplify(TRAIL_TOLERANCE_DEGREES, preserve_topology=False)
+    return [Coordinate(lat=lat, lon=lon) for lat, lon in line.coords]
