@@ -64,6 +64,8 @@ def build_api() -> FastAPI:
         },
         docs_url=None,
         redoc_url=None,
+        # Otherwise each request looks for an OpenTelemetry provider.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     for router in ROUTERS:
         app.include_router(router)

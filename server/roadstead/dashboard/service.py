@@ -16,7 +16,7 @@ from roadstead.dashboard.schemas import (
     SeverityCounts,
     StatusCounts,
 )
-from roadstead.enums import VehicleStatus
+from roadstead.enums import Severity, VehicleStatus
 from roadstead.models import Alert, DailyTotal, User, Vehicle, VehicleState
 from roadstead.vehicles.service import select_vehicles, serialize_vehicles
 
@@ -58,7 +58,9 @@ def _get_fleet_overview(session: Session, user: User) -> FleetOverview:
 
 
 def _get_alert_overview(session: Session, user: User, today: date) -> AlertOverview:
-    today_filter = AlertFilter(start=get_day_start(today, user.workspace.timezone))
+    day_start = get_day_start(today, user.workspace.timezone)
+    # Naming every severity allows an index-only scan.
+    today_filter = AlertFilter(start=day_start, severity=list(Severity))
     severity_counts = session.execute(
         select(Alert.severity, func.count())
         .where(*build_alert_conditions(user, today_filter))

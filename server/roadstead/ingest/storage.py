@@ -74,6 +74,7 @@ INSERT_POSITIONS = text("""
     SELECT vehicle_id, recorded_at FROM changed
 """)
 
+# With a plain `=`, the planner hash-joins the batch and so scans all devices each time.
 UPDATE_DEVICES = text("""
     UPDATE devices SET
         last_seen_at = greatest(devices.last_seen_at, batch.last_seen_at),
@@ -85,7 +86,7 @@ UPDATE_DEVICES = text("""
         id uuid, last_seen_at timestamptz, last_rejected_at timestamptz, connection_id uuid,
         rejection_counts jsonb, report_state jsonb
     )
-    WHERE devices.id = batch.id
+    WHERE devices.id = ANY(ARRAY[batch.id])
 """)
 
 

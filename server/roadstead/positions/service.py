@@ -1,13 +1,15 @@
 from collections.abc import Iterable
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import Result, select
 from sqlalchemy.orm import Session
 
-from roadstead.auth.scopes import Condition, build_vehicle_scope
+from roadstead.auth.scopes import build_vehicle_scope
 from roadstead.models import Geofence, Operator, User, Vehicle, VehicleState
 from roadstead.positions.schemas import LatestPosition
+from roadstead.sql_arrays import bind_any
 
 POSITIONS_ADAPTER = TypeAdapter(list[LatestPosition])
 
@@ -35,20 +37,23 @@ SELECT_LATEST_POSITIONS = (
     .join_from(Vehicle, VehicleState)
     .outerjoin(Vehicle.operator)
     .outerjoin(Geofence, Geofence.id == VehicleState.geofence_ids[1])
-    .where(~Vehicle.archived, VehicleState.latitude.is_not(None))
+    .where(~Vehicle.archived)
 )
+SELECT_POSITIONS_BY_ID = SELECT_LATEST_POSITIONS.where(Vehicle.id == bind_any("vehicle_ids"))
 
 
 def list_latest_positions(session: Session, user: User) -> list[LatestPosition]:
-    positions = _fetch_positions(session, build_vehicle_scope(user))
-    return sorted(positions, key=lambda position: position.name)
+    result = session.execute(SELECT_LATEST_POSITIONS.where(build_vehicle_scope(user)))
+    return sorted(_build_positions(result), key=lambda position: position.name)
 
 
 def find_latest_positions(session: Session, vehicle_ids: Iterable[UUID]) -> list[LatestPosition]:
-    return _fetch_positions(session, Vehicle.id == any_(literal(list(vehicle_ids), ARRAY(Uuid))))
+    result = session.execute(SELECT_POSITIONS_BY_ID, {"vehicle_ids": list(vehicle_ids)})
+    return _build_positions(result)
 
 
-def _fetch_positions(session: Session, condition: Condition) -> list[LatestPosition]:
-    result = session.execute(SELECT_LATEST_POSITIONS.where(condition))
+def _build_positions(result: Result[*tuple[Any, ...]]) -> list[LatestPosition]:
     keys = list(result.keys())
-    return POSITIONS_ADAPTER.validate_python([dict(zip(keys, row, strict=True)) for row in result])
+    rows = (dict(zip(keys, row, strict=True)) for row in result.all())
+    # In SQL this filter gives a quadratic join while the statistics predate a fleet's first fixes.
+    return POSITIONS_ADAPTER.validate_python([row for row in rows if row["lat"] is not None])

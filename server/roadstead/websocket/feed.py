@@ -17,6 +17,7 @@ from roadstead.database import open_session
 from roadstead.positions.schemas import LatestPosition
 from roadstead.positions.service import find_latest_positions
 from roadstead.schemas import ApiModel
+from roadstead.tracking.sql import force_index_lookups
 from roadstead.websocket.access import Access
 from roadstead.websocket.connection import Connection
 from roadstead.websocket.publisher import Change, Topic, get_channel_name
@@ -128,6 +129,7 @@ class WorkspaceFeed:
 
 def load_positions(vehicle_ids: list[UUID]) -> dict[UUID, LatestPosition]:
     with open_session() as session:
+        force_index_lookups(session)
         positions = find_latest_positions(session, vehicle_ids)
     return {position.vehicle_id: position for position in positions}
 

@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 
 from roadstead.database import open_session
 from roadstead.models import OutboxEntry, VehicleState
+from roadstead.tracking.outbox import read_outbox_head
 from roadstead.tracking.service import process_outbox
 from roadstead.tracking.state_store import lock_vehicles
 from tests.tracking.reports import build_report, build_reports, parse_time
@@ -193,6 +194,21 @@ def test_late_vehicle_taken_over_by_another_worker_is_skipped(
 
     assert count_outbox_entries() == 1
     assert session.scalar(select(VehicleState.retry_at)) is None
+
+
+def test_vehicle_advanced_by_another_worker_is_left_to_the_next_pass(
+    monkeypatch, tracker, create_tracker, create_vehicle, session, count_outbox_entries
+):
+    create_tracker(create_vehicle()).post_body({"positions": [build_report("07:00", 0)]})
+    tracker.post_body({"positions": build_reports("07:00", [0, 100])})
+    stale_head = read_outbox_head(session, entry_count=3)
+    monkeypatch.setattr("roadstead.tracking.service.MAX_PASS_ENTRY_COUNT", 2)
+    process_outbox(session)
+    monkeypatch.setattr("roadstead.tracking.service.MAX_BATCH_VEHICLE_COUNT", 1)
+    monkeypatch.setattr("roadstead.tracking.service.read_outbox_head", lambda *_: stale_head)
+
+    assert process_outbox(session) is True
+    assert count_outbox_entries() == 1
 
 
 def test_pass_is_bounded_and_reports_the_backlog(

@@ -63,6 +63,19 @@ def test_limited_role_receives_only_assigned_positions(
     assert [position["name"] for position in socket.receive_json()["positions"]] == ["Assigned"]
 
 
+def test_many_positions_are_split_across_messages(
+    monkeypatch, open_socket, commit_change, create_user, create_located_vehicle
+):
+    monkeypatch.setattr("roadstead.websocket.feed.MAX_MESSAGE_POSITION_COUNT", 2)
+    socket = open_socket(create_user())
+
+    commit_change(Topic.POSITIONS, *[create_located_vehicle(name=name) for name in "ABC"])
+
+    first, second = socket.receive_json()["positions"], socket.receive_json()["positions"]
+    assert (len(first), len(second)) == (2, 1)
+    assert {position["name"] for position in first + second} == {"A", "B", "C"}
+
+
 def test_operator_receives_only_own_alerts(
     open_socket, commit_change, create_user, create_operator, create_alert, vehicle
 ):
