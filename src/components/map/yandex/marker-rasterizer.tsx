@@ -7,6 +7,7 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 const MAX_CACHED_IMAGE_COUNT = 600;
 /** Captures run on the UI thread, so only this many views are mounted for capture at a time. */
 const MAX_CONCURRENT_CAPTURE_COUNT = 12;
+const CAPTURE_OPTIONS = { result: 'data-uri', useRenderInContext: true } as const;
 
 /** Resolves with a PNG data URI of `element`. Equal `cacheKey` values share one capture. */
 export type RasterizeElement = (cacheKey: string, element: ReactElement) => Promise<string>;
@@ -73,22 +74,26 @@ interface CaptureViewProps {
 
 function CaptureView({ job, onError }: CaptureViewProps): ReactElement {
   const viewRef = useRef<View>(null);
+  const isScheduledRef = useRef(false);
 
   function captureView(): void {
-    if (viewRef.current) {
-      const options = { result: 'data-uri', useRenderInContext: true } as const;
-      captureRef(viewRef, options).then(job.onCapture, onError);
-    }
+    if (!viewRef.current) return;
+    captureRef(viewRef, CAPTURE_OPTIONS).then(job.onCapture, (error: Error) => {
+      // Unmounting the view fails its pending capture.
+      if (viewRef.current) onError(error);
+    });
   }
 
-  // The layout event can precede the native mount, so the capture waits for the next frame.
+  function scheduleCapture(): void {
+    // The layout event repeats whenever a finished job's view is removed.
+    if (isScheduledRef.current) return;
+    isScheduledRef.current = true;
+    // The first event can precede the native mount.
+    requestAnimationFrame(captureView);
+  }
+
   return (
-    <View
-      ref={viewRef}
-      testID="marker-capture"
-      collapsable={false}
-      onLayout={() => requestAnimationFrame(captureView)}
-    >
+    <View ref={viewRef} testID="marker-capture" collapsable={false} onLayout={scheduleCapture}>
       {job.element}
     </View>
   );

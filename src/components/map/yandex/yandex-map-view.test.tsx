@@ -199,6 +199,40 @@ describe('markers', () => {
     expect(onError).toHaveBeenCalledWith(new Error('out of memory'));
   });
 
+  it('captures a view once although it is laid out again', async () => {
+    jest.mocked(captureRef).mockReturnValueOnce(new Promise(() => {}));
+    await renderMap({ markers: [buildMarker()] });
+
+    await completeCaptures();
+
+    expect(captureRef).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores a capture that fails because the map was unmounted', async () => {
+    const capture = new Promise<string>((_resolve, reject) => {
+      setTimeout(reject, 1000, new Error('No view found'));
+    });
+    jest.mocked(captureRef).mockReturnValueOnce(capture);
+    const { onError } = await renderMap({ markers: [buildMarker()] });
+
+    screen.unmount();
+    await advanceTime(1000);
+
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  it('renders only the marker that changed', async () => {
+    const truck = { id: 'truck' };
+    const { updateMap } = await renderMap({ markers: [buildMarker(), buildMarker(truck)] });
+    const previousProps = screen.UNSAFE_getAllByType(Marker).map(({ props }) => props);
+
+    await updateMap({ markers: [buildMarker({ coordinate: DESTINATION }), buildMarker(truck)] });
+
+    const [van, unchangedTruck] = screen.UNSAFE_getAllByType(Marker);
+    expect(van.props.point).toEqual(DESTINATION);
+    expect(unchangedTruck.props).toBe(previousProps[1]);
+  });
+
   it('reports the id of a pressed marker', async () => {
     const { onMarkerPress } = await renderMap({ markers: [buildMarker()] });
 
