@@ -6,6 +6,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { QUERY_CACHE_KEY } from '@/services/query-cache';
 import { storedSession } from '@/services/session-store';
@@ -43,6 +44,7 @@ async function populateCache() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  Object.assign(AppState, { currentState: 'active' });
 });
 
 describe('session', () => {
@@ -114,6 +116,18 @@ describe('offline', () => {
     expect(await services.cacheStorage.getItem(QUERY_CACHE_KEY)).toContain('Van 07');
   });
 
+  it('writes the cache once for ten refetches in 10 s', async () => {
+    const { services } = await renderDashboard();
+    const setItemSpy = jest.spyOn(services.cacheStorage, 'setItem');
+
+    for (let index = 0; index < 10; index += 1) {
+      await emitSocketMessage({ type: 'changed', resource: 'alerts' });
+      await advanceTime(1000);
+    }
+
+    expect(setItemSpy).toHaveBeenCalledTimes(1);
+  });
+
   it("does not restore another user's cache", async () => {
     const services = await populateCache();
     disconnectApi();
@@ -156,6 +170,14 @@ describe('socket', () => {
     expect(requests).toEqual([]);
   });
 
+  it('stays closed when the system launches the app in the background', async () => {
+    Object.assign(AppState, { currentState: 'background' });
+
+    await renderDashboard();
+
+    expect(getOpenSockets()).toEqual([]);
+  });
+
   it('reconnects and refetches on return to the foreground', async () => {
     await renderDashboard();
     await setAppState('background');
@@ -178,6 +200,16 @@ describe('socket', () => {
 
     expect(requests).toHaveLength(2);
   });
+});
+
+it('closes a sheet when a notification or a link opens another screen', async () => {
+  const { navigation } = await renderScreen('More');
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await screen.findByTestId('sheet');
+
+  await act(async () => navigation.navigate('Settings'));
+
+  expect(screen.queryByTestId('sheet', { includeHiddenElements: true })).toBeNull();
 });
 
 it('reports a render error and offers a restart', async () => {

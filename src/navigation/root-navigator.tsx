@@ -16,7 +16,8 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-const SCREEN_OPTIONS = { headerShown: false };
+// On iOS 26 a swipe anywhere goes back by default, which conflicts with panning a map or a chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootNavigator() {
   const { user } = useSession();

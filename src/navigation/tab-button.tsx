@@ -8,6 +8,8 @@ import type { TabName } from '@/types/navigation';
 
 /** Below this window width, adjacent long labels touch at the regular size. */
 const MIN_REGULAR_WIDTH = 360;
+/** The circle's part above the bar, where a finger that moves would otherwise cancel the press. */
+const RAISED_HIT_SLOP = { top: 26 };
 
 const TAB_ICONS = {
   Dashboard: 'grid',
@@ -53,6 +55,7 @@ export function TabButton({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       aria-selected={isSelected}
+      hitSlop={isRaised ? RAISED_HIT_SLOP : undefined}
       style={styles.button}
       onPress={onPress}
     >

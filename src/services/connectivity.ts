@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createObservable } from '@/utils/observable';
 
@@ -18,9 +18,10 @@ export function startConnectivityMonitor(): void {
   );
   focusManager.setEventListener((setFocused) => {
     // iOS reports `inactive` while the app is still visible, for example under a system dialog.
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state !== 'background'),
-    );
+    const reportState = (state: AppStateStatus) => setFocused(state !== 'background');
+    // iOS mounts the whole app for a background task, and emits no change event then.
+    reportState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', reportState);
     return () => subscription.remove();
   });
 }

@@ -3,7 +3,8 @@ import {
   BottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,6 +58,7 @@ interface SheetProps extends SheetControlProps {
 export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const appearance = useSheetAppearance();
+  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   // Calling `dismiss` on a modal that is not presented prevents its next `present`.
   const isPresentedRef = useRef(false);
@@ -84,6 +86,11 @@ export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) 
       }
     };
   }, [isOpen]);
+
+  // Sheets render above the navigator, so this one would cover a screen that a notification opens.
+  useEffect(() => {
+    if (isOpen) return navigation?.addListener('blur', () => onClose());
+  }, [isOpen, navigation, onClose]);
 
   function handleDismiss() {
     if (isPresentedRef.current) {
