@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { mockDevices } from '@dev/mock-api/data/devices';
+import { mockOperators } from '@dev/mock-api/data/operators';
 import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/data/vehicles';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
@@ -88,13 +90,35 @@ it('appends the next page at the end of the list', async () => {
   expect(await screen.findByText('Van 51')).toBeOnTheScreen();
 });
 
-it('reloads on pull-to-refresh', async () => {
+it('reloads the vehicles on pull-to-refresh', async () => {
   await renderLoadedAssets();
   mockVehicles.value[0].name = 'Van 70';
 
   await pullToRefresh();
 
   expect(await screen.findByText('Van 70')).toBeOnTheScreen();
+});
+
+it('reloads the devices on pull-to-refresh', async () => {
+  await renderScreen('Assets');
+  await pressByRole('tab', 'Devices');
+  await screen.findByText('Concox GT06N');
+  mockDevices.value[0].model = 'Teltonika FMC130';
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Teltonika FMC130')).toBeOnTheScreen();
+});
+
+it('reloads the operators on pull-to-refresh', async () => {
+  await renderScreen('Assets');
+  await pressByRole('tab', 'Operators');
+  await screen.findByText('Carla Mendes');
+  mockOperators.value[0].name = 'Dev Ramanathan';
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Dev Ramanathan')).toBeOnTheScreen();
 });
 
 it('updates an address from the socket', async () => {
