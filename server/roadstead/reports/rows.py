@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, null, select, tuple_
 from sqlalchemy.orm import Session
@@ -14,6 +15,8 @@ from roadstead.offset_pagination import get_next_cursor, get_offset
 from roadstead.pagination import Page
 from roadstead.reports import totals
 from roadstead.reports.schemas import ReportColumn, ReportOrder, ReportRow, ReportRowQuery
+
+EXPORT_BATCH_SIZE = 2000
 
 # `trip_count` is on a trip's first day only, but every day that it spans has a `first_start_at`.
 USED_DAY_COUNT = (
@@ -42,6 +45,8 @@ def list_rows(session: Session, report: Report, query: ReportRowQuery) -> Page[R
     configure_aggregation(session)
     # Sorting aggregates one column over the whole range; the others only for the page's rows.
     statement = _select_row_keys(report, query)
+    if query.sort is ReportColumn.VEHICLE:
+        statement = statement.where(Vehicle.id.in_(_list_first_vehicle_ids(session, report, query)))
     keys = session.execute(statement.offset(get_offset(query)).limit(query.limit + 1)).all()
     page_keys = keys[: query.limit]
     statement = statement.where(Vehicle.id.in_({vehicle_id for vehicle_id, _ in page_keys}))
@@ -55,7 +60,21 @@ def list_rows(session: Session, report: Report, query: ReportRowQuery) -> Page[R
 
 def iterate_all_rows(session: Session, report: Report, order: ReportOrder) -> Iterator[ReportRow]:
     configure_aggregation(session)
-    return _fetch_rows(session, report, _select_row_keys(report, order))
+    statement = _select_row_keys(report, order).execution_options(yield_per=EXPORT_BATCH_SIZE)
+    return _fetch_rows(session, report, statement)
+
+
+def _list_first_vehicle_ids(session: Session, report: Report, query: ReportRowQuery) -> list[UUID]:
+    """Each vehicle has at least one row, so the first n rows belong to the first n vehicles."""
+    statement = (
+        select(Vehicle.id)
+        .where(totals.match_vehicles(report))
+        .order_by(Vehicle.name.desc() if query.descending else Vehicle.name, Vehicle.id)
+        .limit(get_offset(query) + query.limit + 1)
+    )
+    if report.type is ReportType.ACTIVITY:
+        statement = statement.where(totals.match_vehicles_with_history(report))
+    return list(session.scalars(statement))
 
 
 def _fetch_rows(session: Session, report: Report, statement: KeyStatement) -> Iterator[ReportRow]:
@@ -63,7 +82,7 @@ def _fetch_rows(session: Session, report: Report, statement: KeyStatement) -> It
     has_utilisation = report.type is ReportType.UTILISATION
     result = session.connection().execute(statement.add_columns(*ROW_COLUMNS))
     field_names = list(result.keys())
-    for values in result.all():
+    for values in result:
         row = dict(zip(field_names, values, strict=True))
         percent = None
         if has_utilisation:

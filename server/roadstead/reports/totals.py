@@ -30,12 +30,16 @@ def match_daily_totals(report: Report) -> Condition:
 
 def match_vehicles(report: Report) -> Condition:
     """An archived vehicle belongs only to the reports in whose range it has history."""
-    has_history = (
+    has_history = match_vehicles_with_history(report)
+    return (Vehicle.workspace_id == report.workspace_id) & (~Vehicle.archived | has_history)
+
+
+def match_vehicles_with_history(report: Report) -> Condition:
+    return (
         exists()
         .where(DailyTotal.vehicle_id == Vehicle.id, get_day_range(report).match_daily_totals())
         .correlate(Vehicle)
     )
-    return (Vehicle.workspace_id == report.workspace_id) & (~Vehicle.archived | has_history)
 
 
 def get_elapsed_s(report: Report) -> float:

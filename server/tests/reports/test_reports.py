@@ -126,6 +126,21 @@ def test_pages_hold_each_activity_row_once(
     assert last_page["nextCursor"] is None
 
 
+@pytest.mark.parametrize(("descending", "expected_name"), [(False, "C"), (True, "D")])
+def test_activity_page_skips_vehicles_without_history(
+    client, create_report, create_daily_total, create_vehicle, descending, expected_name
+):
+    vehicles = [create_vehicle(name=name) for name in "ABCDEF"]
+    create_daily_total(vehicles[2], "2027-01-07")
+    create_daily_total(vehicles[3], "2027-01-07")
+    path = f"/reports/{create_report('activity')['id']}/rows"
+
+    page = client.get(path, params={"limit": 1, "descending": descending}).json()
+
+    assert list_values(page["items"], "vehicleName") == [expected_name]
+    assert page["nextCursor"] is not None
+
+
 @pytest.mark.parametrize(
     ("start", "expected_interval", "expected_count"),
     [
