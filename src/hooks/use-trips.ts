@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
+import uniqBy from 'lodash/uniqBy';
 
 import {
   getTrip,
@@ -9,7 +10,7 @@ import {
   updateTrip,
   type TripFilter,
 } from '@/services/endpoints/trips';
-import type { TripUpdate } from '@/types/api';
+import type { TripRead, TripUpdate } from '@/types/api';
 
 import { cursorPaging, selectItems } from './cursor-paging';
 import { useInvalidateResources } from './use-invalidate-resources';
@@ -23,14 +24,19 @@ function getRefreshInterval({ to }: TripFilter): number | false {
   return hasEnded ? false : REFRESH_INTERVAL_MS;
 }
 
-/** `data` holds the trips that overlap the range, latest first. */
+/** A trip that ends between two page requests is on both pages. */
+function selectUniqueTrips(data: InfiniteData<{ items: TripRead[] }>): TripRead[] {
+  return uniqBy(selectItems(data), 'id');
+}
+
+/** `data` holds the trips that overlap the range: the running ones, then the latest first. */
 export function useTrips(filter: TripFilter) {
   return useInfiniteQuery({
     queryKey: ['trips', filter],
     queryFn: ({ pageParam, signal }) =>
       listTrips({ ...filter, cursor: pageParam, limit: TRIP_PAGE_SIZE }, signal),
     ...cursorPaging,
-    select: selectItems,
+    select: selectUniqueTrips,
     enabled: useIsFocused(),
     refetchInterval: () => getRefreshInterval(filter),
     meta: { resources: ['assets'] },

@@ -10,10 +10,12 @@ from roadstead.clock import get_current_time
 from roadstead.errors import ConflictError, NotFoundError
 from roadstead.models import DailyTotal, Trip, User
 from roadstead.models.trip import IS_RUNNING_OR_OVER_A_DAY
-from roadstead.pagination import Page, PageQuery, fetch_page
+from roadstead.pagination import Page, PageQuery, encode_cursor, fetch_page
 from roadstead.trips.schemas import TripFilter, TripQuery, TripRead, TripTotals, TripUpdate
 from roadstead.trips.serialization import serialize_trips
 from roadstead.websocket.publisher import Topic, publish_change
+
+RUNNING_CURSOR_PREFIX = "running."
 
 
 def select_trips(user: User) -> Select[Trip]:
@@ -61,10 +63,39 @@ def list_trips(session: Session, user: User, query: TripQuery) -> Page[TripRead]
         )
     if query.end:
         statement = statement.where(Trip.started_at < query.end)
-    trips, next_cursor = fetch_page(
+    # One vehicle's running trip is also its latest, so that list needs only one query.
+    fetch_trips = _fetch_latest_first if query.vehicle_id else _fetch_running_first
+    trips, next_cursor = fetch_trips(session, statement, query)
+    return Page(items=serialize_trips(session, user, trips), next_cursor=next_cursor)
+
+
+def _fetch_latest_first(
+    session: Session, statement: Select[Trip], query: PageQuery
+) -> tuple[list[Trip], str | None]:
+    return fetch_page(
         session, statement, query, sort_key=[Trip.started_at, Trip.id], descending=True
     )
-    return Page(items=serialize_trips(session, user, trips), next_cursor=next_cursor)
+
+
+def _fetch_running_first(
+    session: Session, statement: Select[Trip], query: PageQuery
+) -> tuple[list[Trip], str | None]:
+    """Page through the running trips, then the ended ones. Each group has its own index."""
+    running = statement.where(Trip.ended_at.is_(None))
+    ended = statement.where(Trip.ended_at.is_not(None))
+    cursor = query.cursor or RUNNING_CURSOR_PREFIX
+    if not cursor.startswith(RUNNING_CURSOR_PREFIX):
+        return _fetch_latest_first(session, ended, query)
+
+    running_query = PageQuery(cursor=cursor.removeprefix(RUNNING_CURSOR_PREFIX), limit=query.limit)
+    running_trips, _ = _fetch_latest_first(session, running, running_query)
+    if len(running_trips) == query.limit:
+        last_key = [running_trips[-1].started_at, running_trips[-1].id]
+        return running_trips, RUNNING_CURSOR_PREFIX + encode_cursor(last_key)
+
+    ended_query = PageQuery(limit=query.limit - len(running_trips))
+    ended_trips, next_cursor = _fetch_latest_first(session, ended, ended_query)
+    return running_trips + ended_trips, next_cursor
 
 
 def _match_trips_ending_after(time: datetime) -> Condition:

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 
 import pytest
 
@@ -11,7 +11,10 @@ JUNE_2 = {"from": "2026-06-02T00:00+02:00", "to": "2026-06-03T00:00+02:00"}
 
 
 def list_trips(client, params=None):
-    return client.get("/trips", params=params).raise_for_status().json()["items"]
+    page = client.get("/trips", params=params).raise_for_status().json()
+    if page["nextCursor"] is None:
+        return page["items"]
+    return page["items"] + list_trips(client, (params or {}) | {"cursor": page["nextCursor"]})
 
 
 def list_trip_ids(client, params=None):
@@ -68,11 +71,15 @@ def test_trip_of_several_days_is_listed_on_its_last_day(client, create_trip, veh
     assert list_trip_ids(client, JUNE_1) == [str(trip.id)]
 
 
-def test_running_trip_is_first(client, record_trip):
-    ended_trip = record_trip("2026-06-01T08:00Z")
-    running_trip = record_trip("2026-06-01T10:00Z", is_running=True)
+@pytest.mark.parametrize("limit", [1, 2, 3, 50])
+def test_running_trips_precede_later_ended_trips(client, create_trip, create_vehicle, limit):
+    for hour in (10, 12):
+        create_trip(create_vehicle(), datetime(2026, 5, 31, hour, tzinfo=UTC), ended_at=None)
+        create_trip(create_vehicle(), datetime(2026, 5, 31, hour + 1, tzinfo=UTC))
 
-    assert list_trip_ids(client, JUNE_1) == [str(running_trip.id), str(ended_trip.id)]
+    trips = list_trips(client, {"limit": limit})
+
+    assert [datetime.fromisoformat(trip["start"]).hour for trip in trips] == [12, 10, 13, 11]
 
 
 def test_running_trip_is_not_in_a_future_window(client, record_trip):
