@@ -2,7 +2,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { radii, shadows, spacing, type Tone } from '@/constants/theme';
+import { radii, shadows, sizes, spacing, type Tone } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
 
 import type { IconName } from './icon';
@@ -10,6 +10,8 @@ import { IconTile } from './icon-tile';
 import { Text } from './text';
 
 const VISIBILITY_TIME_MS = { success: 2500, info: 3500, error: 5000 };
+/** Clears the header's button row, so that Back stays reachable while a toast shows. */
+const HEADER_CLEARANCE = sizes.touchTarget + spacing.xl;
 
 export function showToast(message: string, type: keyof typeof VISIBILITY_TIME_MS = 'success') {
   Toast.show({ type, text1: message, visibilityTime: VISIBILITY_TIME_MS[type] });
@@ -38,7 +40,7 @@ const toastConfig: ToastConfig = {
 /** Mounted once, after the navigator, so that toasts appear over screens and sheets. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+  return <Toast config={toastConfig} topOffset={insets.top + HEADER_CLEARANCE} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

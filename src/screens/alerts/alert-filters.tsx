@@ -34,7 +34,7 @@ export function AlertFilters({ filter, onChange }: AlertFiltersProps) {
 
   return (
     <>
-      <ChipRow>
+      <ChipRow wrap>
         {(['period', 'severity', 'vehicle'] as const).map((name) => (
           <Chip
             key={name}
