@@ -150,6 +150,26 @@ describe('updates', () => {
   });
 });
 
+describe('list order', () => {
+  const getFirstRow = () => screen.getAllByText(/^Van \d$/)[0];
+
+  beforeEach(() => setFleet({ name: 'Van 1', status: 'parked' }, { name: 'Van 2' }));
+
+  it('leads with a moving vehicle', async () => {
+    await renderLiveMap();
+
+    expect(getFirstRow()).toHaveTextContent('Van 2');
+  });
+
+  it('keeps the order when a status changes', async () => {
+    await renderLiveMap();
+
+    await emitPosition({ vehicleId: 'vehicle-1', name: 'Van 1', status: 'online' });
+
+    expect(getFirstRow()).toHaveTextContent('Van 2');
+  });
+});
+
 describe('filters', () => {
   it('filters markers and the list by status', async () => {
     await renderLiveMap();

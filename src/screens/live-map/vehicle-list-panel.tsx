@@ -1,4 +1,5 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -27,6 +28,7 @@ import { useSocketStatus } from '@/hooks/use-socket';
 import type { LatestPosition } from '@/types/api';
 
 import type { FleetFilter } from './use-fleet-filter';
+import { useStatusOrder } from './use-status-order';
 import { VehicleRow } from './vehicle-row';
 
 export const COLLAPSED_LIST_HEIGHT = 146;
@@ -82,7 +84,7 @@ export function VehicleListPanel({
             isEmpty={(positions) => positions.length === 0}
             empty={<EmptyFleet />}
           >
-            {() => <VehicleList filter={filter} onSelect={onSelect} />}
+            {() => <VehicleList query={query} filter={filter} onSelect={onSelect} />}
           </QueryState>
         </View>
       </MapPanel>
@@ -115,8 +117,13 @@ function ListTitle({ filter }: { filter: FleetFilter }) {
   );
 }
 
-function VehicleList({ filter, onSelect }: Pick<VehicleListPanelProps, 'filter' | 'onSelect'>) {
+type VehicleListProps = Pick<VehicleListPanelProps, 'query' | 'filter' | 'onSelect'>;
+
+function VehicleList({ query, filter, onSelect }: VehicleListProps) {
   const { t } = useTranslation();
+  // The list is sorted again on each visit, and once fresh data replaces the offline cache.
+  const orderResetKey = `${useIsFocused()}:${query.isFetchedAfterMount}`;
+  const positions = useStatusOrder(filter.positions, query.data ?? [], orderResetKey);
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xxxl;
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const renderRow = useCallback(
@@ -126,7 +133,7 @@ function VehicleList({ filter, onSelect }: Pick<VehicleListPanelProps, 'filter' 
 
   return (
     <FlashList
-      data={filter.positions}
+      data={positions}
       keyExtractor={({ vehicleId }) => vehicleId}
       renderItem={renderRow}
       renderScrollComponent={renderScrollComponent}
