@@ -3,6 +3,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Like `joinDetails`, but a line breaks only between the parts, never inside "56 mph". */
+export function joinFigures(...parts: string[]): string {
+  return joinDetails(...parts.map((part) => part.replaceAll(' ', '\u00A0')));
+}
+
 function splitWords(text: string): string[] {
   return text.trim().split(/\s+/);
 }

@@ -74,6 +74,7 @@ export function NotificationSettings() {
         <ListRow
           title={t('notifications.settings.email')}
           subtitle={email}
+          subtitleLineCount={1}
           left={<IconTile size={sizes.menuTile} icon="mail" />}
           right={
             <Switch

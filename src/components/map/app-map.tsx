@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
 import { Banner } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useServices } from '@/context/services';
 import { makeStyles } from '@/hooks/use-app-theme';
+import { useTopInset } from '@/hooks/use-top-inset';
 import type {
   MapCamera,
   MapOverlays,
@@ -60,7 +60,7 @@ export function AppMap({
   const { camera, releaseTarget } = useTargetCamera(target, size, padding);
   const { isUnavailable, ...loadStatus } = useMapLoadStatus(camera !== null);
   const [idleCamera, setIdleCamera] = useState<MapCamera>();
-  const backButtonBottom = useSafeAreaInsets().top + sizes.control;
+  const backButtonBottom = useTopInset() + sizes.control;
   // A stable handler keeps unchanged markers from rendering again.
   const handleMarkerPress = useLatestCallback((markerId: string) => onMarkerPress?.(markerId));
 

@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 import type { TripRead } from '@/types/api';
 import type { Formatters } from '@/utils/formatters';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, joinFigures } from '@/utils/text';
 
 /** An address is "Street, District" or "Street". */
 export function splitAddress(address: string): { street: string; district: string } {
@@ -40,7 +40,7 @@ export function formatTripSubtitle(trip: TripRead, formatters: Formatters): stri
 
 /** "7.4 km · 21 min · max 97 km/h". */
 export function formatTripFigures(trip: TripRead, formatters: Formatters): string {
-  return joinDetails(
+  return joinFigures(
     formatters.formatDistance(trip.distanceKm),
     formatters.formatDuration(trip.durationS),
     i18n.t('trips.maxSpeed', { speed: formatters.formatSpeed(trip.maxSpeedKmh) }),

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 import { Button, type ButtonProps } from './button';
 import type { IconName } from './icon';
@@ -13,7 +14,7 @@ interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: ButtonProps;
-  /** For use inside a card, a section or a sheet. */
+  /** For use inside a card, a section or a sheet. A short screen is always compact. */
   compact?: boolean;
 }
 
@@ -25,11 +26,12 @@ export function EmptyState({
   action,
   compact = false,
 }: EmptyStateProps) {
+  const isCompact = useIsShortScreen() || compact;
   return (
-    <View style={[styles.container, compact && styles.compactContainer]}>
-      <IconTile icon={icon} tone={tone} size={compact ? 56 : 96} isRound />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 96} isRound />
       <View style={styles.text}>
-        <Text variant={compact ? 'rowTitle' : 'compactTitle'} align="center">
+        <Text variant={isCompact ? 'rowTitle' : 'compactTitle'} align="center">
           {title}
         </Text>
         {message ? (

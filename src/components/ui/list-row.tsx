@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { sizes, spacing, type Tone } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { Icon } from './icon';
 import { PressableScale } from './pressable-scale';
@@ -17,7 +18,7 @@ interface ListRowProps extends AccessibilityProps {
   title: string;
   titleTone?: Tone;
   subtitle?: string | null;
-  /** 0 removes the limit. */
+  /** Defaults to 1, or 2 on a narrow screen. 0 removes the limit. */
   subtitleLineCount?: number;
   left?: ReactNode;
   right?: ReactNode;
@@ -32,7 +33,7 @@ export function ListRow({
   title,
   titleTone,
   subtitle,
-  subtitleLineCount = 1,
+  subtitleLineCount,
   left,
   right,
   onPress,
@@ -41,15 +42,16 @@ export function ListRow({
   style,
   ...accessibilityProps
 }: ListRowProps) {
+  const lineCount = useIsNarrowScreen() ? 2 : 1;
   const content = (
     <>
       {left}
       <View style={styles.text}>
-        <Text variant="rowTitle" tone={titleTone} numberOfLines={1}>
+        <Text variant="rowTitle" tone={titleTone} numberOfLines={lineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={subtitleLineCount}>
+          <Text variant="secondary" numberOfLines={subtitleLineCount ?? lineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -6,7 +6,6 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   MAX_CONTROL_FONT_SCALE,
@@ -15,6 +14,7 @@ import {
   TRANSITION_DURATION_MS,
   typography,
 } from '@/constants/theme';
+import { useTopInset } from '@/hooks/use-top-inset';
 
 import { BackButton } from './back-button';
 import { HeaderBackground } from './header-background';
@@ -69,7 +69,7 @@ export function ScreenHeader({
   accessory,
   ...titleProps
 }: ScreenHeaderProps) {
-  const insets = useSafeAreaInsets();
+  const topInset = useTopInset();
   const { fontScale } = useWindowDimensions();
   const { isLarge } = titleProps;
   const title = titleContent ?? <HeaderTitle {...titleProps} />;
@@ -86,7 +86,7 @@ export function ScreenHeader({
   }));
 
   return (
-    <HeaderBackground style={{ paddingTop: Math.max(insets.top, spacing.md) }}>
+    <HeaderBackground style={{ paddingTop: topInset }}>
       <LayoutAnimationConfig skipEntering>
         <View style={styles.content}>
           <Animated.View style={[styles.row, rowStyle]}>

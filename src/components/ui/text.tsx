@@ -41,6 +41,7 @@ export function Text({
     <PaperText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
+        styles.text,
         typography[variant],
         { color: tone ? tones[tone].text : colors[color] },
         weight && { fontFamily: fontFamilies[weight] },
@@ -54,5 +55,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // In a row, one long word must not push its neighbors out of view.
+  text: { minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,9 +1,9 @@
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { radii, shadows, sizes, spacing, type Tone } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
+import { useTopInset } from '@/hooks/use-top-inset';
 
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -39,8 +39,8 @@ const toastConfig: ToastConfig = {
 
 /** Mounted once, after the navigator, so that toasts appear over screens and sheets. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + HEADER_CLEARANCE} />;
+  const topInset = useTopInset();
+  return <Toast config={toastConfig} topOffset={topInset + HEADER_CLEARANCE} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

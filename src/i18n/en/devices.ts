@@ -7,7 +7,7 @@ export const devices = {
   search: 'Search IMEI or model',
   empty: {
     title: 'No devices yet',
-    message: 'Add each GPS tracker with the IMEI on its label.',
+    message: 'Add each tracker by the IMEI on its label.',
   },
   imei: 'IMEI',
   imeiValue: 'IMEI {{imei}}',

@@ -3,6 +3,7 @@ export const errors = {
   unknown: 'Something went wrong. Try again.',
   network_error: "Can't reach the server. Check your connection and try again.",
   timeout: 'The server took too long to answer. Try again.',
+  internal_error: 'The server ran into a problem. Try again.',
   service_unavailable: 'The server is unavailable right now. Try again in a minute.',
   unauthorized: 'Your session has ended. Sign in again.',
   access_denied:

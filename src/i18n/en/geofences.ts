@@ -36,6 +36,7 @@ export const geofenceEditor = {
   },
   handles: { center: 'Centre', radius: 'Edge of the circle', vertex: 'Corner {{number}}' },
   name: 'Name',
+  namePlaceholder: 'e.g. Depot',
   radius: 'Radius',
   speedLimit: 'Speed limit',
   type: 'Type',

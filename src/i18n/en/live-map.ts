@@ -1,5 +1,6 @@
 export const liveMap = {
   search: 'Search name, plate or operator',
+  shortSearch: 'Search vehicles',
   all: 'All',
   filter: '{{label}} {{total}}',
   fitAll: 'Show all vehicles',
@@ -17,7 +18,7 @@ export const liveMap = {
   empty: {
     title: 'No vehicles yet — add one in Assets',
     readOnlyTitle: 'No vehicles yet',
-    message: 'A vehicle appears here after its tracker first reports.',
+    message: 'A vehicle appears once its tracker reports.',
     action: 'Open Assets',
   },
   noMatches: {

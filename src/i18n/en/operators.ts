@@ -35,7 +35,7 @@ export const operators = {
     showMore: 'Show more',
     linkedUser: 'Signs in as {{name}}',
     behavior: 'Driver Behavior',
-    behaviorHint: 'Score, speeding and harsh events',
+    behaviorHint: 'Score and driving events',
   },
   reassign: {
     title: 'Assign {{name}} to {{vehicle}}?',

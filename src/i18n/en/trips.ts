@@ -43,7 +43,7 @@ export const trips = {
   },
   empty: {
     title: 'No trips for this date',
-    message: 'A trip shows here as soon as a vehicle starts one.',
+    message: 'Trips appear here as soon as they start.',
     windowTitle: 'No trips in this time window',
     showAllDay: 'Show the whole day',
   },
@@ -95,7 +95,7 @@ export const protectedTrips = {
     message:
       "It won't be deleted automatically, and only managers and inspectors can play it back.",
     reason: 'Reason (optional)',
-    reasonPlaceholder: 'Insurance claim, customer dispute…',
+    reasonPlaceholder: 'e.g. Insurance claim',
     reasonHint: 'Up to {{maxLength}} characters',
     done: 'Trip protected',
   },

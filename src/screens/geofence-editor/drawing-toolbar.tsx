@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton, SegmentedControl, Text } from '@/components/ui';
 import { MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
+import { useTopInset } from '@/hooks/use-top-inset';
 import type { GeofenceShape } from '@/types/api';
 
 import type { Drawing } from './drawing';
@@ -14,7 +14,7 @@ const SHAPES: GeofenceShape[] = ['circle', 'polygon'];
 const HINT_HEIGHT = 30;
 
 export function useToolbarHeight(): number {
-  return useSafeAreaInsets().top + spacing.xs + sizes.touchTarget + spacing.sm + HINT_HEIGHT;
+  return useTopInset() + spacing.xs + sizes.touchTarget + spacing.sm + HINT_HEIGHT;
 }
 
 interface DrawingToolbarProps {
@@ -33,7 +33,7 @@ export function DrawingToolbar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + spacing.xs;
+  const top = useTopInset() + spacing.xs;
   const { hint, error, onUndo } = drawing;
 
   return (

@@ -54,6 +54,7 @@ export function GeofenceFields({ form, unitInputs, isNew, onRadiusTyped }: Geofe
           control={control}
           name="name"
           label={t('geofenceEditor.name')}
+          placeholder={t('geofenceEditor.namePlaceholder')}
           maxLength={MAX_NAME_LENGTH}
           autoCapitalize="words"
           returnKeyType="done"

@@ -2,13 +2,14 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, Chip, ChipRow, SearchField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { VEHICLE_STATUS_TONES, VEHICLE_STATUSES } from '@/constants/vehicle-status';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useIsTabScreen } from '@/hooks/use-is-tab-screen';
+import { useTopInset } from '@/hooks/use-top-inset';
 import type { TabParams } from '@/types/navigation';
 
 import type { FleetFilter } from './use-fleet-filter';
@@ -16,7 +17,7 @@ import type { FleetFilter } from './use-fleet-filter';
 const HEADER_CONTENT_HEIGHT = 108;
 
 export function useFleetHeaderHeight(): number {
-  return useSafeAreaInsets().top + HEADER_CONTENT_HEIGHT;
+  return useTopInset() + HEADER_CONTENT_HEIGHT;
 }
 
 interface FleetHeaderProps {
@@ -35,8 +36,9 @@ export function FleetHeader({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const navigation = useNavigation<NavigationProp<TabParams, 'LiveMap'>>();
+  const isNarrow = useIsNarrowScreen();
   const isTabScreen = useIsTabScreen();
-  const paddingTop = useSafeAreaInsets().top + spacing.xs;
+  const paddingTop = useTopInset() + spacing.xs;
   const searchRef = useRef<TextInput>(null);
 
   useEffect(() => {
@@ -58,7 +60,7 @@ export function FleetHeader({
           ref={searchRef}
           isFloating
           value={filter.search}
-          placeholder={t('liveMap.search')}
+          placeholder={t(isNarrow || !isTabScreen ? 'liveMap.shortSearch' : 'liveMap.search')}
           style={styles.search}
           onChangeText={filter.setSearch}
           onFocus={onSearchFocus}

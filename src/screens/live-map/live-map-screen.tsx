@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
 import { AppMap, UNAVAILABLE_NOTE_HEIGHT } from '@/components/map/app-map';
 import { FocusedStatusBar } from '@/components/ui';
 import { useLatestPositions } from '@/hooks/use-positions';
+import { useTopInset } from '@/hooks/use-top-inset';
 import type { MapViewport } from '@/types/map';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -25,7 +25,7 @@ const MAX_CLUSTER_ZOOM = 18;
 
 export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
   const { vehicleId, focusSearch = false } = route.params ?? {};
-  const insets = useSafeAreaInsets();
+  const topInset = useTopInset();
   const headerHeight = useFleetHeaderHeight();
   const [viewport, setViewport] = useState<MapViewport>();
   const [isMapAvailable, setIsMapAvailable] = useState(true);
@@ -80,7 +80,7 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
       <FocusedStatusBar />
       <AppMap
         target={followCamera.target ?? fleetCamera.target}
-        padding={vehicleId ? { top: insets.top, bottom: snapshotHeight } : fleetPadding}
+        padding={vehicleId ? { top: topInset, bottom: snapshotHeight } : fleetPadding}
         markers={fleetMarkers.markers}
         polylines={polylines}
         {...geofenceLayer.overlays}

@@ -23,6 +23,7 @@ import { usePermission } from '@/context/session';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import { useSocketStatus } from '@/hooks/use-socket';
 import type { LatestPosition } from '@/types/api';
@@ -58,6 +59,7 @@ export function VehicleListPanel({
   const { surface } = useAppTheme().colors;
   // The error and empty states do not fit the collapsed panel.
   const hasMessage = query.data ? filter.positions.length === 0 : query.errorUpdateCount > 0;
+  const messageSnapIndex = LIST_SNAP_INDEXES[useIsShortScreen() ? 'expanded' : 'half'];
 
   useHardwareBack(snapIndex !== LIST_SNAP_INDEXES.collapsed, () =>
     onSnapIndexChange(LIST_SNAP_INDEXES.collapsed),
@@ -66,7 +68,7 @@ export function VehicleListPanel({
   return (
     <>
       <MapPanel
-        index={hasMessage ? Math.max(snapIndex, LIST_SNAP_INDEXES.half) : snapIndex}
+        index={hasMessage ? Math.max(snapIndex, messageSnapIndex) : snapIndex}
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
         animateOnMount={false}

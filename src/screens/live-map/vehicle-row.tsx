@@ -21,6 +21,7 @@ export const VehicleRow = memo(function VehicleRow({ position, onSelect }: Vehic
     <ListRow
       title={position.name}
       subtitle={formatLocation(position)}
+      subtitleLineCount={1}
       left={<VehiclePhoto photoUrl={position.photoUrl} width={56} height={44} />}
       right={
         position.status === 'online' ? (

@@ -13,6 +13,7 @@ import {
 import { CardGroup, ConfirmationSheet, IconButton, ListRow, SectionHeader } from '@/components/ui';
 import { VehiclePickerSheet } from '@/components/vehicles/vehicle-picker-sheet';
 import { sizes } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { usePermission } from '@/context/session';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { OperatorContact, OperatorRead, VehicleRead, VehicleSummary } from '@/types/api';
@@ -135,6 +136,6 @@ export function VehiclesSection({ operator }: { operator: OperatorRead }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   vehicle: { flex: 1 },
 });

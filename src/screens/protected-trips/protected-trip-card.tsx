@@ -9,7 +9,7 @@ import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { TripRead } from '@/types/api';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, joinFigures } from '@/utils/text';
 
 export function ProtectedTripCard({ trip }: { trip: TripRead }) {
   const formatters = useFormatters();
@@ -28,7 +28,7 @@ export function ProtectedTripCard({ trip }: { trip: TripRead }) {
             {joinDetails(trip.vehicle.name, trip.operatorName)}
           </Text>
           <Text variant="secondary">
-            {joinDetails(formatDateTime(trip.start), formatDistance(trip.distanceKm))}
+            {joinFigures(formatDateTime(trip.start), formatDistance(trip.distanceKm))}
           </Text>
         </View>
         <Icon name="chevron-forward" size={18} color="iconMuted" />

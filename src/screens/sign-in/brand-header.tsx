@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBackground, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 import { Logo } from './logo';
-
-/** Below this height the full logo would push the Sign in button off the screen. */
-const MIN_TALL_WINDOW_HEIGHT = 740;
 
 export function BrandHeader() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  // On a short screen the full logo would push the Sign in button out of view.
+  const isTall = !useIsShortScreen();
   return (
     <HeaderBackground style={[styles.header, { paddingTop: insets.top }]}>
       <View style={[styles.brand, !isTall && styles.shortBrand]}>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, FocusedStatusBar } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useTopInset } from '@/hooks/use-top-inset';
 
 /** The back button over the map, with `children` as the buttons at the other end. */
 export function PlaybackHeader({ children }: { children?: ReactNode }) {
-  const paddingTop = useSafeAreaInsets().top + spacing.xs;
+  const paddingTop = useTopInset() + spacing.xs;
   return (
     <View style={[styles.header, { paddingTop }]}>
       <FocusedStatusBar />

@@ -11,6 +11,7 @@ import { HANDLE_HEIGHT } from '@/components/map/map-detail-panel';
 import { MapPanel, QueryState } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useTopInset } from '@/hooks/use-top-inset';
 import type { AlertRead, TripDetail } from '@/types/api';
 
 import { getOffsetS } from './path';
@@ -52,6 +53,7 @@ export function PlaybackPanel({
   onCollapsedHeightChange,
 }: PlaybackPanelProps) {
   const insets = useSafeAreaInsets();
+  const topInset = useTopInset();
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -102,7 +104,7 @@ export function PlaybackPanel({
     <MapPanel
       index={isExpanded ? 1 : 0}
       snapPoints={[collapsedHeight, '100%']}
-      topInset={insets.top + sizes.touchTarget + spacing.md}
+      topInset={topInset + sizes.touchTarget + spacing.md}
       enableDynamicSizing={false}
       animateOnMount={false}
       onChange={(index) => setIsExpanded(index === 1)}

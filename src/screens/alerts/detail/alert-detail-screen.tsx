@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapDetailPanel } from '@/components/map/map-detail-panel';
 import {
@@ -15,6 +14,7 @@ import {
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useAlert, useListedAlert } from '@/hooks/use-alerts';
 import { makeStyles } from '@/hooks/use-app-theme';
+import { useTopInset } from '@/hooks/use-top-inset';
 import type { ScreenProps } from '@/types/navigation';
 import { ApiError } from '@/utils/api-error';
 
@@ -29,7 +29,7 @@ const MIN_TALL_WINDOW_HEIGHT = 700;
 export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const top = useTopInset();
   const [panelHeight, setPanelHeight] = useState(0);
   const query = useAlert(route.params.alertId);
   const listedAlert = useListedAlert(route.params.alertId);

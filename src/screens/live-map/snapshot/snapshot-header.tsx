@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip, RoundButton } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useTopInset } from '@/hooks/use-top-inset';
 
 import type { useFollowCamera } from '../use-live-camera';
 
@@ -15,7 +15,7 @@ interface SnapshotHeaderProps {
 
 export function SnapshotHeader({ followCamera, onBack }: SnapshotHeaderProps) {
   const { t } = useTranslation();
-  const paddingTop = useSafeAreaInsets().top + spacing.xs;
+  const paddingTop = useTopInset() + spacing.xs;
 
   return (
     <View style={[styles.header, { paddingTop }]}>
