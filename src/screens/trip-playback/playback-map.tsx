@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppMap } from '@/components/map/app-map';
 import { RoundButton } from '@/components/ui';
@@ -8,19 +7,21 @@ import { spacing } from '@/constants/theme';
 import { usePermission } from '@/context/session';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
+import { useTopInset } from '@/hooks/use-top-inset';
 import type { TripDetail } from '@/types/api';
 import type { MapViewHandle } from '@/types/map';
-import type { Observable } from '@/utils/observable';
 
 import { interpolatePath } from './path';
 import { PlaybackHeader } from './playback-header';
 import { ProtectionButton } from './protection-button';
 import type { Segment } from './segments';
-import { useOffsetListener } from './use-playback';
+import { useOffsetListener, type Playback } from './use-playback';
 import { usePlaybackCamera } from './use-playback-camera';
 import {
   createVehicleMarker,
   getCoordinate,
+  START_MARKER_ID,
+  STOP_MARKER_ID,
   useRouteMarkers,
   useRoutePolylines,
   VEHICLE_MARKER_ID,
@@ -29,18 +30,18 @@ import {
 interface PlaybackMapProps {
   trip: TripDetail;
   segments: Segment[];
-  offset: Observable<number>;
+  playback: Playback;
   panelHeight: number;
 }
 
-export function PlaybackMap({ trip, segments, offset, panelHeight }: PlaybackMapProps) {
+export function PlaybackMap({ trip, segments, playback, panelHeight }: PlaybackMapProps) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatters();
   const openScreen = useOpenScreen();
   const canProtect = usePermission('protect_trips');
   const mapRef = useRef<MapViewHandle>(null);
   const [isMapAvailable, setIsMapAvailable] = useState(true);
-  const padding = { top: useSafeAreaInsets().top + spacing.xxl, bottom: panelHeight + spacing.sm };
+  const padding = { top: useTopInset() + spacing.xxl, bottom: panelHeight + spacing.sm };
   const camera = usePlaybackCamera(trip.path, padding);
   const routeMarkers = useRouteMarkers(trip);
   const polylines = useRoutePolylines(trip.path, segments);
@@ -52,16 +53,23 @@ export function PlaybackMap({ trip, segments, offset, panelHeight }: PlaybackMap
   }
 
   // `moveMarker` has no effect until the map has mounted the marker with this pose.
-  const vehicleMarker = createVehicleMarker(trip.vehicle.name, getPose(offset.get()));
-  useOffsetListener(offset, (offsetS) => {
+  const vehicleMarker = createVehicleMarker(trip.vehicle.name, getPose(playback.offset.get()));
+  useOffsetListener(playback.offset, (offsetS) => {
     const pose = getPose(offsetS);
     mapRef.current?.moveMarker(VEHICLE_MARKER_ID, pose);
     camera.followMarker(pose.coordinate);
   });
 
-  function openAlert(markerId: string): void {
-    if (trip.alerts.some(({ id }) => id === markerId)) {
-      openScreen('AlertDetail', { alertId: markerId });
+  function handleMarkerPress(markerId: string): void {
+    switch (markerId) {
+      case START_MARKER_ID:
+        return playback.seekTo(0);
+      case STOP_MARKER_ID:
+        return playback.seekTo(playback.durationS);
+      case VEHICLE_MARKER_ID:
+        return playback.isPlaying ? playback.pausePlayback() : playback.startPlayback();
+      default:
+        return openScreen('AlertDetail', { alertId: markerId });
     }
   }
 
@@ -73,7 +81,7 @@ export function PlaybackMap({ trip, segments, offset, panelHeight }: PlaybackMap
         padding={padding}
         markers={[...routeMarkers, vehicleMarker]}
         polylines={polylines}
-        onMarkerPress={openAlert}
+        onMarkerPress={handleMarkerPress}
         onGestureStart={camera.handleGestureStart}
         onViewportChange={camera.handleViewportChange}
         onAvailabilityChange={setIsMapAvailable}

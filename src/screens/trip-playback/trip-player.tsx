@@ -36,12 +36,7 @@ export function TripPlayer({ query, trip, initialTime }: TripPlayerProps) {
 
   return (
     <View style={styles.screen}>
-      <PlaybackMap
-        trip={trip}
-        segments={segments}
-        offset={playback.offset}
-        panelHeight={panelHeight}
-      />
+      <PlaybackMap trip={trip} segments={segments} playback={playback} panelHeight={panelHeight} />
       <PlaybackPanel
         query={query}
         trip={trip}

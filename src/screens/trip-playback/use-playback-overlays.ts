@@ -12,6 +12,8 @@ import type { Formatters } from '@/utils/formatters';
 
 import type { Segment } from './segments';
 
+export const START_MARKER_ID = 'start';
+export const STOP_MARKER_ID = 'stop';
 export const VEHICLE_MARKER_ID = 'vehicle';
 
 // Markers have white text and rings on the light and the dark map alike.
@@ -54,13 +56,13 @@ export function useRouteMarkers(trip: TripDetail): MapMarker[] {
 
   return useMemo(() => {
     const startMarker: MapMarker = {
-      id: 'start',
+      id: START_MARKER_ID,
       coordinate: trip.startPos,
       icon: { kind: 'badge', color: tones.green.text, text: t('playback.markers.startBadge') },
       accessibilityLabel: t('playback.markers.start'),
     };
     const stopMarker: MapMarker = {
-      id: 'stop',
+      id: STOP_MARKER_ID,
       coordinate: trip.endPos,
       icon: { kind: 'badge', color: colors.text, text: t('playback.markers.stopBadge') },
       accessibilityLabel: t('playback.markers.stop'),
