@@ -9,7 +9,7 @@ import type { MapViewport } from '@/types/map';
 import { buildFeaturePaths, cityOrigin, districts } from './demo-city';
 import { getPathScale, PathGroup } from './svg-geometry';
 
-const MIN_DISTRICT_LABEL_ZOOM = 10.8;
+const MIN_DISTRICT_LABEL_ZOOM = 11.2;
 const CASING_WIDTH = 1.5;
 const MIN_CASED_ROAD_WIDTH = 1.8;
 

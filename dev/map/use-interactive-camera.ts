@@ -1,16 +1,22 @@
 import clamp from 'lodash/clamp';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { MAX_ZOOM, MIN_ZOOM } from '@/components/map/camera';
+import { MAX_ZOOM, MIN_ZOOM, WORLD_CAMERA } from '@/components/map/camera';
 import {
   interpolateCoordinate,
   offsetCoordinate,
   unprojectFromScreen,
 } from '@/components/map/projection';
 import { runAnimation } from '@/components/map/run-animation';
-import type { MapCamera, MapViewProps, ScreenPoint } from '@/types/map';
+import type { CameraUpdate, MapCamera, MapViewProps, ScreenPoint } from '@/types/map';
 
 const IDLE_DELAY_MS = 80;
+/** Replaces the world view, in which this map has nothing to draw. */
+const CITY_CAMERA: CameraUpdate = {
+  center: { lat: 43.65, lon: -79.385 },
+  zoom: 11.5,
+  durationMs: 0,
+};
 
 interface InteractiveCamera {
   camera: MapCamera;
@@ -21,11 +27,12 @@ interface InteractiveCamera {
 
 /** Holds the displayed camera, which both `camera` updates and gestures move. */
 export function useInteractiveCamera({
-  camera: update,
+  camera: requestedCamera,
   size,
   onGestureStart,
   onCameraIdle,
 }: MapViewProps): InteractiveCamera {
+  const update = requestedCamera.zoom === WORLD_CAMERA.zoom ? CITY_CAMERA : requestedCamera;
   const [camera, setCamera] = useState<MapCamera>(update);
   const cancelAnimationRef = useRef<() => void>(undefined);
   const getCamera = useEffectEvent(() => camera);

@@ -15,7 +15,7 @@ const DEFAULT_MAX_FIT_ZOOM = 16;
 /** Space around fitted coordinates for their markers and labels. */
 const FIT_MARGIN = 40;
 const MIN_FIT_EXTENT = 48;
-const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 0 }, zoom: 2 };
+export const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 0 }, zoom: 2 };
 
 interface FitTarget {
   /** An empty array shows the whole world. */
