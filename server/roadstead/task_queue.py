@@ -11,4 +11,8 @@ celery_app.conf.update(
     task_ignore_result=True,
     broker_connection_retry_on_startup=True,
     broker_connection_max_retries=None,
+    worker_cancel_long_running_tasks_on_connection_loss=True,
+    # Beat repeats every task, so none needs redelivery. With the emulation, a Celery 5.7 worker
+    # that holds prefetched tasks exits with an AttributeError when it loses Redis.
+    broker_transport_options={"ack_emulation": False},
 )
