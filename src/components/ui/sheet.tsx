@@ -13,8 +13,8 @@ import { spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
 
 import { SheetContent } from './sheet-content';
+import { SheetBackground, SheetHandle } from './sheet-parts';
 import { Text } from './text';
-import { useSheetAppearance } from './use-sheet-appearance';
 
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
   const { t } = useTranslation();
@@ -57,7 +57,6 @@ interface SheetProps extends SheetControlProps {
 
 export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) {
   const insets = useSafeAreaInsets();
-  const appearance = useSheetAppearance();
   const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   // Calling `dismiss` on a modal that is not presented prevents its next `present`.
@@ -111,10 +110,11 @@ export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) 
       enableContentPanningGesture={!height}
       topInset={insets.top + spacing.sm}
       keyboardBlurBehavior="restore"
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       backdropComponent={Backdrop}
       containerComponent={ModalContainer}
       onDismiss={handleDismiss}
-      {...appearance}
     >
       <SheetContent isScrollable={!height}>
         {title ? (

@@ -32,7 +32,7 @@ export const lightColors = {
   /** Sheet handles and the track of a switch that is off. */
   control: '#D3D8DC',
   text: '#1A1D1F',
-  textSecondary: '#666D75',
+  textSecondary: '#626971',
   /** Chevrons and other decorative icons. */
   iconMuted: '#8A929B',
   /** Brand text and icons. */

@@ -5,6 +5,7 @@ export const ui = {
   clear: 'Clear',
   clearSearch: 'Clear search',
   dismiss: 'Dismiss',
+  panelHeight: 'Panel height',
   retry: 'Retry',
   seeAll: 'See all',
   loading: 'Loading',
