@@ -2,7 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
@@ -16,6 +16,7 @@ MAX_PAGE_SIZE = 500
 
 Record = TypeVar("Record")
 Item = TypeVar("Item")
+PostgresInteger = Annotated[int, Field(ge=-(2**31), lt=2**31)]
 SortKey = Sequence[InstrumentedAttribute[Any]]
 
 
@@ -37,12 +38,17 @@ def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
     try:
         values = from_json(urlsafe_b64decode(cursor))
         return tuple(
-            TypeAdapter(value_type).validate_python(normalize_text(value))
+            _parse_cursor_value(value, value_type)
             for value_type, value in zip(value_types, values, strict=True)
         )
     except (ValueError, TypeError):
         message = "cursor is not a nextCursor of this list"
         raise InvalidFieldError("cursor", "invalid_cursor", message) from None
+
+
+def _parse_cursor_value(value: object, value_type: type) -> object:
+    annotation = PostgresInteger if value_type is int else value_type
+    return TypeAdapter(annotation).validate_python(normalize_text(value))
 
 
 def fetch_page(

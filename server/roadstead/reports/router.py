@@ -31,10 +31,6 @@ router = APIRouter(
 )
 
 
-class CsvResponse(Response):
-    media_type = "text/csv"
-
-
 @router.get("")
 def list_recent_reports(
     session: DatabaseSession, user: CurrentUser, query: Annotated[PageQuery, Query()]
@@ -66,16 +62,20 @@ def list_report_rows(
     return list_rows(session, service.get_report(session, user, report_id), query)
 
 
-@router.get("/{report_id}/csv", response_class=CsvResponse)
+@router.get(
+    "/{report_id}/csv",
+    response_class=Response,
+    responses={200: {"content": {"text/csv": {"schema": {"type": "string"}}}}},
+)
 def download_report(
     session: DatabaseSession,
     user: CurrentUser,
     report_id: UUID,
     options: Annotated[ReportExport, Query()],
-) -> CsvResponse:
+) -> Response:
     report = service.get_report(session, user, report_id)
     headers = {"Content-Disposition": f'attachment; filename="{get_file_name(report)}"'}
-    return CsvResponse(build_csv(session, report, options), headers=headers)
+    return Response(build_csv(session, report, options), media_type="text/csv", headers=headers)
 
 
 @router.post("/{report_id}/share")
