@@ -5,6 +5,7 @@ import type { OperatorSlot } from '@/components/assets/use-operator-assignment';
 import { useCallOperator } from '@/components/operators/use-call-operator';
 import { Avatar, IconButton, ListRow } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
+import { useCurrentUser } from '@/context/session';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { OperatorContact } from '@/types/api';
 
@@ -12,6 +13,7 @@ export function ContactRow({ contact, slot }: { contact: OperatorContact; slot: 
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const callOperator = useCallOperator();
+  const isCurrentUser = useCurrentUser().operatorId === contact.id;
   return (
     <View style={styles.row}>
       <ListRow
@@ -22,12 +24,14 @@ export function ContactRow({ contact, slot }: { contact: OperatorContact; slot: 
         onPress={() => openScreen('OperatorProfile', { operatorId: contact.id })}
         style={styles.contact}
       />
-      <IconButton
-        icon="call-outline"
-        label={t('operators.callLabel', { name: contact.name })}
-        size={sizes.touchTarget}
-        onPress={() => callOperator(contact)}
-      />
+      {!isCurrentUser && (
+        <IconButton
+          icon="call-outline"
+          label={t('operators.callLabel', { name: contact.name })}
+          size={sizes.touchTarget}
+          onPress={() => callOperator(contact)}
+        />
+      )}
     </View>
   );
 }

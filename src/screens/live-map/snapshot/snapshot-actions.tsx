@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCallOperator } from '@/components/operators/use-call-operator';
 import { Button } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { usePermission } from '@/context/session';
+import { useCurrentUser, usePermission } from '@/context/session';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { VehicleRead } from '@/types/api';
@@ -15,6 +15,7 @@ export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
   const callOperator = useCallOperator();
   const canViewTrips = usePermission('view_trips');
   const canSendCommands = usePermission('request_status');
+  const isOwnVehicle = useCurrentUser().operatorId === vehicle.operator?.id;
   const hasIcons = !useIsNarrowScreen();
 
   return (
@@ -39,13 +40,15 @@ export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
           onPress={() => openScreen('Commands', { vehicleId: vehicle.id })}
         />
       )}
-      <Button
-        compact
-        icon={hasIcons ? 'call' : undefined}
-        label={t('snapshot.actions.call')}
-        style={styles.callButton}
-        onPress={() => callOperator(vehicle.operator)}
-      />
+      {!isOwnVehicle && (
+        <Button
+          compact
+          icon={hasIcons ? 'call' : undefined}
+          label={t('snapshot.actions.call')}
+          style={styles.callButton}
+          onPress={() => callOperator(vehicle.operator)}
+        />
+      )}
     </View>
   );
 }
