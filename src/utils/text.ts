@@ -3,9 +3,13 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** Like `joinDetails`, but a line breaks only between the parts, never inside "56 mph". */
 export function joinFigures(...parts: string[]): string {
-  return joinDetails(...parts.map((part) => part.replaceAll(' ', '\u00A0')));
+  return joinDetails(...parts.map(preventWrapping));
 }
 
 function splitWords(text: string): string[] {

@@ -4,7 +4,7 @@ import { IconTile, ListRow, type IconName } from '@/components/ui';
 import { COMPLIANCE_STATUS_TONES } from '@/constants/compliance';
 import type { ComplianceItemRead, ComplianceKind } from '@/types/api';
 import { formatDay } from '@/utils/days';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventWrapping } from '@/utils/text';
 
 import { DocumentStatusPill } from './document-status-pill';
 
@@ -24,7 +24,7 @@ export function DocumentRow({ item, onPress }: DocumentRowProps) {
   return (
     <ListRow
       title={t(`compliance.kinds.${item.kind}`)}
-      subtitle={joinDetails(item.vehicleName, formatDay(item.expiresOn))}
+      subtitle={joinDetails(item.vehicleName, preventWrapping(formatDay(item.expiresOn)))}
       subtitleLineCount={2}
       left={<IconTile icon={KIND_ICONS[item.kind]} tone={COMPLIANCE_STATUS_TONES[item.status]} />}
       right={<DocumentStatusPill item={item} />}

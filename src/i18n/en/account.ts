@@ -6,7 +6,7 @@ export const profile = {
   phone: 'Phone',
   editNote: 'Your fleet admin manages these details.',
   vehicles: 'Your vehicles',
-  allVehicles: 'See all {{count}}',
+  allVehicles: 'See all {{count, number}}',
   score: 'Your driving score',
 } as const;
 

@@ -44,8 +44,9 @@ export const behavior = {
     result: 'Score',
     eventCount_one: '{{count, number}} event',
     eventCount_other: '{{count, number}} events',
-    points: '{{points}} penalty points',
-    total: '{{points}} penalty points over {{distance}}',
+    points_one: '{{points}} penalty point',
+    points_other: '{{points}} penalty points',
+    total: '{{points}} over {{distance}}',
     hint: 'Lists only these events',
   },
   penalties: {

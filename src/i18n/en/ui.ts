@@ -19,7 +19,7 @@ export const ui = {
   offline: {
     banner: 'Offline — data from {{time}}',
     title: "You're offline",
-    message: "This isn't saved on your phone yet. Reconnect to load it.",
+    message: "This isn't saved on your phone. Reconnect to load it.",
     form: 'Offline — reconnect to save',
   },
   discard: {

@@ -12,6 +12,7 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
+import { i18n } from '@/i18n';
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Deduction, OperatorBehavior, Penalty } from '@/types/api';
@@ -34,6 +35,10 @@ interface DeductionsSectionProps {
   onSelectPenalty: (penalty: Penalty | null) => void;
 }
 
+function formatPoints(count: number): string {
+  return i18n.t('behavior.deductions.points', { count, points: formatNumber(count, 1) });
+}
+
 export function DeductionsSection({
   behavior,
   selectedPenalty,
@@ -53,10 +58,7 @@ export function DeductionsSection({
       <ListRow
         key={penalty}
         title={t(`behavior.penalties.${penalty}`)}
-        subtitle={joinDetails(
-          amount,
-          t('behavior.deductions.points', { points: formatNumber(points, 1) }),
-        )}
+        subtitle={joinDetails(amount, formatPoints(points))}
         subtitleLineCount={2}
         left={
           isSelected ? <IconTile icon="checkmark" /> : <IconTile {...PENALTY_APPEARANCE[penalty]} />
@@ -81,7 +83,7 @@ export function DeductionsSection({
         <ListRow
           title={t('behavior.deductions.result')}
           subtitle={t('behavior.deductions.total', {
-            points: formatNumber(sumBy(behavior.deductions, 'points'), 1),
+            points: formatPoints(sumBy(behavior.deductions, 'points')),
             distance: formatDistance(behavior.distanceKm),
           })}
           subtitleLineCount={2}

@@ -6,6 +6,7 @@ import { Card, Dot, Figure, Text, TextLink } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 import { VEHICLE_STATUS_TONES, VEHICLE_STATUSES } from '@/constants/vehicle-status';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { StatusCounts } from '@/types/api';
 import { formatNumber } from '@/utils/numbers';
@@ -35,10 +36,11 @@ function StatusProportions({ counts }: { counts: StatusCounts }) {
 
 function StatusLegend({ counts }: { counts: StatusCounts }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.legend}>
       {VEHICLE_STATUSES.map((status) => (
-        <View key={status} accessible style={styles.legendItem}>
+        <View key={status} accessible style={[styles.legendItem, isNarrow && styles.halfWidth]}>
           <Dot tone={VEHICLE_STATUS_TONES[status]} />
           <Text variant="secondary">
             <Text variant="chip" weight="bold" tabular>
@@ -96,4 +98,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  halfWidth: { minWidth: '48%' },
 });
