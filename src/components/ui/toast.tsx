@@ -1,12 +1,11 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { radii, shadows, sizes, spacing, type Tone } from '@/constants/theme';
-import { makeStyles } from '@/hooks/use-app-theme';
+import { radii, shadows, sizes, spacing, type ColorName } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/use-app-theme';
 import { useTopInset } from '@/hooks/use-top-inset';
 
-import type { IconName } from './icon';
-import { IconTile } from './icon-tile';
+import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
 const VISIBILITY_TIME_MS = { success: 2500, info: 3500, error: 5000 };
@@ -18,13 +17,19 @@ export function showToast(message: string, type: keyof typeof VISIBILITY_TIME_MS
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function ToastCard({ icon, tone, message }: { icon: IconName; tone: Tone; message?: string }) {
-  const styles = useStyles();
+interface ToastCardProps {
+  icon: IconName;
+  message?: string;
+  background?: ColorName;
+}
+
+function ToastCard({ icon, message, background = 'inverseSurface' }: ToastCardProps) {
+  const backgroundColor = useAppTheme().colors[background];
   if (!message) return null;
   return (
-    <View style={styles.card}>
-      <IconTile icon={icon} tone={tone} size={32} isRound />
-      <Text variant="label" style={styles.message}>
+    <View style={[styles.card, { backgroundColor }]}>
+      <Icon name={icon} color="onInverseSurface" />
+      <Text variant="label" color="onInverseSurface" style={styles.message}>
         {message}
       </Text>
     </View>
@@ -32,9 +37,9 @@ function ToastCard({ icon, tone, message }: { icon: IconName; tone: Tone; messag
 }
 
 const toastConfig: ToastConfig = {
-  success: ({ text1 }) => <ToastCard icon="checkmark" tone="green" message={text1} />,
-  info: ({ text1 }) => <ToastCard icon="information" tone="blue" message={text1} />,
-  error: ({ text1 }) => <ToastCard icon="alert" tone="red" message={text1} />,
+  success: ({ text1 }) => <ToastCard icon="checkmark-circle" message={text1} />,
+  info: ({ text1 }) => <ToastCard icon="information-circle" message={text1} />,
+  error: ({ text1 }) => <ToastCard icon="alert-circle" background="danger" message={text1} />,
 };
 
 /** Mounted once, after the navigator, so that toasts appear over screens and sheets. */
@@ -43,19 +48,16 @@ export function ToastHost() {
   return <Toast config={toastConfig} topOffset={topInset + HEADER_CLEARANCE} />;
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: {
     maxWidth: '92%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.sm,
+    padding: spacing.md,
     paddingRight: spacing.lg,
     borderRadius: radii.content,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
   message: { flexShrink: 1 },
-}));
+});
