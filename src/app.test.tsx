@@ -1,19 +1,14 @@
-import {
-  act,
-  fireEvent,
-  renderAsync,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { QUERY_CACHE_KEY } from '@/services/query-cache';
 import { storedSession } from '@/services/session-store';
 import { buildCurrentUser, createMockSession } from '@dev/mock-api/data/sessions';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { advanceTime } from '@test/clock';
 import { pullToRefresh, setAppState, setNetworkConnected } from '@test/device-events';
 import { emitSocketClose, emitSocketMessage, getOpenSockets } from '@test/fake-web-socket';
+import { pressButton, pressSheetButton } from '@test/interactions';
 import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 import { createTestServices } from '@test/services';
@@ -22,10 +17,6 @@ import { AppProviders } from './app';
 
 const OFFLINE_BANNER = /Offline — data from/;
 const CACHE_WRITE_INTERVAL_MS = 10_000;
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function renderDashboard() {
   const result = await renderScreen('Dashboard');
@@ -43,7 +34,6 @@ async function populateCache() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   Object.assign(AppState, { currentState: 'active' });
 });
 
@@ -83,8 +73,8 @@ describe('session', () => {
     const logOutRequests = recordRequests('post', '/auth/logout');
     const { services } = await renderScreen('More', { services: await populateCache() });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
-    fireEvent.press(within(screen.getByTestId('sheet')).getByRole('button', { name: 'Sign out' }));
+    await pressButton('Sign out');
+    await pressSheetButton('Sign out');
     await advanceTime(CACHE_WRITE_INTERVAL_MS);
 
     expect(logOutRequests).toMatchObject([
@@ -204,7 +194,7 @@ describe('socket', () => {
 
 it('closes a sheet when a notification or a link opens another screen', async () => {
   const { navigation } = await renderScreen('More');
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
   await screen.findByTestId('sheet');
 
   await act(async () => navigation.navigate('Settings'));

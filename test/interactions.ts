@@ -1,7 +1,7 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
 export async function pressByRole(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
@@ -10,9 +10,9 @@ export function pressButton(name: string | RegExp): Promise<void> {
 
 export async function pressSheetButton(name: string | RegExp): Promise<void> {
   const sheet = within(await screen.findByTestId('sheet'));
-  fireEvent.press(await sheet.findByRole('button', { name }));
+  await fireEventAsync.press(await sheet.findByRole('button', { name }));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -14,6 +14,8 @@ beforeEach(() => {
   resetMockStores();
 });
 
+afterAll(() => mockServer.close());
+
 /** Fails every request with a network error until `mockServer.resetHandlers()`. */
 export function disconnectApi(): void {
   mockServer.use(http.all('*', () => HttpResponse.error()));

@@ -2,12 +2,14 @@ import './app-environment';
 import './mock-notifications-native';
 import './mock-yandex-native';
 
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import SqliteStorage from 'expo-sqlite/kv-store';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 
 import accounts from '@dev/accounts.json';
+
+import { fillField, pressButton } from './interactions';
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
@@ -40,9 +42,9 @@ it('signs in and reads the SQLite cache with the production services', async () 
   const [[, getRootComponent]] = registerComponentSpy.mock.calls.slice(-1);
   await renderAsync(createElement(getRootComponent()));
 
-  fireEvent.changeText(await screen.findByLabelText('Work e-mail'), 'maya@lakeshore.example');
-  fireEvent.changeText(screen.getByLabelText('Password'), accounts.password);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fillField('Work e-mail', 'maya@lakeshore.example');
+  await fillField('Password', accounts.password);
+  await pressButton('Sign in');
 
   expect(await screen.findByText('Active vehicles')).toBeOnTheScreen();
   expect(SqliteStorage.getItem).toHaveBeenCalledWith('query-cache');

@@ -28,31 +28,41 @@ interface RenderScreenOptions<Params> {
   user?: Partial<CurrentUserRead>;
   deviceSettings?: Partial<DeviceSettings>;
   services?: Partial<AppServices>;
+  /** Mounts the role's last tab below a pushed screen, for a test that goes back. */
+  canGoBack?: boolean;
 }
 
-/** A pushed screen opens above the role's last tab, so that Back has a destination. */
-function buildInitialState(name: ScreenName, params: object | undefined, role: Role): InitialState {
-  if (isTabOfRole(name, role)) {
-    return { routes: [{ name: 'Tabs', state: { routes: [{ name, params }] } }] };
-  }
+function buildTabsRoute(name: ScreenName, params?: object) {
+  return { name: 'Tabs', state: { routes: [{ name, params }] } };
+}
+
+function buildInitialState(
+  name: ScreenName,
+  params: object | undefined,
+  role: Role,
+  canGoBack: boolean,
+): InitialState {
+  if (isTabOfRole(name, role)) return { routes: [buildTabsRoute(name, params)] };
+  if (!canGoBack) return { routes: [{ name, params }] };
   const [lastTabName] = TABS_BY_ROLE[role].slice(-1);
-  return {
-    routes: [
-      { name: 'Tabs', state: { routes: [{ name: lastTabName }] } },
-      { name, params },
-    ],
-  };
+  return { routes: [buildTabsRoute(lastTabName), { name, params }] };
 }
 
 /** Mounts the app's providers and navigators at screen `name`. `SignIn` starts signed out. */
 export async function renderScreen<Name extends ScreenName | 'SignIn'>(
   name: Name,
-  { params, role = 'manager', ...overrides }: RenderScreenOptions<RootStackParams[Name]> = {},
+  {
+    params,
+    role = 'manager',
+    canGoBack = false,
+    ...overrides
+  }: RenderScreenOptions<RootStackParams[Name]> = {},
 ) {
   const services = { ...createTestServices(), ...overrides.services };
   const user = { ...buildCurrentUser(role), ...overrides.user };
   const navigation = createNavigationContainerRef<RootStackParams>();
-  const initialState = name === 'SignIn' ? undefined : buildInitialState(name, params, role);
+  const initialState =
+    name === 'SignIn' ? undefined : buildInitialState(name, params, role, canGoBack);
 
   if (name !== 'SignIn') await storedSession.save(createMockSession(user));
   if (overrides.deviceSettings) await storedDeviceSettings.save(overrides.deviceSettings);

@@ -1,4 +1,7 @@
-// Replaces the native modules, and the libraries that depend on native layout.
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
+// The mocks replace the native modules, and the libraries that depend on native layout.
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, keepPreviousData } from '@tanstack/react-query';
 
-import { cursorPaging, selectItems } from './cursor-paging';
+import { cursorPaging, selectItems, type Page } from './cursor-paging';
 
 /** The socket updates visible vehicles, but not a device's contact or a status filter's result. */
 const POLL_INTERVAL_MS = 30_000;
@@ -9,10 +9,7 @@ const MAX_POLLED_PAGE_COUNT = 4;
 
 export function buildAssetListQuery<Filter extends { search?: string }, Item>(
   listKey: string,
-  fetchPage: (
-    params: Filter,
-    signal: AbortSignal,
-  ) => Promise<{ items: Item[]; nextCursor: string | null }>,
+  fetchPage: (params: Filter, signal: AbortSignal) => Promise<Page<Item>>,
   filter: Filter,
 ) {
   return infiniteQueryOptions({

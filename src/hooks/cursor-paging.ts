@@ -1,8 +1,13 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
 interface CursorPaging {
   initialPageParam: string | null;
-  getNextPageParam: (page: { nextCursor: string | null }) => string | null;
+  getNextPageParam: (page: Page<unknown>) => string | null;
 }
 
 /** The `useInfiniteQuery` options of a list that the API pages by cursor. */
@@ -11,6 +16,6 @@ export const cursorPaging: CursorPaging = {
   getNextPageParam: (page) => page.nextCursor,
 };
 
-export function selectItems<Item>({ pages }: InfiniteData<{ items: Item[] }>): Item[] {
+export function selectItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }

@@ -26,7 +26,7 @@ export function useBehaviorScores(
   filter: Pick<BehaviorQuery, 'order' | 'search' | 'limit'>,
 ) {
   const { getDayBounds } = useFormatters();
-  const keyPrefix = ['behavior-scores', range];
+  const keyPrefix = ['behaviorScores', range];
   return useInfiniteQuery({
     queryKey: [...keyPrefix, filter],
     queryFn: ({ pageParam, signal }) =>
@@ -42,7 +42,7 @@ export function useBehaviorScores(
 export function useOperatorBehavior(operatorId: string, range: DayRange) {
   const { getDayBounds } = useFormatters();
   return useQuery({
-    queryKey: ['operator-behavior', operatorId, range],
+    queryKey: ['operatorBehavior', operatorId, range],
     queryFn: ({ signal }) => getOperatorBehavior(operatorId, getDayBounds(range), signal),
     meta: { resources: ['alerts', 'assets'] },
     subscribed: useIsFocused(),
@@ -52,7 +52,7 @@ export function useOperatorBehavior(operatorId: string, range: DayRange) {
 export function useScoreEvents(operatorId: string, range: DayRange, penalty: Penalty | null) {
   const { getDayBounds } = useFormatters();
   return useInfiniteQuery({
-    queryKey: ['score-events', operatorId, range, penalty],
+    queryKey: ['scoreEvents', operatorId, range, penalty],
     queryFn: ({ pageParam, signal }) =>
       listScoreEvents(operatorId, { ...getDayBounds(range), penalty, cursor: pageParam }, signal),
     ...cursorPaging,
@@ -63,5 +63,5 @@ export function useScoreEvents(operatorId: string, range: DayRange, penalty: Pen
 }
 
 export function useScoreRules() {
-  return useQuery({ queryKey: ['score-rules'], queryFn: ({ signal }) => getScoreRules(signal) });
+  return useQuery({ queryKey: ['scoreRules'], queryFn: ({ signal }) => getScoreRules(signal) });
 }

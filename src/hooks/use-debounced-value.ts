@@ -1,11 +1,11 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 
-const DEFAULT_DELAY_MS = 250;
+const DEBOUNCE_DELAY_MS = 250;
 
-export function useDebouncedValue<Value>(value: Value, delayMs = DEFAULT_DELAY_MS): Value {
+export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
-  const scheduleUpdate = useMemo(() => debounce(setDebouncedValue, delayMs), [delayMs]);
+  const scheduleUpdate = useMemo(() => debounce(setDebouncedValue, DEBOUNCE_DELAY_MS), []);
 
   useEffect(() => {
     scheduleUpdate(value);

@@ -1,7 +1,7 @@
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import maxBy from 'lodash/maxBy';
 
-import { selectItems } from './cursor-paging';
+import { selectItems, type Page } from './cursor-paging';
 
 /**
  * Returns the `useQuery` options that start a record from its newest copy in the cached lists under
@@ -14,7 +14,7 @@ export function useListedItem<Item extends { id: string }>(
   const queryClient = useQueryClient();
 
   function findNewestCopy() {
-    const lists = queryClient.getQueriesData<InfiniteData<{ items: Item[] }>>({
+    const lists = queryClient.getQueriesData<InfiniteData<Page<Item>>>({
       queryKey: [listKey],
     });
     const copies = lists.flatMap(([queryKey, list]) => {

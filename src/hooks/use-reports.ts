@@ -70,7 +70,7 @@ export function useReport(type: ReportType, range: DayRange, order: ReportOrder)
 
 export function useRecentReports() {
   return useQuery({
-    queryKey: ['recent-reports'],
+    queryKey: ['recentReports'],
     queryFn: ({ signal }) => listRecentReports(RECENT_REPORT_COUNT, signal),
     staleTime: 0,
   });
@@ -78,7 +78,7 @@ export function useRecentReports() {
 
 export function useReportRecipients(search: string) {
   return useInfiniteQuery({
-    queryKey: ['report-recipients', search],
+    queryKey: ['reportRecipients', search],
     queryFn: ({ pageParam, signal }) => listReportRecipients({ search, cursor: pageParam }, signal),
     ...cursorPaging,
     select: selectItems,

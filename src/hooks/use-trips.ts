@@ -12,7 +12,7 @@ import {
 } from '@/services/endpoints/trips';
 import type { TripRead, TripUpdate } from '@/types/api';
 
-import { cursorPaging, selectItems } from './cursor-paging';
+import { cursorPaging, selectItems, type Page } from './cursor-paging';
 import { useInvalidateResources } from './use-invalidate-resources';
 
 /** Holds one vehicle's day, so that its timeline needs no second page. */
@@ -25,7 +25,7 @@ function getRefreshInterval({ to }: TripFilter): number | false {
 }
 
 /** A trip that ends between two page requests is on both pages. */
-function selectUniqueTrips(data: InfiniteData<{ items: TripRead[] }>): TripRead[] {
+function selectUniqueTrips(data: InfiniteData<Page<TripRead>>): TripRead[] {
   return uniqBy(selectItems(data), 'id');
 }
 

@@ -2,13 +2,13 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { listUsers, type UserQuery } from '@/services/endpoints/users';
 import type { UserRead } from '@/types/api';
+import { matchesSearch } from '@/utils/search';
 
 import { cursorPaging, selectItems } from './cursor-paging';
 import { useIsOffline } from './use-is-offline';
 
 function matchesFilter(user: UserRead, { search = '', role }: UserQuery): boolean {
-  const matchesSearch = `${user.name} ${user.email}`.toLowerCase().includes(search.toLowerCase());
-  return matchesSearch && (!role || user.role === role);
+  return matchesSearch(search, [user.name, user.email]) && (!role || user.role === role);
 }
 
 /** `data` holds the users of all loaded pages. Offline, `filter` applies to the cached list. */

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '@/app';
@@ -9,6 +9,7 @@ import { storedSession } from '@/services/session-store';
 import type { Role } from '@/types/api';
 import { buildCurrentUser, createMockSession } from '@dev/mock-api/data/sessions';
 import { http } from '@dev/mock-api/http';
+import { pressButton } from '@test/interactions';
 import { mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 import { createTestServices } from '@test/services';
@@ -29,11 +30,7 @@ function StubScreen() {
 }
 
 ROUTES.forEach(({ name }) => {
-  SCREENS[name] = () => StubScreen;
-});
-
-beforeEach(() => {
-  jest.useFakeTimers();
+  SCREENS[name] = StubScreen;
 });
 
 it.each<[Role, string[]]>([
@@ -70,15 +67,15 @@ it.each<[Role, number]>([
 ])('opens Trips from a tab for role %s at stack depth %i', async (role, expectedDepth) => {
   const { navigation } = await renderScreen('Dashboard', { role });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Open trips' }));
+  await pressButton('Open trips');
 
   expect(await screen.findByText('Trips {"vehicleId":"v1"}')).toBeOnTheScreen();
   expect(navigation.getRootState()?.routes).toHaveLength(expectedDepth);
 });
 
 it('returns to a pushed screen from a tab screen that it opened', async () => {
-  const { navigation } = await renderScreen('Reports', { role: 'inspector' });
-  fireEvent.press(screen.getByRole('button', { name: 'Open trips' }));
+  const { navigation } = await renderScreen('Reports', { role: 'inspector', canGoBack: true });
+  await pressButton('Open trips');
 
   await act(async () => navigation.goBack());
 
@@ -86,9 +83,9 @@ it('returns to a pushed screen from a tab screen that it opened', async () => {
 });
 
 it('pops to the tabs to open the map from a pushed screen', async () => {
-  const { navigation } = await renderScreen('Reports');
+  const { navigation } = await renderScreen('Reports', { canGoBack: true });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Open map' }));
+  await pressButton('Open map');
 
   expect(await screen.findByText('LiveMap {"vehicleId":"v1"}')).toBeOnTheScreen();
   expect(navigation.getRootState()?.routes).toHaveLength(1);

@@ -52,6 +52,5 @@ function SignedInStack() {
 }
 
 function renderStackScreen<Name extends ScreenName>(name: Name) {
-  const getComponent = SCREENS[name];
-  return getComponent && <Stack.Screen key={name} name={name} getComponent={getComponent} />;
+  return <Stack.Screen key={name} name={name} component={SCREENS[name]} />;
 }

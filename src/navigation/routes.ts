@@ -1,8 +1,6 @@
-import { TAB_ONLY_SCREENS, TABS_BY_ROLE } from '@/constants/tabs';
+import { TAB_ONLY_SCREENS } from '@/constants/tabs';
 import type { CurrentUserRead, Permission } from '@/types/api';
-import type { ScreenName, TabName } from '@/types/navigation';
-
-import { SCREENS } from './screens';
+import type { ScreenName } from '@/types/navigation';
 
 export interface RouteDefinition {
   name: ScreenName;
@@ -43,16 +41,10 @@ export const ROUTES: RouteDefinition[] = [
   { name: 'ChangePassword', path: 'settings/password' },
 ];
 
-export function getTabNames(user: CurrentUserRead): TabName[] {
-  return TABS_BY_ROLE[user.role].filter((name) => name in SCREENS);
-}
-
 /** The routes that `user` can push onto the root stack. */
 export function getStackRoutes(user: CurrentUserRead): RouteDefinition[] {
   return ROUTES.filter(
     ({ name, permission }) =>
-      name in SCREENS &&
-      !TAB_ONLY_SCREENS.includes(name) &&
-      (!permission || user.permissions.includes(permission)),
+      !TAB_ONLY_SCREENS.includes(name) && (!permission || user.permissions.includes(permission)),
   );
 }

@@ -1,9 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Animated } from 'react-native';
 
-import { CENTER_TAB_INDEX, TABS_BY_ROLE } from '@/constants/tabs';
+import { CENTER_TAB_INDEX } from '@/constants/tabs';
 import { spacing } from '@/constants/theme';
-import { useCurrentUser } from '@/context/session';
 import { makeStyles } from '@/hooks/use-app-theme';
 import type { TabName } from '@/types/navigation';
 
@@ -19,7 +18,6 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ tabNames, state, descriptors, navigation, insets }: TabBarProps) {
   const styles = useStyles();
-  const centerTabName = TABS_BY_ROLE[useCurrentUser().role][CENTER_TAB_INDEX];
   const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
   const paddingBottom = Math.max(insets.bottom - BOTTOM_INSET_OVERLAP, spacing.sm);
 
@@ -38,7 +36,7 @@ export function TabBar({ tabNames, state, descriptors, navigation, insets }: Tab
             key={name}
             name={name}
             isSelected={index === state.index}
-            isRaised={name === centerTabName}
+            isRaised={index === CENTER_TAB_INDEX}
             badge={options.tabBarBadge}
             accessibilityLabel={options.tabBarAccessibilityLabel}
             onPress={() => selectTab(index)}

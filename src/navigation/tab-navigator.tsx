@@ -4,11 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { TABS_BY_ROLE } from '@/constants/tabs';
 import { useCurrentUser } from '@/context/session';
 import { useUnacknowledgedAlertCount } from '@/hooks/use-unacknowledged-alert-count';
 import type { RootStackParams, TabName } from '@/types/navigation';
+import { formatAlertCount } from '@/utils/alert-text';
 
-import { getTabNames } from './routes';
 import { SCREENS } from './screens';
 import { TabBar } from './tab-bar';
 
@@ -18,12 +19,12 @@ const Tabs = createBottomTabNavigator<RootStackParams>();
 
 export function TabNavigator() {
   const { t } = useTranslation();
-  const tabNames = getTabNames(useCurrentUser());
+  const tabNames = TABS_BY_ROLE[useCurrentUser().role];
   const alertCount = useUnacknowledgedAlertCount();
 
   function getOptions(name: TabName): BottomTabNavigationOptions {
     if (name !== 'Alerts' || !alertCount) return {};
-    const badge = alertCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : alertCount;
+    const badge = formatAlertCount(alertCount, MAX_BADGE_COUNT);
     return {
       tabBarBadge: badge,
       tabBarAccessibilityLabel: t('tabs.alertsWithBadge', { badge }),
@@ -41,10 +42,5 @@ export function TabNavigator() {
 }
 
 function renderTabScreen<Name extends TabName>(name: Name, options: BottomTabNavigationOptions) {
-  const getComponent = SCREENS[name];
-  return (
-    getComponent && (
-      <Tabs.Screen key={name} name={name} getComponent={getComponent} options={options} />
-    )
-  );
+  return <Tabs.Screen key={name} name={name} component={SCREENS[name]} options={options} />;
 }

@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { delay, http, HttpResponse } from 'msw';
 
 import { buildErrorResponse, MOCK_API_BASE_URL } from '@dev/mock-api/http';
@@ -45,6 +46,15 @@ it('times out after 15 s', async () => {
   await jest.advanceTimersByTimeAsync(1);
 
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout', status: null }));
+});
+
+it("recognizes Android's timeout, which arrives as a network error", async () => {
+  const request = { responseText: 'timeout' };
+  const error = new AxiosError('Network Error', AxiosError.ERR_NETWORK, undefined, request);
+
+  const response = apiClient.get('/vehicles', { adapter: () => Promise.reject(error) });
+
+  await expect(response).rejects.toMatchObject({ code: 'timeout' });
 });
 
 it.each([

@@ -5,6 +5,7 @@ import type {
   Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
+import { millisecondsInWeek } from 'date-fns/constants';
 
 import type { ChangedMessage } from '@/types/api';
 
@@ -30,7 +31,9 @@ export interface CacheStorage {
 export const QUERY_CACHE_KEY = 'query-cache';
 const STALE_TIME_MS = 10_000;
 const WRITE_INTERVAL_MS = 10_000;
-const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const LARGE_CACHE_LENGTH = 500_000;
+const LARGE_CACHE_WRITE_DELAY_MS = 50_000;
+const MAX_CACHE_AGE_MS = millisecondsInWeek;
 const MAX_PERSISTED_QUERY_COUNT = 100;
 
 export function createQueryClient(): QueryClient {
@@ -71,8 +74,21 @@ function serializeClient(client: PersistedClient): string {
 }
 
 export function createCachePersister(storage: CacheStorage): Persister {
+  // Each write replaces the whole cache, which is 2 MB for 5,000 vehicles. The persister starts its
+  // interval when this resolves.
+  async function setItem(key: string, value: string): Promise<void> {
+    await storage.setItem(key, value);
+    if (value.length > LARGE_CACHE_LENGTH) {
+      await new Promise((resolve) => setTimeout(resolve, LARGE_CACHE_WRITE_DELAY_MS));
+    }
+  }
+
   return createAsyncStoragePersister({
-    storage,
+    storage: {
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
+      setItem,
+    },
     key: QUERY_CACHE_KEY,
     throttleTime: WRITE_INTERVAL_MS,
     serialize: serializeClient,

@@ -3,8 +3,9 @@ import { secondsInMinute } from 'date-fns/constants';
 import { i18n } from '@/i18n';
 import type { AlertRead } from '@/types/api';
 
+import { formatDuration } from './duration';
 import type { Formatters } from './formatters';
-import { formatLocation } from './location';
+import { formatLocation, splitAddress } from './location';
 
 export function formatAlertTitle(
   { kind, geofence, value, limit }: AlertRead,
@@ -21,7 +22,7 @@ export function formatAlertTitle(
   }
   if (kind === 'idle' && value !== null) {
     return i18n.t('alertKinds.idle.title', {
-      duration: formatters.formatDuration(value * secondsInMinute),
+      duration: formatDuration(value * secondsInMinute),
     });
   }
   return i18n.t(`alertKinds.${kind}.name`);
@@ -31,8 +32,8 @@ export function formatAlertTitle(
 export function formatAlertLocation(alert: AlertRead): string {
   const geofenceName = alert.geofence?.name;
   if (alert.kind === 'speeding' && geofenceName) return geofenceName;
-  // An address is "Street, District", and a row has room for the street only.
-  const street = alert.address?.split(', ')[0];
+  // A row has room for the street only.
+  const street = alert.address && splitAddress(alert.address).street;
   return formatLocation({ ...alert, address: street, geofenceName });
 }
 

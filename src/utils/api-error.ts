@@ -26,12 +26,18 @@ export class ApiError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 function isErrorResponse(body: unknown): body is ErrorResponse {
   return typeof body === 'object' && body !== null && 'code' in body && 'fieldErrors' in body;
 }
 
-function getTransportErrorCode({ code, response }: AxiosError): string {
-  if (code === AxiosError.ETIMEDOUT) return 'timeout';
+function getTransportErrorCode({ code, request, response }: AxiosError): string {
+  // Android reports OkHttp's call timeout as a network error, with its message as the response text.
+  const isAndroidTimeout = code === AxiosError.ERR_NETWORK && request?.responseText === 'timeout';
+  if (code === AxiosError.ETIMEDOUT || isAndroidTimeout) return 'timeout';
   if (!response?.status || GATEWAY_STATUSES.includes(response.status)) return 'network_error';
   return 'unknown';
 }

@@ -39,17 +39,19 @@ export function formatDuration(durationS: number): string {
   return formatLargestUnit(durationS);
 }
 
+/** "3:05". */
+export function formatHoursAndMinutes(durationS: number): string {
+  const minutes = Math.floor((durationS % secondsInHour) / secondsInMinute);
+  return `${Math.floor(durationS / secondsInHour)}:${String(minutes).padStart(2, '0')}`;
+}
+
 /** "24 min", "3:12 h" or "847 h". */
 export function getDurationFigure(durationS: number): Measurement {
   if (durationS < secondsInHour) {
     return getLargestUnitFigure(durationS);
   }
   const hours = Math.floor(durationS / secondsInHour);
-  const minutes = Math.floor((durationS % secondsInHour) / secondsInMinute);
-  const value =
-    hours < MIN_INTEGER_HOURS
-      ? `${hours}:${String(minutes).padStart(2, '0')}`
-      : formatNumber(hours);
+  const value = hours < MIN_INTEGER_HOURS ? formatHoursAndMinutes(durationS) : formatNumber(hours);
   return { value, unit: i18n.t('format.durationUnit.hour') };
 }
 

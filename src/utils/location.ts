@@ -1,5 +1,9 @@
 import { i18n } from '@/i18n';
-import type { VehicleRead } from '@/types/api';
+import type { LatestPosition, VehicleRead } from '@/types/api';
+
+import type { Instant } from './days';
+import { formatRelativeTime } from './duration';
+import { joinDetails } from './text';
 
 const COORDINATE_DECIMALS = 4;
 
@@ -28,4 +32,18 @@ export function formatCompassPoint(heading: number): string {
 /** The vehicle's location, or the reason why it has none. */
 export function formatVehicleLocation({ position, deviceId }: VehicleRead): string {
   return position || deviceId ? formatLocation(position) : i18n.t('labels.noTracker');
+}
+
+/** An address is "Street, District" or "Street". */
+export function splitAddress(address: string): { street: string; district: string } {
+  const [street, district = street] = address.split(', ');
+  return { street, district };
+}
+
+/** "Updated 4 s ago · 11 satellites". */
+export function formatFixDetails({ ts, satellites }: LatestPosition, now: Instant): string {
+  return joinDetails(
+    i18n.t('snapshot.updated', { time: formatRelativeTime(ts, now) }),
+    satellites !== null && i18n.t('snapshot.satellites', { count: satellites }),
+  );
 }

@@ -3,13 +3,13 @@ import type { DistanceUnit } from '@/types/api';
 
 import { formatMeasurement, formatNumber, type Measurement } from './numbers';
 
-const METRES_PER_KM = 1000;
+const METERS_PER_KM = 1000;
 export const KM_PER_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 1.609344 };
-export const METRES_PER_SHORT_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 0.3048 };
+export const METERS_PER_SHORT_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 0.3048 };
 const MAX_SHORT_LENGTH = 999;
 const MIN_INTEGER_DISTANCE = 100;
 
-/** The API is metric; these convert to and from the user's `distanceUnit`. */
+/** The API is metric; these convert to the user's `distanceUnit`. */
 export function createUnitFormatters(distanceUnit: DistanceUnit) {
   const distanceUnitLabel = i18n.t(`format.distanceUnit.${distanceUnit}`);
   const speedUnitLabel = i18n.t(`format.speedUnit.${distanceUnit}`);
@@ -17,11 +17,6 @@ export function createUnitFormatters(distanceUnit: DistanceUnit) {
   /** Converts km or km/h to the user's unit. */
   function convertFromKm(valueKm: number): number {
     return valueKm / KM_PER_UNIT[distanceUnit];
-  }
-
-  /** Converts a distance or speed in the user's unit to km or km/h. */
-  function convertToKm(value: number): number {
-    return value * KM_PER_UNIT[distanceUnit];
   }
 
   function getDistanceFigure(distanceKm: number): Measurement {
@@ -42,11 +37,11 @@ export function createUnitFormatters(distanceUnit: DistanceUnit) {
     return formatMeasurement(getSpeedFigure(speedKmh));
   }
 
-  /** Metres or feet up to `MAX_SHORT_LENGTH`, then kilometres or miles. */
+  /** Meters or feet up to `MAX_SHORT_LENGTH`, then kilometers or miles. */
   function formatLength(lengthM: number): string {
-    const shortLength = Math.round(lengthM / METRES_PER_SHORT_UNIT[distanceUnit]);
+    const shortLength = Math.round(lengthM / METERS_PER_SHORT_UNIT[distanceUnit]);
     if (shortLength > MAX_SHORT_LENGTH) {
-      return formatDistance(lengthM / METRES_PER_KM);
+      return formatDistance(lengthM / METERS_PER_KM);
     }
     return formatMeasurement({
       value: String(shortLength),
@@ -59,7 +54,6 @@ export function createUnitFormatters(distanceUnit: DistanceUnit) {
     distanceUnitLabel,
     speedUnitLabel,
     convertFromKm,
-    convertToKm,
     getDistanceFigure,
     getSpeedFigure,
     formatDistance,

@@ -1,8 +1,7 @@
-import { subMinutes } from 'date-fns/subMinutes';
-
 import type { AlertDetail, AlertRead, GeofenceSnapshot } from '@/types/api';
 
 import { createMockStore } from '../store';
+import { getPastTimestamp } from '../time';
 
 const RAIL_YARD: GeofenceSnapshot = {
   name: 'Rail Yard',
@@ -13,10 +12,6 @@ const RAIL_YARD: GeofenceSnapshot = {
   vertices: null,
   speedLimitKmh: null,
 };
-
-function getPastTimestamp(minuteCount: number): string {
-  return subMinutes(Date.now(), minuteCount).toISOString();
-}
 
 export function buildAlert(overrides: Partial<AlertRead> = {}): AlertRead {
   return {

@@ -1,21 +1,16 @@
-import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { ComplianceItemRead, ComplianceStatus } from '@/types/api';
 
 import { createMockStore } from '../store';
+import { getDayFromToday } from '../time';
 
 const DUE_SOON_DAY_COUNT = 30;
 
 function getStatus(daysUntilExpiry: number): ComplianceStatus {
   if (daysUntilExpiry < 0) return 'expired';
   return daysUntilExpiry <= DUE_SOON_DAY_COUNT ? 'due_soon' : 'valid';
-}
-
-function getDayFromToday(dayCount: number): string {
-  return formatISO(addDays(Date.now(), dayCount), { representation: 'date' });
 }
 
 /** `status` and `daysUntilExpiry` are derived from `expiresOn`. */

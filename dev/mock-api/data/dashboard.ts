@@ -1,9 +1,8 @@
-import { formatISO } from 'date-fns/formatISO';
-import { subDays } from 'date-fns/subDays';
 import countBy from 'lodash/countBy';
 
 import type { Dashboard } from '@/types/api';
 
+import { getDayFromToday } from '../time';
 import { mockAlerts } from './alerts';
 import { mockVehicles } from './vehicles';
 
@@ -21,9 +20,10 @@ export function buildDashboard(): Dashboard {
       todayCounts: { critical: 0, warning: 0, info: 0, ...countBy(alerts, 'severity') },
       latest: alerts,
     },
-    days: DAILY_DISTANCES_KM.map((distanceKm, index) => {
-      const date = subDays(Date.now(), DAILY_DISTANCES_KM.length - 1 - index);
-      return { day: formatISO(date, { representation: 'date' }), distanceKm, tripCount: 40 };
-    }),
+    days: DAILY_DISTANCES_KM.map((distanceKm, index) => ({
+      day: getDayFromToday(index + 1 - DAILY_DISTANCES_KM.length),
+      distanceKm,
+      tripCount: 40,
+    })),
   };
 }

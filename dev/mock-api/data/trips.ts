@@ -1,9 +1,9 @@
 import { addSeconds } from 'date-fns/addSeconds';
-import { subMinutes } from 'date-fns/subMinutes';
 
 import type { PathPoint, TripDetail } from '@/types/api';
 
 import { createMockStore } from '../store';
+import { getPastTimestamp } from '../time';
 
 const PATH: PathPoint[] = [
   { offsetS: 0, lat: 43.6452, lon: -79.3531, speedKmh: 0, heading: 345, distanceKm: 0 },
@@ -12,10 +12,6 @@ const PATH: PathPoint[] = [
   { offsetS: 840, lat: 43.6487, lon: -79.3963, speedKmh: 0, heading: 345, distanceKm: 5.3 },
 ];
 const DURATION_S = 840;
-
-function getPastTimestamp(minuteCount: number): string {
-  return subMinutes(Date.now(), minuteCount).toISOString();
-}
 
 export function buildTrip(overrides: Partial<TripDetail> = {}): TripDetail {
   const start = overrides.start ?? getPastTimestamp(101);

@@ -1,7 +1,8 @@
 import type { AlertRead, AlertSelection } from '@/types/api';
 
 import { buildAlertDetail, mockAlerts } from '../data/alerts';
-import { buildErrorResponse, http } from '../http';
+import { http } from '../http';
+import { getMockRecord } from '../store';
 
 interface MockAlertFilter extends Pick<AlertSelection, 'from' | 'to' | 'vehicleId'> {
   severity?: string[];
@@ -55,14 +56,12 @@ export const alertHandlers = [
   }),
 
   http.get('/alerts/{alert_id}', ({ params, response }) => {
-    const alert = mockAlerts.value.find(({ id }) => id === params.alert_id);
-    if (!alert) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const alert = getMockRecord(mockAlerts.value, params.alert_id);
     return response(200).json(buildAlertDetail(alert));
   }),
 
   http.post('/alerts/{alert_id}/acknowledge', ({ params, response }) => {
-    const alert = mockAlerts.value.find(({ id }) => id === params.alert_id);
-    if (!alert) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const alert = getMockRecord(mockAlerts.value, params.alert_id);
     acknowledgeAlert(alert);
     return response(200).json(buildAlertDetail(alert));
   }),

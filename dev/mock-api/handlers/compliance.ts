@@ -4,17 +4,19 @@ import uniqueId from 'lodash/uniqueId';
 
 import { buildComplianceItem, mockComplianceItems } from '../data/compliance';
 import { mockVehicles } from '../data/vehicles';
-import { buildErrorResponse, http } from '../http';
+import { http } from '../http';
+import { matchesFilter, matchesSearch } from '../search';
+import { getMockRecord } from '../store';
 
 export const complianceHandlers = [
   http.get('/compliance', ({ query, response }) => {
-    const status = query.get('status');
-    const vehicleId = query.get('vehicleId');
-    const search = query.get('search')?.toLowerCase() ?? '';
     const items = sortBy(mockComplianceItems.value, 'expiresOn')
-      .filter((item) => !status || item.status === status)
-      .filter((item) => !vehicleId || item.vehicleId === vehicleId)
-      .filter((item) => item.vehicleName.toLowerCase().includes(search))
+      .filter(
+        (item) =>
+          matchesSearch(query.get('search'), item.vehicleName) &&
+          matchesFilter(query.get('status'), item.status) &&
+          matchesFilter(query.get('vehicleId'), item.vehicleId),
+      )
       .slice(0, Number(query.get('limit') ?? Infinity));
     return response(200).json({ items, nextCursor: null });
   }),
@@ -30,8 +32,7 @@ export const complianceHandlers = [
 
   http.post('/compliance', async ({ request, response }) => {
     const body = await request.json();
-    const vehicle = mockVehicles.value.find(({ id }) => id === body.vehicleId);
-    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const vehicle = getMockRecord(mockVehicles.value, body.vehicleId);
     const item = buildComplianceItem({
       ...body,
       id: uniqueId('new-document-'),
@@ -42,8 +43,7 @@ export const complianceHandlers = [
   }),
 
   http.patch('/compliance/{item_id}', async ({ params, request, response }) => {
-    const item = mockComplianceItems.value.find(({ id }) => id === params.item_id);
-    if (!item) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const item = getMockRecord(mockComplianceItems.value, params.item_id);
     Object.assign(item, buildComplianceItem({ ...item, ...(await request.json()) }));
     return response(200).json(item);
   }),

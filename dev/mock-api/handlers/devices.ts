@@ -1,10 +1,7 @@
 import { addAssignedVehicle, assignMockDevice, buildDevice, mockDevices } from '../data/devices';
-import { buildErrorResponse, http } from '../http';
+import { http } from '../http';
 import { matchesFilter, matchesSearch } from '../search';
-
-function findDevice(deviceId: string) {
-  return mockDevices.value.find(({ id }) => id === deviceId);
-}
+import { getMockRecord } from '../store';
 
 export const deviceHandlers = [
   http.get('/devices', ({ query, response }) => {
@@ -38,27 +35,23 @@ export const deviceHandlers = [
   ),
 
   http.get('/devices/{device_id}', ({ params, response }) => {
-    const device = findDevice(params.device_id);
-    if (!device) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const device = getMockRecord(mockDevices.value, params.device_id);
     return response(200).json(addAssignedVehicle(device));
   }),
 
   http.patch('/devices/{device_id}', async ({ params, request, response }) => {
-    const device = findDevice(params.device_id);
-    if (!device) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const device = getMockRecord(mockDevices.value, params.device_id);
     Object.assign(device, await request.json());
     return response(200).json(addAssignedVehicle(device));
   }),
 
   http.post('/devices/{device_id}/token', ({ params, response }) => {
-    const device = findDevice(params.device_id);
-    if (!device) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const device = getMockRecord(mockDevices.value, params.device_id);
     return response(200).json({ ...addAssignedVehicle(device), ingestToken: 'rotated-token' });
   }),
 
   http.delete('/devices/{device_id}/rejections', ({ params, response }) => {
-    const device = findDevice(params.device_id);
-    if (!device) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const device = getMockRecord(mockDevices.value, params.device_id);
     Object.assign(device, { rejectionCounts: {}, lastRejectedAt: null });
     return response(200).json(addAssignedVehicle(device));
   }),

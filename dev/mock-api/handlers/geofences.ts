@@ -1,7 +1,8 @@
 import uniqueId from 'lodash/uniqueId';
 
 import { buildGeofence, mockGeofences } from '../data/geofences';
-import { buildErrorResponse, http } from '../http';
+import { http } from '../http';
+import { getMockRecord } from '../store';
 
 export const geofenceHandlers = [
   http.get('/geofences', ({ response }) =>
@@ -15,8 +16,7 @@ export const geofenceHandlers = [
   }),
 
   http.patch('/geofences/{geofence_id}', async ({ params, request, response }) => {
-    const geofence = mockGeofences.value.find(({ id }) => id === params.geofence_id);
-    if (!geofence) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const geofence = getMockRecord(mockGeofences.value, params.geofence_id);
     return response(200).json(Object.assign(geofence, await request.json()));
   }),
 

@@ -1,15 +1,12 @@
 import { addAssignedVehicles, buildOperator, mockOperators } from '../data/operators';
 import { buildCurrentUser } from '../data/sessions';
-import { buildErrorResponse, http } from '../http';
+import { http } from '../http';
 import { matchesFilter, matchesSearch } from '../search';
+import { getMockRecord } from '../store';
 
 const LINKABLE_USERS = (['operator', 'custodian', 'inspector'] as const).map((role) =>
   buildCurrentUser(role),
 );
-
-function findOperator(operatorId: string) {
-  return mockOperators.value.find(({ id }) => id === operatorId);
-}
 
 function findUserName(userId: string | null) {
   return LINKABLE_USERS.find(({ id }) => id === userId)?.name ?? null;
@@ -43,14 +40,12 @@ export const operatorHandlers = [
   }),
 
   http.get('/operators/{operator_id}', ({ params, response }) => {
-    const operator = findOperator(params.operator_id);
-    if (!operator) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const operator = getMockRecord(mockOperators.value, params.operator_id);
     return response(200).json(addAssignedVehicles(operator));
   }),
 
   http.patch('/operators/{operator_id}', async ({ params, request, response }) => {
-    const operator = findOperator(params.operator_id);
-    if (!operator) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const operator = getMockRecord(mockOperators.value, params.operator_id);
     Object.assign(operator, await request.json());
     operator.userName = findUserName(operator.userId);
     return response(200).json(addAssignedVehicles(operator));

@@ -1,6 +1,7 @@
 import { buildRunningTrip } from '../data/trips';
 import { mockVehicles } from '../data/vehicles';
-import { buildErrorResponse, http } from '../http';
+import { http } from '../http';
+import { getMockRecord } from '../store';
 
 export const positionHandlers = [
   http.get('/positions/latest', ({ response }) => {
@@ -9,8 +10,7 @@ export const positionHandlers = [
   }),
 
   http.get('/vehicles/{vehicle_id}/snapshot', ({ params, response }) => {
-    const vehicle = mockVehicles.value.find(({ id }) => id === params.vehicle_id);
-    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const vehicle = getMockRecord(mockVehicles.value, params.vehicle_id);
     const currentTrip = vehicle.status === 'online' ? buildRunningTrip() : null;
     const trail = currentTrip?.outline ?? [];
     return response(200).json({ vehicle, distanceTodayKm: 86, currentTrip, trail });

@@ -4,7 +4,8 @@ import type { TripDetail } from '@/types/api';
 
 import { findRequestUser } from '../data/sessions';
 import { mockTrips } from '../data/trips';
-import { buildErrorResponse, http } from '../http';
+import { http } from '../http';
+import { getMockRecord } from '../store';
 
 function listVisibleTrips(request: Request): TripDetail[] {
   const canViewProtected = findRequestUser(request)?.permissions.includes('view_protected_trips');
@@ -49,14 +50,12 @@ export const tripHandlers = [
   ),
 
   http.get('/trips/{trip_id}', ({ request, params, response }) => {
-    const trip = listVisibleTrips(request).find(({ id }) => id === params.trip_id);
-    if (!trip) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const trip = getMockRecord(listVisibleTrips(request), params.trip_id);
     return response(200).json(trip);
   }),
 
   http.patch('/trips/{trip_id}', async ({ request, params, response }) => {
-    const trip = mockTrips.value.find(({ id }) => id === params.trip_id);
-    if (!trip) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const trip = getMockRecord(mockTrips.value, params.trip_id);
     const update = await request.json();
     const protection = {
       protectedAt: new Date().toISOString(),

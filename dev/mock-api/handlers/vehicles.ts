@@ -1,12 +1,9 @@
 import { assignMockDevice } from '../data/devices';
 import { mockOperators } from '../data/operators';
 import { buildUntrackedVehicle, mockVehicles } from '../data/vehicles';
-import { buildErrorResponse, http } from '../http';
+import { http } from '../http';
 import { matchesFilter, matchesSearch } from '../search';
-
-function findVehicle(vehicleId: string) {
-  return mockVehicles.value.find(({ id }) => id === vehicleId);
-}
+import { getMockRecord } from '../store';
 
 function findOperator(operatorId: string | null) {
   return mockOperators.value.find(({ id }) => id === operatorId) ?? null;
@@ -33,14 +30,12 @@ export const vehicleHandlers = [
   }),
 
   http.get('/vehicles/{vehicle_id}', ({ params, response }) => {
-    const vehicle = findVehicle(params.vehicle_id);
-    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const vehicle = getMockRecord(mockVehicles.value, params.vehicle_id);
     return response(200).json(vehicle);
   }),
 
   http.patch('/vehicles/{vehicle_id}', async ({ params, request, response }) => {
-    const vehicle = findVehicle(params.vehicle_id);
-    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const vehicle = getMockRecord(mockVehicles.value, params.vehicle_id);
     const { deviceId, ...changes } = await request.json();
     if (deviceId !== undefined) assignMockDevice(vehicle.id, deviceId);
     Object.assign(vehicle, changes);
@@ -51,14 +46,12 @@ export const vehicleHandlers = [
 
   // The mock stores no images, so the vehicle keeps its placeholder.
   http.put('/vehicles/{vehicle_id}/photo', ({ params, response }) => {
-    const vehicle = findVehicle(params.vehicle_id);
-    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const vehicle = getMockRecord(mockVehicles.value, params.vehicle_id);
     return response(200).json(vehicle);
   }),
 
   http.delete('/vehicles/{vehicle_id}/photo', ({ params, response }) => {
-    const vehicle = findVehicle(params.vehicle_id);
-    if (!vehicle) return response.untyped(buildErrorResponse(404, 'not_found'));
+    const vehicle = getMockRecord(mockVehicles.value, params.vehicle_id);
     vehicle.photoUrl = null;
     return response(200).json(vehicle);
   }),

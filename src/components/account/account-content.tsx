@@ -14,8 +14,7 @@ export function AccountContent({ children, onRefresh }: AccountContentProps) {
   const userQuery = useCurrentUserQuery();
   return (
     <ScrollContent onRefresh={() => Promise.all([userQuery.refetch(), onRefresh?.()])}>
-      {/* Renders only the offline or failed-refresh banner. */}
-      {userQuery.data && <QueryState query={userQuery}>{() => null}</QueryState>}
+      {userQuery.data && <QueryState query={userQuery} />}
       {children}
     </ScrollContent>
   );

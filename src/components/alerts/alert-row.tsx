@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,14 +30,12 @@ function AlertStatus({ alert }: { alert: AlertRead }) {
   );
 }
 
-interface AlertRowProps {
+interface AlertRowProps extends Partial<ComponentProps<typeof ListRow>> {
   alert: AlertRead;
-  /** Replaces the time and the severity. */
-  right?: ReactNode;
 }
 
 /** A `CardGroup` or `CardRow` row that opens Alert detail. */
-export function AlertRow({ alert, right = <AlertStatus alert={alert} /> }: AlertRowProps) {
+export function AlertRow({ alert, ...rowProps }: AlertRowProps) {
   const formatters = useFormatters();
   const openScreen = useOpenScreen();
   return (
@@ -45,8 +43,9 @@ export function AlertRow({ alert, right = <AlertStatus alert={alert} /> }: Alert
       title={formatAlertTitle(alert, formatters)}
       subtitle={joinDetails(alert.vehicle.name, formatAlertLocation(alert))}
       left={<IconTile {...getAlertAppearance(alert)} />}
-      right={right}
+      right={<AlertStatus alert={alert} />}
       onPress={() => openScreen('AlertDetail', { alertId: alert.id })}
+      {...rowProps}
     />
   );
 }

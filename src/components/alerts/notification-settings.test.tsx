@@ -1,18 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'msw';
 import { Linking } from 'react-native';
 
 import { currentSession } from '@/services/session-store';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { createFakeNotificationService } from '@dev/notifications/fake-notification-service';
 import { setAppState, setNetworkConnected } from '@test/device-events';
+import { pressButton, pressByRole } from '@test/interactions';
 import { mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 const DENIED_MESSAGE = /Notifications are off on this phone/;
-
-function findSwitch(name: string) {
-  return screen.findByRole('switch', { name });
-}
 
 async function renderWithoutPermission() {
   const notifications = createFakeNotificationService();
@@ -23,10 +21,12 @@ async function renderWithoutPermission() {
 }
 
 it('saves both of two quick severity changes', async () => {
+  mockServer.use(http.patch('/notifications/preferences', () => delay(1000)));
   await renderScreen('Settings');
 
-  fireEvent.press(await findSwitch('Warnings'));
-  fireEvent.press(await findSwitch('Info alerts'));
+  await pressByRole('switch', 'Warnings');
+  await screen.findByRole('switch', { name: 'Warnings', checked: false });
+  await pressByRole('switch', 'Info alerts');
 
   await waitFor(() =>
     expect(currentSession.get()?.user.notifySeverities).toEqual(['critical', 'info']),
@@ -41,10 +41,12 @@ it('reverts the e-mail switch and says why when the server refuses', async () =>
   );
   await renderScreen('Settings');
 
-  fireEvent.press(await findSwitch('E-mail critical alerts'));
+  await pressByRole('switch', 'E-mail critical alerts');
 
   expect(await screen.findByText(/E-mail isn't set up on this server/)).toBeOnTheScreen();
-  expect(await findSwitch('E-mail critical alerts')).not.toBeChecked();
+  expect(
+    await screen.findByRole('switch', { name: 'E-mail critical alerts', checked: false }),
+  ).toBeOnTheScreen();
 });
 
 it('disables the switches while offline', async () => {
@@ -52,14 +54,14 @@ it('disables the switches while offline', async () => {
 
   await setNetworkConnected(false);
 
-  expect(await findSwitch('Critical alerts')).toBeDisabled();
+  expect(screen.getByRole('switch', { name: 'Critical alerts' })).toBeDisabled();
 });
 
 it('opens the system settings from the denied-permission banner', async () => {
   const openSettingsSpy = jest.spyOn(Linking, 'openSettings');
   await renderWithoutPermission();
 
-  fireEvent.press(screen.getByText('Open settings'));
+  await pressButton('Open settings');
 
   expect(openSettingsSpy).toHaveBeenCalled();
 });

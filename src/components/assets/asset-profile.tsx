@@ -14,7 +14,7 @@ import { radii } from '@/constants/theme';
 import { usePermission } from '@/context/session';
 import { useInvalidateResources } from '@/hooks/use-invalidate-resources';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { ApiError } from '@/utils/api-error';
+import { hasErrorCode } from '@/utils/api-error';
 
 import type { AssetKind } from './asset-kind';
 
@@ -43,7 +43,7 @@ export function AssetProfile<Asset>({
   const isOffline = useIsOffline();
   const refreshAssets = useInvalidateResources('assets');
   // An asset that has left the user's scope must not stay on screen from the cache.
-  const isNotFound = query.error instanceof ApiError && query.error.code === 'not_found';
+  const isNotFound = hasErrorCode(query.error, 'not_found');
   const data = isNotFound ? undefined : query.data;
 
   const editButton = (

@@ -7,9 +7,7 @@ export function FormPlaceholder({ title, query }: { title: string; query: UseQue
   return (
     <Screen title={title}>
       <ScrollContent>
-        <QueryState query={query} skeleton={<SkeletonGroup count={3} />}>
-          {() => null}
-        </QueryState>
+        <QueryState query={query} skeleton={<SkeletonGroup count={3} />} />
       </ScrollContent>
     </Screen>
   );

@@ -7,8 +7,6 @@ import { applyServerErrors } from '@/utils/form-errors';
 
 import type { AssetKind } from './asset-kind';
 
-export const MAX_NAME_LENGTH = 60;
-
 interface AssetFormOptions<Values extends FieldValues> {
   kind: AssetKind;
   isNew: boolean;

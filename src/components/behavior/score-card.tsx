@@ -6,6 +6,7 @@ import { Card, FigureRow, Pill, Skeleton, SkeletonRow, Text } from '@/components
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { countDays, type DayRange } from '@/utils/days';
+import { formatNumber } from '@/utils/numbers';
 import { joinDetails } from '@/utils/text';
 
 import { getIdleFigure, getScoreChange, type ScoreSummary } from './score-presentation';
@@ -23,7 +24,7 @@ interface ScoreCardProps {
 
 export function ScoreCard({ summary, range, title, detail, footnote }: ScoreCardProps) {
   const { t } = useTranslation();
-  const { formatDistance, formatNumber, getToday } = useFormatters();
+  const { formatDistance, getToday } = useFormatters();
   const { rating, distanceKm } = summary;
   const change = getScoreChange(summary);
   const isCurrentWeek = countDays(range) === daysInWeek && range.lastDay === getToday();

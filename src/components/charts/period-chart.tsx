@@ -1,9 +1,9 @@
 import clamp from 'lodash/clamp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { buildAdjustableProps, Text } from '@/components/ui';
 import { MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -11,8 +11,6 @@ import type { ChartInterval } from '@/types/api';
 
 import { ChartCanvas } from './chart-canvas';
 import { buildChartLayout, CHART_HEIGHT, type ChartBar, type ChartLayout } from './chart-layout';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Beside the bar, on the side that has more room. */
 function getTooltipPosition({ width, barWidth, getCenterX }: ChartLayout, index: number) {
@@ -54,19 +52,16 @@ export function PeriodChart({
     setSelectedIndex(index === selectedIndex ? null : index);
   }
 
-  function selectAdjacentBar({ nativeEvent }: AccessibilityActionEvent) {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    setSelectedIndex(clamp((selectedIndex ?? -1) + step, 0, bars.length - 1));
+  function selectAdjacentBar(direction: number) {
+    setSelectedIndex(clamp((selectedIndex ?? -1) + direction, 0, bars.length - 1));
   }
 
   return (
     <View
-      accessible
-      accessibilityRole="adjustable"
+      {...buildAdjustableProps(selectAdjacentBar)}
       aria-label={accessibilityLabel}
       aria-valuetext={tooltipLines?.join(', ') ?? t('chart.prompt')}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={selectAdjacentBar}
+
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderRelease={({ nativeEvent }) => toggleBarAt(nativeEvent.locationX)}

@@ -12,6 +12,7 @@ import {
   showToast,
   type SheetControlProps,
 } from '@/components/ui';
+import { VehicleSelectField } from '@/components/vehicles/vehicle-select-field';
 import { COMPLIANCE_KINDS } from '@/constants/compliance';
 import { spacing } from '@/constants/theme';
 import { useCreateComplianceItem } from '@/hooks/use-compliance';
@@ -22,7 +23,6 @@ import { applyServerErrors } from '@/utils/form-errors';
 
 import { createDocumentSchema } from './document-schemas';
 import { ExpiryField } from './expiry-field';
-import { VehicleField } from './vehicle-field';
 
 interface AddDocumentSheetProps extends SheetControlProps {
   /** Without it, the user chooses the vehicle. */
@@ -52,10 +52,7 @@ function AddDocumentForm({
   const submitForm = form.handleSubmit(async (request) => {
     try {
       await mutation.mutateAsync(request, { onSuccess: onClose });
-      showToast(
-        t('compliance.add.done', { kind: t(`compliance.kinds.${request.kind}`) }),
-        'success',
-      );
+      showToast(t('compliance.add.done', { kind: t(`compliance.kinds.${request.kind}`) }));
     } catch (error) {
       applyServerErrors(error, form);
     }
@@ -64,7 +61,12 @@ function AddDocumentForm({
   return (
     <>
       {!vehicleId && (
-        <VehicleField error={errors.vehicleId?.message} onChange={vehicleField.onChange} />
+        <VehicleSelectField
+          vehicleId={vehicleField.value}
+          placeholder={t('compliance.form.chooseVehicle')}
+          error={errors.vehicleId?.message}
+          onChange={vehicleField.onChange}
+        />
       )}
       <Field label={t('compliance.form.kind')} error={errors.kind?.message}>
         <SegmentedControl

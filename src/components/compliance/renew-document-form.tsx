@@ -9,6 +9,7 @@ import { useDeleteComplianceItem, useUpdateComplianceItem } from '@/hooks/use-co
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { ComplianceItemRead } from '@/types/api';
+import { formatDay } from '@/utils/days';
 import { applyServerErrors } from '@/utils/form-errors';
 
 import { createRenewalSchema } from './document-schemas';
@@ -23,7 +24,7 @@ interface RenewDocumentFormProps {
 
 export function RenewDocumentForm({ item, onDone }: RenewDocumentFormProps) {
   const { t } = useTranslation();
-  const { formatDay, getToday } = useFormatters();
+  const { getToday } = useFormatters();
   const isOffline = useIsOffline();
   const updateMutation = useUpdateComplianceItem(item.id);
   const deleteMutation = useDeleteComplianceItem();
@@ -38,10 +39,7 @@ export function RenewDocumentForm({ item, onDone }: RenewDocumentFormProps) {
   const submitForm = form.handleSubmit(async (request) => {
     try {
       await updateMutation.mutateAsync(request, { onSuccess: onDone });
-      showToast(
-        t('compliance.renew.done', { kind, date: formatDay(request.expiresOn) }),
-        'success',
-      );
+      showToast(t('compliance.renew.done', { kind, date: formatDay(request.expiresOn) }));
     } catch (error) {
       applyServerErrors(error, form);
     }
@@ -49,7 +47,7 @@ export function RenewDocumentForm({ item, onDone }: RenewDocumentFormProps) {
 
   async function deleteItem() {
     await deleteMutation.mutateAsync(item.id, { onSuccess: onDone });
-    showToast(t('compliance.delete.done', { kind }), 'success');
+    showToast(t('compliance.delete.done', { kind }));
   }
 
   return (

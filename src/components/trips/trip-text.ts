@@ -1,13 +1,9 @@
 import { i18n } from '@/i18n';
 import type { TripRead } from '@/types/api';
+import { formatDuration } from '@/utils/duration';
 import type { Formatters } from '@/utils/formatters';
+import { splitAddress } from '@/utils/location';
 import { joinDetails, joinFigures } from '@/utils/text';
-
-/** An address is "Street, District" or "Street". */
-export function splitAddress(address: string): { street: string; district: string } {
-  const [street, district = street] = address.split(', ');
-  return { street, district };
-}
 
 /** "12:41 – 13:02", or "12:41 – now" while the trip runs. */
 export function formatTripTimes({ start, end }: TripRead, formatters: Formatters): string {
@@ -42,7 +38,7 @@ export function formatTripSubtitle(trip: TripRead, formatters: Formatters): stri
 export function formatTripFigures(trip: TripRead, formatters: Formatters): string {
   return joinFigures(
     formatters.formatDistance(trip.distanceKm),
-    formatters.formatDuration(trip.durationS),
+    formatDuration(trip.durationS),
     i18n.t('trips.maxSpeed', { speed: formatters.formatSpeed(trip.maxSpeedKmh) }),
   );
 }

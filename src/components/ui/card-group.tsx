@@ -7,6 +7,10 @@ import { makeStyles } from '@/hooks/use-app-theme';
 
 import { Card } from './card';
 
+export function RowDivider() {
+  return <Divider bold />;
+}
+
 /** Places a divider between its direct children. */
 export function DividedRows({ children }: { children: ReactNode }) {
   return (
@@ -15,7 +19,7 @@ export function DividedRows({ children }: { children: ReactNode }) {
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <Divider bold />}
+            {index > 0 && <RowDivider />}
             {row}
           </Fragment>
         ))}
@@ -54,7 +58,7 @@ export function CardRow({ children, isFirst, isLast }: CardRowProps) {
           isLast && styles.lastBackground,
         ]}
       />
-      {!isFirst && <Divider bold />}
+      {!isFirst && <RowDivider />}
       {children}
     </View>
   );

@@ -11,7 +11,6 @@ interface CardProps {
   /** `raised` stands on the screen background; `inset` is outlined, for use inside a sheet. */
   variant?: 'raised' | 'inset';
   onPress?: () => void;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 

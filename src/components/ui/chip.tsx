@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { radii, shadows, sizes, spacing, type Tone } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
@@ -21,7 +21,6 @@ interface ChipProps {
   isCheckbox?: boolean;
   /** Replaces the border with a shadow, for use over a map. */
   isFloating?: boolean;
-  disabled?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -59,20 +58,19 @@ interface ChipRowProps {
   children: ReactNode;
   /** Wraps onto more lines. By default the row scrolls, extending over the parent's 16 pt gutter. */
   wrap?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function ChipRow({ children, wrap = false, style }: ChipRowProps) {
+export function ChipRow({ children, wrap = false }: ChipRowProps) {
   const styles = useStyles();
   if (wrap) {
-    return <View style={[styles.wrappingRow, style]}>{children}</View>;
+    return <View style={styles.wrappingRow}>{children}</View>;
   }
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scrollingRow, style]}
+      style={styles.scrollingRow}
       contentContainerStyle={styles.scrollingContent}
     >
       {children}

@@ -20,7 +20,6 @@ registerTranslation(CALENDAR_LOCALE, en);
 
 interface BaseProps extends SheetControlProps {
   title: string;
-  minDay?: Day;
   maxDay?: Day;
 }
 
@@ -29,11 +28,11 @@ function parseOptionalDay(day: Day | null | undefined) {
   return day ? parseISO(day) : undefined;
 }
 
-function getCalendarProps(minDay?: Day, maxDay?: Day) {
+function getCalendarProps(maxDay?: Day) {
   return {
     locale: CALENDAR_LOCALE,
     startWeekOnMonday: true,
-    validRange: { startDate: parseOptionalDay(minDay), endDate: parseOptionalDay(maxDay) },
+    validRange: { endDate: parseOptionalDay(maxDay) },
   };
 }
 
@@ -42,7 +41,7 @@ interface DateSheetProps extends BaseProps {
   onChange: (day: Day) => void;
 }
 
-export function DateSheet({ value, onChange, minDay, maxDay, ...sheetProps }: DateSheetProps) {
+export function DateSheet({ value, onChange, maxDay, ...sheetProps }: DateSheetProps) {
   function selectDate({ date }: { date: Date | undefined }) {
     sheetProps.onClose();
     if (date) onChange(formatLocalDay(date));
@@ -55,7 +54,7 @@ export function DateSheet({ value, onChange, minDay, maxDay, ...sheetProps }: Da
           mode="single"
           date={parseOptionalDay(value)}
           onChange={selectDate}
-          {...getCalendarProps(minDay, maxDay)}
+          {...getCalendarProps(maxDay)}
         />
       </View>
     </Sheet>
@@ -72,7 +71,6 @@ function DateRangeForm({
   value,
   onChange,
   onClose,
-  minDay,
   maxDay,
   maxDayCount = Infinity,
 }: DateRangeSheetProps) {
@@ -112,7 +110,7 @@ function DateRangeForm({
           startDate={startDate}
           endDate={endDate}
           onChange={setSelection}
-          {...getCalendarProps(minDay, maxDay)}
+          {...getCalendarProps(maxDay)}
         />
       </View>
       <Button label={t('ui.apply')} disabled={!range || isTooLong} onPress={applyRange} />

@@ -1,9 +1,10 @@
+export { buildAdjustableProps } from './adjustable-props';
 export { Avatar } from './avatar';
 export { BackButton } from './back-button';
 export { Banner } from './banner';
 export { Button } from './button';
 export { Card } from './card';
-export { CardGroup, CardRow, DividedRows } from './card-group';
+export { CardGroup, CardRow, DividedRows, RowDivider } from './card-group';
 export { Chip, ChipRow } from './chip';
 export { ConfirmationSheet } from './confirmation-sheet';
 export { DateRangeSheet, DateSheet } from './date-sheet';

@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
 
 import { sizes, type Tone } from '@/constants/theme';
 
-import { DividedRows } from './card-group';
+import { DividedRows, RowDivider } from './card-group';
 import { EmptyState } from './empty-state';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -23,13 +22,14 @@ export interface Option<Value> {
   tone?: Tone;
   /** A photo or an avatar, instead of `icon`. */
   left?: ReactNode;
-  disabled?: boolean;
 }
 
+/** A search on the server: the caller holds the text and derives `options` from `query`. */
 export interface OptionSearch {
   placeholder: string;
-  /** Searches on the server: the caller holds the text and derives `options` from `query`. */
-  remote?: { text: string; onChangeText: (text: string) => void; query: PagedQueryResult };
+  text: string;
+  onChangeText: (text: string) => void;
+  query: PagedQueryResult;
 }
 
 interface OptionListProps<Value> {
@@ -45,17 +45,6 @@ const SELECTION_ICONS = {
   checkbox: { selected: 'checkbox', unselected: 'square-outline' },
 } as const;
 
-function filterOptions<Value>(options: readonly Option<Value>[], searchText: string) {
-  const term = searchText.trim().toLowerCase();
-  return options.filter(({ label, description }) =>
-    `${label} ${description ?? ''}`.toLowerCase().includes(term),
-  );
-}
-
-function RowDivider() {
-  return <Divider bold />;
-}
-
 export function OptionList<Value extends string | number | null>({
   options,
   selectedValues,
@@ -64,7 +53,6 @@ export function OptionList<Value extends string | number | null>({
   search,
 }: OptionListProps<Value>) {
   const { t } = useTranslation();
-  const [localText, setLocalText] = useState('');
 
   function renderOption(option: Option<Value>) {
     const isSelected = selectedValues.includes(option.value);
@@ -84,7 +72,7 @@ export function OptionList<Value extends string | number | null>({
           )
         }
         right={<Icon name={selectionIcon} size={24} color={isSelected ? 'brand' : 'iconMuted'} />}
-        disabled={option.disabled}
+
         onPress={() => onPress(option)}
       />
     );
@@ -94,11 +82,10 @@ export function OptionList<Value extends string | number | null>({
     return <DividedRows>{options.map(renderOption)}</DividedRows>;
   }
 
-  const { placeholder, remote } = search;
-  const searchText = remote?.text ?? localText;
+  const { placeholder, text, onChangeText, query } = search;
   const list = (
     <FlashList
-      data={remote ? options : filterOptions(options, searchText)}
+      data={options}
       keyExtractor={(option) => String(option.value)}
       renderItem={({ item }) => renderOption(item)}
       ItemSeparatorComponent={RowDivider}
@@ -106,11 +93,11 @@ export function OptionList<Value extends string | number | null>({
         <EmptyState
           compact
           icon="search-outline"
-          title={t(searchText ? 'ui.noMatches' : 'ui.noOptions')}
+          title={t(text ? 'ui.noMatches' : 'ui.noOptions')}
         />
       }
-      ListFooterComponent={remote && <NextPageStatus query={remote.query} />}
-      onEndReached={remote && (() => fetchNextPage(remote.query))}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={() => fetchNextPage(query)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
@@ -119,18 +106,10 @@ export function OptionList<Value extends string | number | null>({
 
   return (
     <>
-      <SearchField
-        placeholder={placeholder}
-        value={searchText}
-        onChangeText={remote?.onChangeText ?? setLocalText}
-      />
-      {remote ? (
-        <QueryState compact query={remote.query} skeleton={<SkeletonRow />}>
-          {() => list}
-        </QueryState>
-      ) : (
-        list
-      )}
+      <SearchField placeholder={placeholder} value={text} onChangeText={onChangeText} />
+      <QueryState compact query={query} skeleton={<SkeletonRow />}>
+        {() => list}
+      </QueryState>
     </>
   );
 }

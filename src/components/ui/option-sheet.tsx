@@ -14,11 +14,11 @@ const SEARCHABLE_SHEET_HEIGHT = '90%';
 interface BaseProps<Value> extends SheetControlProps {
   title: string;
   options: readonly Option<Value>[];
-  /** Adds a search field and virtualizes the list. */
-  search?: OptionSearch;
 }
 
 interface OptionSheetProps<Value> extends BaseProps<Value> {
+  /** Adds a search field and virtualizes the list. */
+  search?: OptionSearch;
   value: Value | undefined;
   onChange: (value: Value, option: Option<Value>) => void;
 }
@@ -56,7 +56,6 @@ interface MultiOptionSheetProps<Value> extends BaseProps<Value> {
 
 function MultiOptionForm<Value extends string | number>({
   options,
-  search,
   values,
   onChange,
   onClose,
@@ -74,7 +73,6 @@ function MultiOptionForm<Value extends string | number>({
       <OptionList
         role="checkbox"
         options={options}
-        search={search}
         selectedValues={draftValues}
         onPress={(option) => setDraftValues(xor(draftValues, [option.value]))}
       />
@@ -99,14 +97,9 @@ function MultiOptionForm<Value extends string | number>({
 export function MultiOptionSheet<Value extends string | number>(
   props: MultiOptionSheetProps<Value>,
 ) {
-  const { isOpen, onClose, title, search } = props;
+  const { isOpen, onClose, title } = props;
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={title}
-      height={search && SEARCHABLE_SHEET_HEIGHT}
-    >
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       <MultiOptionForm {...props} />
     </Sheet>
   );

@@ -20,7 +20,8 @@ export interface QueryResult<Data> {
 
 interface QueryStateProps<Data> {
   query: QueryResult<Data>;
-  children: (data: Data) => ReactNode;
+  /** Omit it to render only the banner and the loading and error states. */
+  children?: (data: Data) => ReactNode;
   /** Search and filters, below the offline banner. Stays mounted in every state. */
   header?: ReactNode;
   skeleton?: ReactNode;
@@ -54,7 +55,7 @@ export function QueryState<Data>({
 
   function renderBody() {
     if (data !== undefined) {
-      return isEmpty?.(data) ? empty : children(data);
+      return isEmpty?.(data) ? empty : children?.(data);
     }
     if (error) {
       return <ErrorState error={error} onRetry={retryQuery} compact={compact} />;

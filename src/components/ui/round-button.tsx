@@ -1,5 +1,3 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-
 import { radii, shadows, sizes } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
 
@@ -17,7 +15,6 @@ interface RoundButtonProps {
   variant?: keyof typeof ICON_COLORS;
   size?: number;
   disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function RoundButton({
@@ -25,14 +22,13 @@ export function RoundButton({
   label,
   variant = 'header',
   size = sizes.touchTarget,
-  style,
   ...pressableProps
 }: RoundButtonProps) {
   const styles = useStyles();
   return (
     <PressableScale
       aria-label={label}
-      style={[styles.button, styles[variant], { width: size, height: size }, style]}
+      style={[styles.button, styles[variant], { width: size, height: size }]}
       {...pressableProps}
     >
       <Icon name={icon} size={size / 2} color={ICON_COLORS[variant]} />

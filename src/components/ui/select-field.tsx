@@ -12,7 +12,6 @@ interface SelectFieldProps extends FieldProps {
   icon?: IconName;
   /** Opens the picker: an `OptionSheet` or a `DateSheet`. */
   onPress: () => void;
-  disabled?: boolean;
 }
 
 export function SelectField({
@@ -20,7 +19,6 @@ export function SelectField({
   placeholder,
   icon,
   onPress,
-  disabled,
   ...fieldProps
 }: SelectFieldProps) {
   const fieldStyles = useFieldStyles();
@@ -30,7 +28,7 @@ export function SelectField({
       <PressableScale
         aria-label={fieldProps.label}
         aria-valuetext={text}
-        disabled={disabled}
+
         onPress={onPress}
         style={[fieldStyles.box, Boolean(fieldProps.error) && fieldStyles.invalidBox]}
       >

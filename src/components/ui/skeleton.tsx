@@ -1,12 +1,6 @@
 import range from 'lodash/range';
 import { useEffect } from 'react';
-import {
-  StyleSheet,
-  View,
-  type DimensionValue,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -22,15 +16,15 @@ import { CardGroup } from './card-group';
 
 const PULSE_DURATION_MS = 800;
 const PULSE_MIN_OPACITY = 0.45;
+const CARD_COUNT = 5;
 
 interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
   radius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Skeleton({ width, height = 14, radius = radii.small, style }: SkeletonProps) {
+export function Skeleton({ width, height = 14, radius = radii.small }: SkeletonProps) {
   const backgroundColor = useAppTheme().colors.divider;
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -42,9 +36,7 @@ export function Skeleton({ width, height = 14, radius = radii.small, style }: Sk
   }, [opacity]);
 
   return (
-    <Animated.View
-      style={[{ width, height, borderRadius: radius, backgroundColor }, style, pulseStyle]}
-    />
+    <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]} />
   );
 }
 
@@ -73,10 +65,10 @@ export function SkeletonGroup({ count = 6 }: { count?: number }) {
 }
 
 /** In the shape of a list of cards with thumbnails. */
-export function SkeletonCards({ count = 5 }: { count?: number }) {
+export function SkeletonCards() {
   return (
     <View style={styles.cards}>
-      {range(count).map((index) => (
+      {range(CARD_COUNT).map((index) => (
         <Card key={index} style={styles.card}>
           <SkeletonRow tileSize={64} />
         </Card>

@@ -60,7 +60,8 @@ export function VehiclePickerSheet({
       onChange={(selectedId) => onChange(vehicles.find(({ id }) => id === selectedId) ?? null)}
       search={{
         placeholder: t('vehiclePicker.searchPlaceholder'),
-        remote: { ...searchInput, query },
+        ...searchInput,
+        query,
       }}
     />
   );

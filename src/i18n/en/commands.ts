@@ -17,7 +17,6 @@ export const commands = {
       queued: 'Status requested',
     },
   },
-  engineLocked: 'Engine locked',
   unavailable: {
     title: 'No commands available',
     noTracker: 'This vehicle has no tracker yet.',

@@ -1,8 +1,8 @@
 export const compliance = {
   title: 'Compliance',
-  documentCount_one: '{{formattedCount}} document',
-  documentCount_other: '{{formattedCount}} documents',
-  expiredCount: '{{formattedCount}} expired',
+  documentCount_one: '{{count, number}} document',
+  documentCount_other: '{{count, number}} documents',
+  expiredCount: '{{count, number}} expired',
   searchPlaceholder: 'Search vehicle or plate',
   kinds: { registration: 'Registration', insurance: 'Insurance', inspection: 'Inspection' },
   statuses: { expired: 'Expired', due_soon: 'Due soon', valid: 'Valid' },
@@ -28,7 +28,6 @@ export const compliance = {
     nothingDue: 'Nothing is due in the next 30 days',
   },
   form: {
-    vehicle: 'Vehicle',
     chooseVehicle: 'Choose a vehicle',
     vehicleRequired: 'Choose the vehicle that this document is for.',
     kind: 'Document',

@@ -13,8 +13,8 @@ export const dashboard = {
   distanceToday: 'Distance today',
   distanceWeek: 'Distance, last 7 days',
   tripsToday: 'Trips today',
-  tripCount_one: '{{formattedCount}} trip',
-  tripCount_other: '{{formattedCount}} trips',
+  tripCount_one: '{{count, number}} trip',
+  tripCount_other: '{{count, number}} trips',
   vehicles: {
     title: 'Vehicles',
     seeAll: 'See all vehicles',

@@ -1,7 +1,7 @@
 export const devices = {
   title: 'Device',
-  count_one: '{{total}} device',
-  count_other: '{{total}} devices',
+  count_one: '{{count, number}} device',
+  count_other: '{{count, number}} devices',
   add: 'Add device',
   edit: 'Edit device',
   search: 'Search IMEI or model',

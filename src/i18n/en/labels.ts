@@ -3,6 +3,7 @@ export const labels = {
   vehicleStatus: { online: 'Online', idle: 'Idle', parked: 'Parked', offline: 'Offline' },
   severity: { critical: 'Critical', warning: 'Warning', info: 'Info' },
   acknowledged: 'Acknowledged',
+  engineLocked: 'Engine locked',
   noTracker: 'No tracker yet',
   role: {
     admin: 'Administrator',

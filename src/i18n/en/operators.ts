@@ -1,7 +1,7 @@
 export const operators = {
   title: 'Operator',
-  count_one: '{{total}} operator',
-  count_other: '{{total}} operators',
+  count_one: '{{count, number}} operator',
+  count_other: '{{count, number}} operators',
   add: 'Add operator',
   edit: 'Edit operator',
   search: 'Search name or phone',

@@ -1,7 +1,7 @@
 export const vehicles = {
   title: 'Vehicle',
-  count_one: '{{total}} vehicle',
-  count_other: '{{total}} vehicles',
+  count_one: '{{count, number}} vehicle',
+  count_other: '{{count, number}} vehicles',
   add: 'Add vehicle',
   edit: 'Edit vehicle',
   search: 'Search name or plate',

@@ -2,30 +2,21 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { buildAlert, mockAlerts } from '@dev/mock-api/data/alerts';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
-import { resetMockStores } from '@dev/mock-api/store';
 import { setNetworkConnected } from '@test/device-events';
 import { emitSocketMessage } from '@test/fake-web-socket';
+import { pressButton, pressByRole } from '@test/interactions';
 import { mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T19:22:00Z') });
-  resetMockStores();
-});
 
 async function renderAlerts(options: Parameters<typeof renderScreen<'Alerts'>>[1] = {}) {
   await renderScreen('Alerts', options);
   await screen.findByText('Entered Rail Yard');
 }
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function selectSeverity(name: string) {
-  await pressControl('Severity');
-  await pressControl(name, 'checkbox');
-  await pressControl('Apply');
+  await pressButton('Severity');
+  await pressByRole('checkbox', name);
+  await pressButton('Apply');
 }
 
 async function raiseSosAlert() {
@@ -71,8 +62,8 @@ describe('filters', () => {
   it('lists the picked vehicle only', async () => {
     await renderAlerts();
 
-    await pressControl('Vehicle');
-    await pressControl(/Truck 12/, 'radio');
+    await pressButton('Vehicle');
+    await pressByRole('radio', /Truck 12/);
 
     expect(await screen.findByText('Idle for 10 min')).toBeOnTheScreen();
     expect(screen.queryByText('Entered Rail Yard')).toBeNull();
@@ -80,7 +71,7 @@ describe('filters', () => {
 
   it('searches the vehicle picker on the server', async () => {
     await renderAlerts();
-    await pressControl('Vehicle');
+    await pressButton('Vehicle');
 
     fireEvent.changeText(await screen.findByPlaceholderText('Search name or plate'), ' ax 41 ');
 
@@ -98,8 +89,8 @@ describe('filters', () => {
     mockAlerts.value[2].ts = '2027-01-08T04:59:00.000Z';
     await renderAlerts();
 
-    await pressControl('Last 7 days');
-    await pressControl('Today', 'radio');
+    await pressButton('Last 7 days');
+    await pressByRole('radio', 'Today');
 
     await screen.findByText('Entered Rail Yard');
     expect(screen.queryByText('Idle for 10 min')).toBeNull();
@@ -109,7 +100,7 @@ describe('filters', () => {
     mockAlerts.value[0].acknowledgedAt = new Date().toISOString();
     await renderAlerts();
 
-    await pressControl('Needs attention', 'checkbox');
+    await pressByRole('checkbox', 'Needs attention');
 
     await screen.findByText('Idle for 10 min');
     expect(screen.queryByText('Entered Rail Yard')).toBeNull();
@@ -119,7 +110,7 @@ describe('filters', () => {
     await renderScreen('Alerts', { params: { vehicleId: 'vehicle-3' } });
     await screen.findByText('No alerts in this range');
 
-    await pressControl('Clear filters');
+    await pressButton('Clear filters');
 
     expect(await screen.findByText('Entered Rail Yard')).toBeOnTheScreen();
   });
@@ -128,7 +119,7 @@ describe('filters', () => {
     mockAlerts.value = [buildAlert({ ts: '2026-11-01T12:00:00.000Z' })];
     await renderScreen('Alerts');
 
-    await pressControl('Show all that need attention');
+    await pressButton('Show all that need attention');
 
     expect(await screen.findByText('Entered Rail Yard')).toBeOnTheScreen();
   });
@@ -162,19 +153,19 @@ describe('Acknowledge all', () => {
     await selectSeverity('Info');
     await screen.findByText('Idle for 10 min');
 
-    await pressControl('Acknowledge all');
-    await pressControl('Acknowledge 1 alert');
+    await pressButton('Acknowledge all');
+    await pressButton('Acknowledge 1 alert');
 
     expect(await screen.findByText('2 need attention')).toBeOnTheScreen();
   });
 
   it('skips an alert that arrives while it asks', async () => {
     await renderAlerts();
-    await pressControl('Acknowledge all');
+    await pressButton('Acknowledge all');
     await raiseSosAlert();
     await screen.findByText('SOS button pressed');
 
-    await pressControl('Acknowledge 3 alerts');
+    await pressButton('Acknowledge 3 alerts');
 
     expect(await screen.findByText('1 needs attention')).toBeOnTheScreen();
   });
@@ -189,8 +180,8 @@ describe('Acknowledge all', () => {
     );
     await renderAlerts();
 
-    await pressControl('Acknowledge all');
-    await pressControl('Acknowledge 3 alerts');
+    await pressButton('Acknowledge all');
+    await pressButton('Acknowledge 3 alerts');
 
     expect(await screen.findByText('203 alerts acknowledged')).toBeOnTheScreen();
   });
@@ -203,8 +194,8 @@ describe('Acknowledge all', () => {
     );
     await renderAlerts();
 
-    await pressControl('Acknowledge all');
-    await pressControl('Acknowledge 3 alerts');
+    await pressButton('Acknowledge all');
+    await pressButton('Acknowledge 3 alerts');
 
     const sheet = within(screen.getByTestId('sheet'));
     expect(await sheet.findByText(/server is unavailable/)).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
+import { formatRelativeTime } from '@/utils/duration';
 
 const AGE_RESOLUTION_MS = 15_000;
 
@@ -37,7 +38,7 @@ export function AssetCard({ footer, onPress, ...rowProps }: AssetCardProps) {
 
 function AgeText({ timestamp }: { timestamp: string }) {
   const { t } = useTranslation();
-  const { formatRecentTime, formatRelativeTime } = useFormatters();
+  const { formatRecentTime } = useFormatters();
   const isOffline = useIsOffline();
   const now = useNow(AGE_RESOLUTION_MS);
 

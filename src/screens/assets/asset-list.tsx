@@ -14,6 +14,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { matchesSearch } from '@/utils/search';
 
 import { FilterSheet, type FilterGroup } from './filter-sheet';
 import { useAddAction } from './use-add-action';
@@ -32,10 +33,6 @@ interface AssetListProps<Item, Query extends object> {
   renderItem: ListRenderItem<Item>;
 }
 
-function normalizeSearchText(text: string): string {
-  return text.toLowerCase().replace(/[\s().-]/g, '');
-}
-
 export function AssetList<Item extends { id: string }, Query extends object>({
   kind,
   emptyIcon,
@@ -49,14 +46,9 @@ export function AssetList<Item extends { id: string }, Query extends object>({
   const addAction = useAddAction(kind);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const filterCount = Object.keys(controls.filter).length;
-  const localSearch = normalizeSearchText(controls.localSearch);
-  const items = query.data ?? [];
-
-  function matchesLocalSearch(item: Item) {
-    return getSearchTexts(item).some(
-      (text) => text && normalizeSearchText(text).includes(localSearch),
-    );
-  }
+  const items = (query.data ?? []).filter((item) =>
+    matchesSearch(controls.localSearch, getSearchTexts(item)),
+  );
 
   function clearFilters() {
     controls.setSearchText('');
@@ -109,7 +101,7 @@ export function AssetList<Item extends { id: string }, Query extends object>({
     <>
       <PagedList
         query={query}
-        data={localSearch ? items.filter(matchesLocalSearch) : items}
+        data={items}
         header={header}
         skeleton={<SkeletonCards />}
         empty={renderEmptyState()}

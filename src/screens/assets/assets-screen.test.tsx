@@ -126,7 +126,7 @@ it('updates an address from the socket', async () => {
 
   await emitSocketMessage({
     type: 'positions',
-    positions: [buildLatestPosition({ address: 'King St W' })],
+    positions: [buildLatestPosition({ address: 'King St W', updatedAt: '2027-01-08T19:23:00Z' })],
   });
 
   expect(await screen.findByText('King St W')).toBeOnTheScreen();

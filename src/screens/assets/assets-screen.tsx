@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { AssetKind } from '@/components/assets/asset-kind';
 import { RoundButton, Screen, SegmentedControl } from '@/components/ui';
 import { useAssetSummary } from '@/hooks/use-asset-summary';
-import { formatNumber } from '@/utils/numbers';
 import { joinDetails } from '@/utils/text';
 
 import { DeviceList } from './device-list';
@@ -20,15 +19,11 @@ export function AssetsScreen() {
   const { data: summary } = useAssetSummary();
   const addAction = useAddAction(kind);
 
-  function formatCount(countedKind: AssetKind, count: number) {
-    return t(`${countedKind}.count`, { count, total: formatNumber(count) });
-  }
-
   const subtitle = summary
     ? joinDetails(
-        formatCount('vehicles', summary.vehicleCount),
-        formatCount('devices', summary.deviceCount),
-        formatCount('operators', summary.operatorCount),
+        t('vehicles.count', { count: summary.vehicleCount }),
+        t('devices.count', { count: summary.deviceCount }),
+        t('operators.count', { count: summary.operatorCount }),
       )
     : t('assets.subtitle');
 

@@ -9,8 +9,7 @@ import { useOpenScreen } from '@/hooks/use-open-screen';
 import { useOperators } from '@/hooks/use-operators';
 import type { OperatorQuery } from '@/services/endpoints/operators';
 import type { OperatorRead } from '@/types/api';
-import { formatNumber } from '@/utils/numbers';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventWrapping } from '@/utils/text';
 
 import { AssetCard } from './asset-card';
 import { AssetList } from './asset-list';
@@ -63,13 +62,16 @@ function OperatorCard({ operator }: { operator: OperatorRead }) {
   const openScreen = useOpenScreen();
   const count = operator.vehicleIds.length;
   const vehicleNames = joinDetails(
-    count > 1 && t('vehicles.count', { count, total: formatNumber(count) }),
+    count > 1 && t('vehicles.count', { count }),
     ...operator.vehicles.map(({ name }) => name),
   );
   return (
     <AssetCard
       title={operator.name}
-      subtitle={joinDetails(t(`labels.role.${operator.role}`), operator.phone)}
+      subtitle={joinDetails(
+        t(`labels.role.${operator.role}`),
+        preventWrapping(operator.phone ?? ''),
+      )}
       left={<Avatar name={operator.name} size={sizes.touchTarget} />}
       right={<OperatorStatusPill status={operator.status} />}
       footer={{ icon: 'car-outline', text: vehicleNames || t('assets.unassigned') }}

@@ -2,10 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBehaviorScore, mockScores } from '@dev/mock-api/data/behavior';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
+import { pressButton, pressByRole } from '@test/interactions';
 import { recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
-
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T19:00:00Z') }));
 
 describe('Driver Behavior', () => {
   it('shows the fleet score with its change', async () => {
@@ -26,7 +25,7 @@ describe('Driver Behavior', () => {
     const requests = recordRequests('get', '/behavior');
     await renderScreen('Behavior');
 
-    fireEvent.press(screen.getByRole('tab', { name: '30 days' }));
+    await pressByRole('tab', '30 days');
     await screen.findByText('Fleet score');
 
     expect(requests.at(-1)?.query).toMatchObject({
@@ -39,8 +38,8 @@ describe('Driver Behavior', () => {
     const requests = recordRequests('get', '/behavior');
     await renderScreen('Behavior');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Lowest first' }));
-    fireEvent.press(screen.getByRole('radio', { name: 'Highest first' }));
+    await pressButton('Lowest first');
+    await pressByRole('radio', 'Highest first');
 
     await waitFor(() => expect(requests.at(-1)?.query.order).toBe('highest'));
   });
@@ -69,21 +68,21 @@ describe('Driver Behavior', () => {
 
     await setNetworkConnected(false);
 
-    expect(screen.getByText('Offline — data from 14:00')).toBeOnTheScreen();
+    expect(screen.getByText('Offline — data from 14:22')).toBeOnTheScreen();
     expect(screen.getByText('Lena Kovac')).toBeOnTheScreen();
   });
 
   it('explains the scoring', async () => {
     await renderScreen('Behavior');
 
-    fireEvent.press(screen.getByRole('button', { name: 'How scores work' }));
+    await pressButton('How scores work');
 
     expect(await screen.findByText('16 points each')).toBeOnTheScreen();
   });
 
   it('opens an operator over the same period', async () => {
     await renderScreen('Behavior');
-    fireEvent.press(screen.getByRole('tab', { name: '30 days' }));
+    await pressByRole('tab', '30 days');
 
     fireEvent.press(await screen.findByText('Lena Kovac'));
     await screen.findByText('Where the points went');

@@ -34,7 +34,7 @@ export function OperatorBehaviorScreen({ route }: ScreenProps<'OperatorBehavior'
   const eventQuery = useScoreEvents(operatorId, range, penalty);
   const events = eventQuery.data ?? [];
 
-  const refetch = (options?: { cancelRefetch: boolean }) =>
+  const refetchScore = (options?: { cancelRefetch: boolean }) =>
     Promise.all([behaviorQuery.refetch(options), eventQuery.refetch(options)]);
 
   function renderHeader(behavior: OperatorBehavior) {
@@ -72,7 +72,7 @@ export function OperatorBehaviorScreen({ route }: ScreenProps<'OperatorBehavior'
     >
       {behaviorQuery.data ? (
         <PagedList
-          query={{ ...eventQuery, refetch }}
+          query={{ ...eventQuery, refetch: refetchScore }}
           data={events}
           layout="rows"
           header={renderHeader(behaviorQuery.data)}
@@ -93,10 +93,8 @@ export function OperatorBehaviorScreen({ route }: ScreenProps<'OperatorBehavior'
           )}
         />
       ) : (
-        <ScrollContent onRefresh={refetch}>
-          <QueryState query={{ ...behaviorQuery, refetch }} skeleton={skeleton}>
-            {() => null}
-          </QueryState>
+        <ScrollContent onRefresh={refetchScore}>
+          <QueryState query={{ ...behaviorQuery, refetch: refetchScore }} skeleton={skeleton} />
         </ScrollContent>
       )}
     </Screen>

@@ -1,24 +1,19 @@
-import { getAlertAppearance } from '@/components/alerts/alert-presentation';
-import { IconTile, ListRow } from '@/components/ui';
+import { AlertRow } from '@/components/alerts/alert-row';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { ScoreEvent } from '@/types/api';
-import { formatAlertTitle } from '@/utils/alert-text';
 import { joinDetails } from '@/utils/text';
 
 import { ScoreLoss } from './score-loss';
 
 export function ScoreEventRow({ event: { alert, scoreLoss } }: { event: ScoreEvent }) {
-  const formatters = useFormatters();
-  const openScreen = useOpenScreen();
+  const { formatDateTime } = useFormatters();
   return (
-    <ListRow
-      title={formatAlertTitle(alert, formatters)}
-      subtitle={joinDetails(formatters.formatDateTime(alert.ts), alert.vehicle.name)}
-      left={<IconTile {...getAlertAppearance(alert)} />}
+    <AlertRow
+      alert={alert}
+      subtitle={joinDetails(formatDateTime(alert.ts), alert.vehicle.name)}
+
       right={<ScoreLoss loss={scoreLoss} fractionDigits={1} />}
       hasChevron
-      onPress={() => openScreen('AlertDetail', { alertId: alert.id })}
     />
   );
 }

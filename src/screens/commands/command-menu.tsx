@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Banner, CardGroup, EmptyState, IconTile, ListRow, showToast } from '@/components/ui';
+import { EngineLockedBanner } from '@/components/vehicles/engine-locked-banner';
 import { useCurrentUser, usePermission } from '@/context/session';
 import { useSendCommand } from '@/hooks/use-commands';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -74,9 +75,7 @@ export function CommandMenu({ vehicle }: { vehicle: VehicleRead }) {
 
   return (
     <>
-      {vehicle.engineLocked && (
-        <Banner tone="red" icon="lock-closed" message={t('commands.engineLocked')} />
-      )}
+      {vehicle.engineLocked && <EngineLockedBanner />}
       <CardGroup>
         {commands.map(({ type, icon, tone }) => (
           <ListRow

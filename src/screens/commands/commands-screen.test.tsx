@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import type { CommandRead, DeviceSummary, Role } from '@/types/api';
@@ -7,6 +7,7 @@ import { buildLatestPosition, mockVehicles } from '@dev/mock-api/data/vehicles';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
 import { emitSocketMessage } from '@test/fake-web-socket';
+import { pressButton, pressSheetButton } from '@test/interactions';
 import { mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -35,16 +36,7 @@ function failNextCommand(status: number, code: string) {
   );
 }
 
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-async function confirmLock() {
-  await fireEventAsync.press(within(screen.getByTestId('sheet')).getByText('Lock engine'));
-}
-
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.mocked(notificationAsync).mockClear();
 });
 
@@ -87,7 +79,7 @@ describe('engine lock', () => {
     await renderCommands();
     await pressButton('Lock engine');
 
-    await confirmLock();
+    await pressSheetButton('Lock engine');
     await screen.findByText('Queued');
 
     expect(requests.map(({ body }) => body)).toEqual([
@@ -99,7 +91,7 @@ describe('engine lock', () => {
     await renderCommands();
 
     await pressButton('Lock engine');
-    await confirmLock();
+    await pressSheetButton('Lock engine');
     await screen.findByText('Lock requested');
 
     expect(jest.mocked(notificationAsync).mock.calls).toEqual([['warning'], ['success']]);
@@ -125,7 +117,7 @@ describe('engine lock', () => {
     await renderCommands();
     await pressButton('Lock engine');
 
-    await confirmLock();
+    await pressSheetButton('Lock engine');
 
     expect(await within(screen.getByTestId('sheet')).findByText(expectedText)).toBeOnTheScreen();
   });

@@ -58,9 +58,7 @@ export function CommandsScreen({ route }: ScreenProps<'Commands'>) {
         />
       ) : (
         <ScrollContent>
-          <QueryState query={snapshotQuery} skeleton={skeleton}>
-            {() => null}
-          </QueryState>
+          <QueryState query={snapshotQuery} skeleton={skeleton} />
         </ScrollContent>
       )}
     </Screen>

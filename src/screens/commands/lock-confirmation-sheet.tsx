@@ -8,14 +8,16 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { useLiveVehicle } from '@/hooks/use-live-vehicle';
 import { useNow } from '@/hooks/use-now';
 import type { VehicleRead } from '@/types/api';
+import { formatRelativeTime } from '@/utils/duration';
 import { getErrorMessage } from '@/utils/error-message';
+import { formatLocation } from '@/utils/location';
 import { joinDetails } from '@/utils/text';
 
 import { LOCK_SPEED_LIMIT_KMH } from './command-types';
 
 function MotionSummary({ vehicle: { photoUrl, position } }: { vehicle: VehicleRead }) {
   const { t } = useTranslation();
-  const { formatLocation, formatRelativeTime, formatSpeed } = useFormatters();
+  const { formatSpeed } = useFormatters();
   const now = useNow();
   const title = position
     ? t(`commands.lock.motion.${position.status}`, { speed: formatSpeed(position.speedKmh) })

@@ -8,27 +8,17 @@ import range from 'lodash/range';
 
 import { buildComplianceItem, mockComplianceItems } from '@dev/mock-api/data/compliance';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
-import { resetMockStores } from '@dev/mock-api/store';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
+import { pressButton, pressByRole } from '@test/interactions';
 import { mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function fillNewDocument() {
   await pressButton('Add document');
   await pressButton('Vehicle');
-  await fireEventAsync.press(await screen.findByRole('radio', { name: /Truck 12/ }));
+  await pressByRole('radio', /Truck 12/);
   await pressButton('1 year');
 }
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T11:00:00Z') });
-  // The mock documents expire relative to the clock.
-  resetMockStores();
-});
 
 describe('list', () => {
   it('groups the documents by status', async () => {

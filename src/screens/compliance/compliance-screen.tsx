@@ -18,7 +18,6 @@ import { useComplianceItems, useComplianceSummary } from '@/hooks/use-compliance
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { ComplianceItemRead, ComplianceStatus } from '@/types/api';
-import { formatNumber } from '@/utils/numbers';
 
 import { StatusCounts } from './status-counts';
 
@@ -38,9 +37,7 @@ export function ComplianceScreen() {
   const { data: summary, refetch: refetchSummary } = useComplianceSummary();
   const items = itemsQuery.data ?? [];
   const totalCount = summary ? summary.expiredCount + summary.dueSoonCount + summary.validCount : 0;
-  const subtitle =
-    summary &&
-    t('compliance.documentCount', { count: totalCount, formattedCount: formatNumber(totalCount) });
+  const subtitle = summary && t('compliance.documentCount', { count: totalCount });
   const addAction = {
     label: t('compliance.add.title'),
     disabled: isOffline,

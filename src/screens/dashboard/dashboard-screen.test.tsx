@@ -5,6 +5,7 @@ import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/d
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { emitSocketMessage } from '@test/fake-web-socket';
+import { pressButton } from '@test/interactions';
 import { mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -84,7 +85,7 @@ it('opens the snapshot from a vehicle card', async () => {
 it('opens the map from the search button', async () => {
   const { navigation } = await renderScreen('Dashboard');
 
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Search vehicles' }));
+  await pressButton('Search vehicles');
 
   expect(navigation.getCurrentRoute()?.name).toBe('LiveMap');
 });

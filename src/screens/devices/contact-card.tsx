@@ -5,11 +5,12 @@ import { CardGroup, IconTile, ListRow } from '@/components/ui';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import type { DeviceRead } from '@/types/api';
+import { formatRelativeTime } from '@/utils/duration';
 import { joinDetails } from '@/utils/text';
 
 export function ContactCard({ device }: { device: DeviceRead }) {
   const { t } = useTranslation();
-  const { formatRecentTime, formatRelativeTime } = useFormatters();
+  const { formatRecentTime } = useFormatters();
   const now = useNow();
   const { lastSeenAt } = device;
 

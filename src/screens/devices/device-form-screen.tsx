@@ -4,8 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormPlaceholder } from '@/components/assets/form-placeholder';
-import { MAX_NAME_LENGTH, useAssetForm } from '@/components/assets/use-asset-form';
+import { useAssetForm } from '@/components/assets/use-asset-form';
 import { FormScreen, FormTextField } from '@/components/ui';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useCreateDevice, useDevice, useUpdateDevice } from '@/hooks/use-devices';
 import type { DeviceRead } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';

@@ -11,7 +11,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 function renderProfile(overrides: Partial<DeviceRead> = {}, role: Role = 'manager') {
   Object.assign(mockDevices.value[0], overrides);
-  return renderScreen('DeviceProfile', { role, params: { deviceId: 'device-1' } });
+  return renderScreen('DeviceProfile', { role, canGoBack: true, params: { deviceId: 'device-1' } });
 }
 
 describe('profile', () => {

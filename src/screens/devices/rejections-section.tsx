@@ -8,6 +8,7 @@ import { useClearDeviceRejections } from '@/hooks/use-devices';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { DeviceRead, RejectionReason } from '@/types/api';
+import { formatNumber } from '@/utils/numbers';
 
 import { CardNote } from './card-note';
 
@@ -24,7 +25,7 @@ const REJECTION_REASONS: RejectionReason[] = [
 
 export function RejectionsSection({ device }: { device: DeviceRead }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatNumber } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const canEdit = usePermission('edit_assets');
   const isOffline = useIsOffline();
   const { mutate, isPending } = useClearDeviceRejections();

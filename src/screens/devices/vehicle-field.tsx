@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EngineLockWarning } from '@/components/assets/engine-lock-warning';
-import { Banner, SelectField } from '@/components/ui';
-import { VehiclePickerSheet } from '@/components/vehicles/vehicle-picker-sheet';
+import { Banner } from '@/components/ui';
+import { VehicleSelectField } from '@/components/vehicles/vehicle-select-field';
 import { useVehicle } from '@/hooks/use-vehicles';
 
 import type { DeviceValues } from './device-schema';
@@ -13,16 +12,14 @@ export function VehicleField({ control }: { control: Control<DeviceValues> }) {
   const { t } = useTranslation();
   const { value: vehicleId, onChange } = useController({ control, name: 'vehicleId' }).field;
   const { data: vehicle } = useVehicle(vehicleId ?? undefined);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <>
-      <SelectField
-        label={t('devices.vehicle')}
-        icon="car-outline"
-        valueLabel={vehicle?.name}
+      <VehicleSelectField
+        isOptional
+        vehicleId={vehicleId}
         placeholder={t('devices.noVehicle')}
-        onPress={() => setIsPickerOpen(true)}
+        onChange={onChange}
       />
       {vehicle?.device && (
         <Banner
@@ -31,13 +28,6 @@ export function VehicleField({ control }: { control: Control<DeviceValues> }) {
         />
       )}
       <EngineLockWarning vehicleId={vehicleId} />
-      <VehiclePickerSheet
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
-        vehicleId={vehicleId}
-        noneLabel={t('devices.noVehicle')}
-        onChange={(selectedVehicle) => onChange(selectedVehicle?.id ?? null)}
-      />
     </>
   );
 }

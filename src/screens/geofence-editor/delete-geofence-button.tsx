@@ -18,7 +18,7 @@ export function DeleteGeofenceButton({
 
   async function deleteGeofence() {
     await mutation.mutateAsync(id, { onSuccess: onDeleted });
-    showToast(t('geofenceEditor.delete.done', { name }), 'success');
+    showToast(t('geofenceEditor.delete.done', { name }));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -7,6 +7,7 @@ import { buildGeofence, mockGeofences } from '@dev/mock-api/data/geofences';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
 import { getMapProps } from '@test/fake-map-view';
+import { fillField, pressButton, pressByRole, pressSheetButton } from '@test/interactions';
 import { mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -18,18 +19,10 @@ const NORTH_EAST = { lat: 43.65, lon: -79.38 };
 const NORTH_WEST = { lat: 43.65, lon: -79.39 };
 
 async function renderEditor(geofenceId?: string, distanceUnit: 'km' | 'mi' = 'km') {
-  const options = { params: { geofenceId }, deviceSettings: { distanceUnit } };
+  const options = { canGoBack: true, params: { geofenceId }, deviceSettings: { distanceUnit } };
   const result = await renderScreen('GeofenceEditor', options);
   await screen.findByTestId('map-view');
   return result;
-}
-
-async function pressControl(role: string, name: string) {
-  await fireEventAsync.press(screen.getByRole(role, { name }));
-}
-
-async function fillField(label: string, text: string) {
-  await fireEventAsync.changeText(screen.getByLabelText(label), text);
 }
 
 async function tapMap(coordinate: Coordinate) {
@@ -37,7 +30,7 @@ async function tapMap(coordinate: Coordinate) {
 }
 
 async function drawPolygon(...vertices: Coordinate[]) {
-  await pressControl('tab', 'Polygon');
+  await pressByRole('tab', 'Polygon');
   for (const vertex of vertices) await tapMap(vertex);
 }
 
@@ -52,13 +45,9 @@ async function dragHandleEast(handleId: string, distance: number) {
 }
 
 async function saveGeofence() {
-  await pressControl('button', 'Save geofence');
+  await pressButton('Save geofence');
   await screen.findByText(/ saved$/);
 }
-
-beforeEach(() => {
-  jest.useFakeTimers();
-});
 
 describe('a new geofence', () => {
   it('starts over the fleet', async () => {
@@ -72,7 +61,7 @@ describe('a new geofence', () => {
     await renderEditor(undefined, 'mi');
 
     await tapMap(SOUTH_WEST);
-    await pressControl('radio', 'Speed');
+    await pressByRole('radio', 'Speed');
     await fillField('Name', ' School ');
     await fillField('Radius', '1000');
     await fillField('Speed limit', '12,5');
@@ -96,7 +85,7 @@ describe('a new geofence', () => {
     await fillField('Name', 'Yard');
     await drawPolygon(SOUTH_WEST, SOUTH_EAST, NORTH_EAST, NORTH_WEST);
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
     await saveGeofence();
 
     expect(requests[0].body).toMatchObject({ vertices: [SOUTH_WEST, SOUTH_EAST, NORTH_EAST] });
@@ -116,9 +105,9 @@ describe('a new geofence', () => {
 
   it('names every missing value', async () => {
     await renderEditor();
-    await pressControl('radio', 'Speed');
+    await pressByRole('radio', 'Speed');
 
-    await pressControl('button', 'Save geofence');
+    await pressButton('Save geofence');
 
     expect(screen.getByText('Tap the map to place the centre first.')).toBeOnTheScreen();
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
@@ -129,7 +118,7 @@ describe('a new geofence', () => {
     await renderEditor();
     await tapMap(SOUTH_WEST);
 
-    await pressControl('button', 'Close');
+    await pressButton('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -149,7 +138,7 @@ describe('a saved geofence', () => {
   it('keeps its events when its type changes', async () => {
     await renderEditor(CIRCLE_ID);
 
-    await pressControl('radio', 'Allowed');
+    await pressByRole('radio', 'Allowed');
 
     expect(screen.getByRole('checkbox', { name: 'Enters' })).toBeChecked();
   });
@@ -174,7 +163,7 @@ describe('a saved geofence', () => {
     await renderEditor(POLYGON_ID);
     await dragHandleEast('vertex-0', 30);
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(getMapProps().polygons[0].vertices.map(({ lon }) => lon)).toEqual([
       -79.3575, -79.344, -79.341, -79.3545,
@@ -192,16 +181,16 @@ describe('a saved geofence', () => {
     );
     await renderEditor(POLYGON_ID);
 
-    await pressControl('button', 'Save geofence');
+    await pressButton('Save geofence');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedText);
   });
 
   it('is deleted after confirmation', async () => {
     const { navigation } = await renderEditor(CIRCLE_ID);
-    await pressControl('button', 'Delete geofence');
+    await pressButton('Delete geofence');
 
-    await fireEventAsync.press(within(screen.getByTestId('sheet')).getByText('Delete geofence'));
+    await pressSheetButton('Delete geofence');
 
     await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('More'));
     expect(mockGeofences.value.map(({ id }) => id)).toEqual([POLYGON_ID]);

@@ -55,7 +55,7 @@ export function GeofenceEditor({ geofence }: { geofence?: GeofenceRead }) {
   async function saveGeofence(request: GeofenceCreate) {
     try {
       await saveMutation.mutateAsync(request, { onSuccess: closeEditor });
-      showToast(t('geofenceEditor.saved', { name: request.name }), 'success');
+      showToast(t('geofenceEditor.saved', { name: request.name }));
     } catch (error) {
       applyServerErrors(error, form);
     }

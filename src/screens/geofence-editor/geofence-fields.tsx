@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow, Field, FormTextField } from '@/components/ui';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
 import type { GeofenceEvent, GeofenceType } from '@/types/api';
 
 import { TypeSelector } from './type-selector';
 import { DEFAULT_EVENTS_BY_TYPE, type GeofenceFormProps } from './use-geofence-form';
 
-const MAX_NAME_LENGTH = 60;
 const BOUNDARY_EVENTS: GeofenceEvent[] = ['enter', 'exit'];
 
 /** Only a speed-limit geofence has the `speeding` event. */

@@ -4,7 +4,7 @@ import round from 'lodash/round';
 import { i18n } from '@/i18n';
 import type { DistanceUnit, GeofenceRead } from '@/types/api';
 import { formatNumber, parseDecimal } from '@/utils/numbers';
-import { KM_PER_UNIT, METRES_PER_SHORT_UNIT } from '@/utils/units';
+import { KM_PER_UNIT, METERS_PER_SHORT_UNIT } from '@/utils/units';
 
 const RADIUS_RANGE_M = { min: 50, max: 50_000 };
 const SPEED_LIMIT_RANGE_KMH = { min: 5, max: 200 };
@@ -60,7 +60,7 @@ export function createUnitInputs(
   return {
     radius: createUnitInput({
       unitLabel: i18n.t(`format.shortUnit.${distanceUnit}`),
-      metricPerUnit: METRES_PER_SHORT_UNIT[distanceUnit],
+      metricPerUnit: METERS_PER_SHORT_UNIT[distanceUnit],
       metricRange: RADIUS_RANGE_M,
       fractionDigitCount: 0,
       savedMetricValue: savedGeofence?.radiusM,

@@ -4,14 +4,11 @@ import range from 'lodash/range';
 import { buildGeofence, mockGeofences } from '@dev/mock-api/data/geofences';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
+import { fillField } from '@test/interactions';
 import { mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 const findSwitch = () => screen.findByRole('switch', { name: 'Rail Yard active' });
-
-beforeEach(() => {
-  jest.useFakeTimers();
-});
 
 it('shows the shape, the vehicles inside and the type', async () => {
   await renderScreen('Geofences');
@@ -37,7 +34,7 @@ it('searches a long list by name', async () => {
   );
   await renderScreen('Geofences');
 
-  await fireEventAsync.changeText(await screen.findByLabelText('Search geofences'), ' DEPOT 7');
+  await fillField('Search geofences', ' DEPOT 7');
 
   expect(screen.getByRole('switch')).toHaveAccessibleName('Depot 7 active');
 });

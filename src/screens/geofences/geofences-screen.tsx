@@ -17,6 +17,7 @@ import { useGeofences } from '@/hooks/use-geofences';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { GeofenceRead, GeofenceType } from '@/types/api';
+import { matchesSearch } from '@/utils/search';
 import { joinDetails } from '@/utils/text';
 
 import { GeofenceCard } from './geofence-card';
@@ -33,10 +34,9 @@ interface GeofenceFilter {
 const EMPTY_FILTER: GeofenceFilter = { search: '', type: null };
 
 function filterGeofences(geofences: GeofenceRead[], { search, type }: GeofenceFilter) {
-  const searchKey = search.trim().toLowerCase();
   return geofences.filter(
     (geofence) =>
-      (type === null || geofence.type === type) && geofence.name.toLowerCase().includes(searchKey),
+      (type === null || geofence.type === type) && matchesSearch(search, [geofence.name]),
   );
 }
 

@@ -1,16 +1,17 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { BackButton, Chip, ChipRow, SearchField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { VEHICLE_STATUS_TONES, VEHICLE_STATUSES } from '@/constants/vehicle-status';
-import { useFormatters } from '@/hooks/use-formatters';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useIsTabScreen } from '@/hooks/use-is-tab-screen';
 import { useTopInset } from '@/hooks/use-top-inset';
+import type { VehicleStatus } from '@/types/api';
 import type { TabParams } from '@/types/navigation';
+import { formatNumber } from '@/utils/numbers';
 
 import type { FleetFilter } from './use-fleet-filter';
 
@@ -27,18 +28,49 @@ interface FleetHeaderProps {
   onSearchSubmit: () => void;
 }
 
-export function FleetHeader({
-  filter,
+/** Renders with each position update, so its parts are memoized. Pass stable callbacks. */
+export function FleetHeader({ filter, ...searchProps }: FleetHeaderProps) {
+  const paddingTop = useTopInset() + spacing.xs;
+
+  function getCount(status: VehicleStatus | null): number | undefined {
+    if (!filter.isLoaded) return undefined;
+    return status ? (filter.statusCounts[status] ?? 0) : filter.totalCount;
+  }
+
+  return (
+    <View style={[styles.header, { paddingTop }]}>
+      <SearchRow {...searchProps} search={filter.search} onSearchChange={filter.setSearch} />
+      <ChipRow>
+        {[null, ...VEHICLE_STATUSES].map((status) => (
+          <StatusChip
+            key={status ?? 'all'}
+            status={status}
+            count={getCount(status)}
+            isSelected={filter.status === status}
+            onStatusChange={filter.setStatus}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+interface SearchRowProps extends Omit<FleetHeaderProps, 'filter'> {
+  search: string;
+  onSearchChange: (search: string) => void;
+}
+
+const SearchRow = memo(function SearchRow({
+  search,
   shouldFocusSearch,
+  onSearchChange,
   onSearchFocus,
   onSearchSubmit,
-}: FleetHeaderProps) {
+}: SearchRowProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const navigation = useNavigation<NavigationProp<TabParams, 'LiveMap'>>();
   const isNarrow = useIsNarrowScreen();
   const isTabScreen = useIsTabScreen();
-  const paddingTop = useTopInset() + spacing.xs;
   const searchRef = useRef<TextInput>(null);
 
   useEffect(() => {
@@ -48,49 +80,51 @@ export function FleetHeader({
     }
   }, [shouldFocusSearch, navigation]);
 
-  function formatChipLabel(label: string, count = 0): string {
-    return filter.isLoaded ? t('liveMap.filter', { label, total: formatNumber(count) }) : label;
-  }
-
   return (
-    <View style={[styles.header, { paddingTop }]}>
-      <View style={styles.searchRow}>
-        {!isTabScreen && <BackButton variant="floating" />}
-        <SearchField
-          ref={searchRef}
-          isFloating
-          value={filter.search}
-          placeholder={t(isNarrow || !isTabScreen ? 'liveMap.shortSearch' : 'liveMap.search')}
-          style={styles.search}
-          onChangeText={filter.setSearch}
-          onFocus={onSearchFocus}
-          onSubmitEditing={onSearchSubmit}
-        />
-      </View>
-      <ChipRow>
-        <Chip
-          isFloating
-          label={formatChipLabel(t('liveMap.all'), filter.totalCount)}
-          selected={filter.status === null}
-          onPress={() => filter.setStatus(null)}
-        />
-        {VEHICLE_STATUSES.map((status) => (
-          <Chip
-            key={status}
-            isFloating
-            label={formatChipLabel(
-              t(`labels.vehicleStatus.${status}`),
-              filter.statusCounts[status],
-            )}
-            dotTone={VEHICLE_STATUS_TONES[status]}
-            selected={filter.status === status}
-            onPress={() => filter.setStatus(filter.status === status ? null : status)}
-          />
-        ))}
-      </ChipRow>
+    <View style={styles.searchRow}>
+      {!isTabScreen && <BackButton variant="floating" />}
+      <SearchField
+        ref={searchRef}
+        isFloating
+        value={search}
+        placeholder={t(isNarrow || !isTabScreen ? 'liveMap.shortSearch' : 'liveMap.search')}
+        style={styles.search}
+        onChangeText={onSearchChange}
+        onFocus={onSearchFocus}
+        onSubmitEditing={onSearchSubmit}
+      />
     </View>
   );
+});
+
+interface StatusChipProps {
+  /** `null` stands for every status. */
+  status: VehicleStatus | null;
+  count: number | undefined;
+  isSelected: boolean;
+  onStatusChange: (status: VehicleStatus | null) => void;
 }
+
+const StatusChip = memo(function StatusChip({
+  status,
+  count,
+  isSelected,
+  onStatusChange,
+}: StatusChipProps) {
+  const { t } = useTranslation();
+  const label = status ? t(`labels.vehicleStatus.${status}`) : t('liveMap.all');
+  return (
+    <Chip
+      isFloating
+      label={
+        count === undefined ? label : t('liveMap.filter', { label, total: formatNumber(count) })
+      }
+      dotTone={status ? VEHICLE_STATUS_TONES[status] : undefined}
+      selected={isSelected}
+      onPress={() => onStatusChange(isSelected ? null : status)}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import type { LatestPosition } from '@/types/api';
@@ -6,9 +6,11 @@ import type { MapViewProps } from '@/types/map';
 import { buildGeofence, mockGeofences } from '@dev/mock-api/data/geofences';
 import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/data/vehicles';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { advanceTime } from '@test/clock';
 import { setAppState, setNetworkConnected } from '@test/device-events';
 import { getMapMarker, getMapProps } from '@test/fake-map-view';
 import { emitSocketMessage } from '@test/fake-web-socket';
+import { fillField, pressButton } from '@test/interactions';
 import { mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -25,26 +27,14 @@ function setFleet(...positions: Partial<LatestPosition>[]) {
   });
 }
 
-async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function emitPosition(overrides: Partial<LatestPosition>) {
   await emitSocketMessage({ type: 'positions', positions: [buildLatestPosition(overrides)] });
   await advanceTime(1000);
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function getMarkerLabels() {
   return getMapProps().markers.map(({ label }) => label);
 }
-
-beforeEach(() => {
-  jest.useFakeTimers();
-});
 
 describe('markers', () => {
   it('colors a marker by status and rotates it by heading', async () => {
@@ -65,7 +55,7 @@ describe('markers', () => {
     setFleet({ name: 'North', lat: 43.6505 }, { name: 'South', lat: 43.65 });
     await renderLiveMap();
 
-    pressButton('Group of 2 vehicles');
+    await pressButton('Group of 2 vehicles');
 
     expect(getMarkerLabels()).toEqual(['North', 'South']);
   });
@@ -74,8 +64,8 @@ describe('markers', () => {
     setFleet({}, {}, { lat: 43.7 });
     await renderLiveMap();
 
-    pressButton('Group of 2 vehicles');
-    pressButton('Group of 2 vehicles');
+    await pressButton('Group of 2 vehicles');
+    await pressButton('Group of 2 vehicles');
 
     expect(screen.getByText('2 vehicles here')).toBeOnTheScreen();
   });
@@ -174,7 +164,7 @@ describe('filters', () => {
   it('filters markers and the list by status', async () => {
     await renderLiveMap();
 
-    pressButton('Idle 1');
+    await pressButton('Idle 1');
 
     expect(getMarkerLabels()).toEqual(['Truck 12']);
     expect(screen.queryByText('Van 07')).toBeNull();
@@ -183,7 +173,7 @@ describe('filters', () => {
   it.each([' truck ', 'ax-41207', 'Kováč'])('finds a vehicle by "%s"', async (search) => {
     await renderLiveMap();
 
-    fireEvent.changeText(screen.getByLabelText('Search name, plate or operator'), search);
+    await fillField('Search name, plate or operator', search);
     await advanceTime(250);
 
     expect(getMarkerLabels()).toEqual(['Truck 12']);
@@ -191,18 +181,18 @@ describe('filters', () => {
 
   it('clears filters that match nothing', async () => {
     await renderLiveMap();
-    pressButton('Parked 0');
+    await pressButton('Parked 0');
 
-    pressButton('Clear filters');
+    await pressButton('Clear filters');
 
     expect(screen.getByText('2 vehicles')).toBeOnTheScreen();
   });
 
   it('fits the camera to the matching vehicles', async () => {
     await renderLiveMap();
-    pressButton('Idle 1');
+    await pressButton('Idle 1');
 
-    pressButton('Show all vehicles');
+    await pressButton('Show all vehicles');
 
     expect(getMapProps().camera.center.lon).toBeCloseTo(-79.3531, 2);
   });
@@ -222,7 +212,7 @@ describe('geofence layer', () => {
   it('hides the geofences', async () => {
     await renderLiveMap();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Hide geofences' }));
+    await pressButton('Hide geofences');
 
     expect(getMapProps()).toMatchObject({ circles: [], polygons: [] });
   });
@@ -255,7 +245,7 @@ describe('states', () => {
     await screen.findByText("Couldn't load this");
     mockServer.resetHandlers();
 
-    pressButton('Retry');
+    await pressButton('Retry');
 
     await waitFor(() => expect(getMarkerLabels()).toEqual(['Truck 12', 'Van 07']));
   });

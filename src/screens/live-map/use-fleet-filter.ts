@@ -1,9 +1,9 @@
 import countBy from 'lodash/countBy';
-import deburr from 'lodash/deburr';
 import { useMemo, useState } from 'react';
 
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { LatestPosition, VehicleStatus } from '@/types/api';
+import { normalizeSearchText } from '@/utils/search';
 
 export type FleetFilter = ReturnType<typeof useFleetFilter>;
 
@@ -15,7 +15,7 @@ export function useFleetFilter(positions: LatestPosition[] | undefined) {
   const [status, setStatus] = useState<VehicleStatus | null>(null);
   // The members of a cluster that zooming cannot separate.
   const [vehicleIds, setVehicleIds] = useState<ReadonlySet<string> | null>(null);
-  const searchTerm = normalizeText(useDebouncedValue(search));
+  const searchTerm = normalizeSearchText(useDebouncedValue(search));
 
   const result = useMemo(() => {
     const searchMatches = (positions ?? []).filter(
@@ -50,16 +50,11 @@ export function useFleetFilter(positions: LatestPosition[] | undefined) {
   };
 }
 
-/** Ignores case, accents, spaces and dashes: "bktr-482" matches "BKTR 482". */
-function normalizeText(text: string): string {
-  return deburr(text).toLowerCase().replace(/[\s-]/g, '');
-}
-
 function getSearchText(position: LatestPosition): string {
   let searchText = searchTextCache.get(position);
   if (searchText === undefined) {
     const fields = [position.name, position.plate, position.operatorName ?? ''];
-    searchText = fields.map(normalizeText).join('\n');
+    searchText = fields.map(normalizeSearchText).join('\n');
     searchTextCache.set(position, searchText);
   }
   return searchText;

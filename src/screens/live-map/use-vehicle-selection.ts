@@ -5,7 +5,7 @@ import { useLayoutEffect, useState } from 'react';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useIsTabScreen } from '@/hooks/use-is-tab-screen';
 import { useVehicleSnapshot } from '@/hooks/use-positions';
-import { ApiError } from '@/utils/api-error';
+import { hasErrorCode } from '@/utils/api-error';
 import type { LatestPosition } from '@/types/api';
 import type { TabParams } from '@/types/navigation';
 import { selectNewerPosition } from '@/utils/positions';
@@ -33,7 +33,7 @@ export function useVehicleSelection(
 
   useHardwareBack(vehicleId !== undefined, clearSelection);
 
-  const isNotFound = query.error instanceof ApiError && query.error.status === 404;
+  const isNotFound = hasErrorCode(query.error, 'not_found');
 
   function findPosition(): LatestPosition | undefined {
     if (!vehicleId || isNotFound) return undefined;

@@ -21,7 +21,6 @@ import {
 import { applyOpacity, spacing } from '@/constants/theme';
 import { usePermission } from '@/context/session';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { useFormatters } from '@/hooks/use-formatters';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useOpenScreen } from '@/hooks/use-open-screen';
@@ -97,7 +96,6 @@ export function VehicleListPanel({
 
 function ListTitle({ filter }: { filter: FleetFilter }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const socketStatus = useSocketStatus();
   const count = filter.positions.length;
   const titleKey = filter.vehicleIds ? 'liveMap.clusterCount' : 'liveMap.vehicleCount';
@@ -105,7 +103,7 @@ function ListTitle({ filter }: { filter: FleetFilter }) {
   return (
     <View style={styles.titleRow}>
       <Text role="heading" variant="section" style={styles.title}>
-        {t(titleKey, { count, total: formatNumber(count) })}
+        {t(titleKey, { count })}
       </Text>
       {filter.vehicleIds ? (
         <TextLink label={t('liveMap.showAll')} onPress={filter.clearFilters} />

@@ -7,6 +7,7 @@ import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { LatestPosition } from '@/types/api';
+import { formatLocation } from '@/utils/location';
 
 interface VehicleRowProps {
   position: LatestPosition;
@@ -14,7 +15,7 @@ interface VehicleRowProps {
 }
 
 export const VehicleRow = memo(function VehicleRow({ position, onSelect }: VehicleRowProps) {
-  const { formatLocation, getSpeedFigure } = useFormatters();
+  const { getSpeedFigure } = useFormatters();
   const speed = getSpeedFigure(position.speedKmh);
 
   return (

@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/ui';
 import { useComplianceSummary } from '@/hooks/use-compliance';
-import { formatNumber } from '@/utils/numbers';
 
 export function ExpiredDocumentsPill() {
   const { t } = useTranslation();
   const expiredCount = useComplianceSummary().data?.expiredCount;
   if (!expiredCount) return null;
-  const label = t('compliance.expiredCount', { formattedCount: formatNumber(expiredCount) });
+  const label = t('compliance.expiredCount', { count: expiredCount });
   return <Pill tone="red" label={label} />;
 }

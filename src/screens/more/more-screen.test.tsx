@@ -1,5 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressSheetButton } from '@test/interactions';
 import { renderScreen } from '@test/render-screen';
 
 it.each([
@@ -24,18 +25,18 @@ it.each([
 
 it('signs out after confirmation', async () => {
   await renderScreen('More');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
-  fireEvent.press(within(screen.getByTestId('sheet')).getByRole('button', { name: 'Sign out' }));
+  await pressSheetButton('Sign out');
 
   expect(await screen.findByText('Use your work account')).toBeVisible();
 });
 
 it('stays signed in when the confirmation is cancelled', async () => {
   await renderScreen('More');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await pressButton('Cancel');
 
   expect(screen.queryByText('Sign out of Roadstead?')).toBeNull();
   expect(screen.getByText('Maya Okafor')).toBeVisible();

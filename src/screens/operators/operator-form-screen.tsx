@@ -7,8 +7,9 @@ import { z } from 'zod';
 
 import { ChoiceField } from '@/components/assets/choice-field';
 import { FormPlaceholder } from '@/components/assets/form-placeholder';
-import { MAX_NAME_LENGTH, useAssetForm } from '@/components/assets/use-asset-form';
+import { useAssetForm } from '@/components/assets/use-asset-form';
 import { FormScreen, FormTextField } from '@/components/ui';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { OPERATOR_ROLES } from '@/constants/operator-roles';
 import { useCreateOperator, useOperator, useUpdateOperator } from '@/hooks/use-operators';
 import { useVehicle } from '@/hooks/use-vehicles';

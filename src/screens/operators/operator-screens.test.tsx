@@ -80,7 +80,7 @@ describe('form', () => {
   });
 
   it('removes an emptied phone number', async () => {
-    await renderScreen('OperatorForm', { params: { operatorId: 'operator-1' } });
+    await renderScreen('OperatorForm', { canGoBack: true, params: { operatorId: 'operator-1' } });
 
     await fillField('Phone', ' ');
     await pressButton('Save changes');

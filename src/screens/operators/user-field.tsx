@@ -71,7 +71,7 @@ export function UserField({ operator, userId, error, onChange }: UserFieldProps)
         options={options}
         value={userId}
         onChange={selectUser}
-        search={{ placeholder: t('operators.form.userSearch'), remote: { ...searchInput, query } }}
+        search={{ placeholder: t('operators.form.userSearch'), ...searchInput, query }}
       />
     </>
   );

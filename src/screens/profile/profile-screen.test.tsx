@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { mockVehicles } from '@dev/mock-api/data/vehicles';
 import { pullToRefresh } from '@test/device-events';
+import { pressButton, pressSheetButton } from '@test/interactions';
 import { renderScreen } from '@test/render-screen';
 
 it("shows a manager's account without operator sections", async () => {
@@ -43,8 +44,8 @@ it('reloads the vehicles on pull-to-refresh', async () => {
 it('signs an operator out', async () => {
   await renderScreen('Profile', { role: 'operator' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
-  fireEvent.press(within(screen.getByTestId('sheet')).getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
+  await pressSheetButton('Sign out');
 
   expect(await screen.findByLabelText('Work e-mail')).toBeVisible();
 });

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { ProtectionNote } from '@/components/trips/protection-note';
 import { RouteOutline } from '@/components/trips/route-outline';
 import { formatTripTitle } from '@/components/trips/trip-text';
-import { Card, Icon, Text } from '@/components/ui';
+import { Card, Icon, RowDivider, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
@@ -33,7 +32,7 @@ export function ProtectedTripCard({ trip }: { trip: TripRead }) {
         </View>
         <Icon name="chevron-forward" size={18} color="iconMuted" />
       </View>
-      <Divider bold />
+      <RowDivider />
       {trip.protection && <ProtectionNote protection={trip.protection} />}
     </Card>
   );

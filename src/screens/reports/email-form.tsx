@@ -44,7 +44,9 @@ export function EmailForm({ isSending, onSend }: EmailFormProps) {
           onPress={({ value }) => setRecipientIds(xor(recipientIds, [value]))}
           search={{
             placeholder: t('reports.share.search'),
-            remote: { text, onChangeText: setText, query },
+            text,
+            onChangeText: setText,
+            query,
           }}
         />
       </View>

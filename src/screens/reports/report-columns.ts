@@ -1,8 +1,8 @@
-import { minutesInHour, secondsInMinute } from 'date-fns/constants';
-
 import { i18n } from '@/i18n';
 import type { ReportOrder } from '@/services/endpoints/reports';
 import type { ReportColumn, ReportRow, ReportType } from '@/types/api';
+import { formatDay } from '@/utils/days';
+import { formatHoursAndMinutes } from '@/utils/duration';
 import type { Formatters } from '@/utils/formatters';
 import { formatMeasurement, formatNumber } from '@/utils/numbers';
 
@@ -51,12 +51,6 @@ function formatDecimal(value: number): string {
   return ONE_DECIMAL_FORMAT.format(Math.round(value * 10) / 10);
 }
 
-function formatHoursAndMinutes(durationS: number): string {
-  const minutes = Math.floor(durationS / secondsInMinute);
-  const paddedMinutes = String(minutes % minutesInHour).padStart(2, '0');
-  return `${Math.floor(minutes / minutesInHour)}:${paddedMinutes}`;
-}
-
 function formatTimeOfDay(timestamp: string | null, { day }: ReportRow, formatters: Formatters) {
   if (!timestamp) return i18n.t('reports.table.noValue');
   // The part of a trip that runs until midnight ends on the following date.
@@ -74,7 +68,7 @@ export function formatCell(
     case 'vehicle':
       return { value: row.vehicleName };
     case 'day':
-      return { value: row.day ? formatters.formatDay(row.day, 'dayMonth') : '' };
+      return { value: row.day ? formatDay(row.day, 'dayMonth') : '' };
     case 'utilisation':
       return { value: `${formatDecimal(row.utilisationPercent ?? 0)}%` };
     case 'days_used':

@@ -9,6 +9,7 @@ import { spacing, type Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { i18n } from '@/i18n';
 import type { ReportColumn, ReportPeriod, ReportRead, ReportType } from '@/types/api';
+import { getDurationFigure } from '@/utils/duration';
 import type { Formatters } from '@/utils/formatters';
 import { formatMeasurement, formatNumber, type Measurement } from '@/utils/numbers';
 
@@ -28,7 +29,7 @@ function buildSegments(type: ReportType, period: ReportPeriod, formatters: Forma
   }
   const measureDuration = (durationS: number) => ({
     value: durationS / secondsInHour,
-    figure: formatters.getDurationFigure(durationS),
+    figure: getDurationFigure(durationS),
   });
   return [
     { column: 'driving', tone: 'green', ...measureDuration(period.drivingS) },
@@ -56,7 +57,7 @@ function buildFigures({ type, totals }: ReportRead, formatters: Formatters) {
     },
     {
       label: i18n.t('reports.engineOn'),
-      ...formatters.getDurationFigure(totals.drivingS + totals.idleS),
+      ...getDurationFigure(totals.drivingS + totals.idleS),
     },
     distance,
   ];

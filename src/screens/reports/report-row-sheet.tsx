@@ -12,7 +12,7 @@ import { PlateBadge } from '@/components/vehicles/plate-badge';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { ReportRow, ReportType } from '@/types/api';
-import type { DayRange } from '@/utils/days';
+import { formatDay, type DayRange } from '@/utils/days';
 
 import { COLUMNS_BY_TYPE, formatCellWithUnit } from './report-columns';
 
@@ -42,7 +42,7 @@ export function ReportRowSheet({ row, type, range, ...sheetProps }: ReportRowShe
       <DividedRows>
         <ListRow
           title={row.vehicleName}
-          subtitle={row.day ? formatters.formatDay(row.day) : formatters.formatDayRange(range)}
+          subtitle={row.day ? formatDay(row.day) : formatters.formatDayRange(range)}
           right={<PlateBadge plate={row.plate} />}
         />
         {columns.map((column) => (

@@ -4,11 +4,9 @@ import type { ReportRead } from '@/types/api';
 import { buildReport, buildReportRow, REPORT_RECIPIENTS } from '@dev/mock-api/data/reports';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
-import { pressButton } from '@test/interactions';
+import { pressButton, pressByRole } from '@test/interactions';
 import { mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
-
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T19:00:00Z') }));
 
 function mockReport(overrides: Partial<ReportRead>) {
   mockServer.use(
@@ -21,7 +19,7 @@ function mockReport(overrides: Partial<ReportRead>) {
 async function emailReport() {
   await pressButton('Share');
   await pressButton('E-mail to teammates');
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Ines Duarte/ }));
+  await pressByRole('checkbox', /Ines Duarte/);
   await pressButton('Send to 1 person');
 }
 
@@ -67,7 +65,7 @@ it('reveals a hidden column when sorting by it', async () => {
   await renderScreen('Reports');
 
   await pressButton('Sort by');
-  fireEvent.press(screen.getByRole('radio', { name: 'Idle' }));
+  await pressByRole('radio', 'Idle');
 
   expect(await screen.findByText('1:05')).toBeOnTheScreen();
 });
@@ -92,7 +90,7 @@ it('appends the next page without repeating a row', async () => {
 
 it("shows an activity row's first start and last stop in local time", async () => {
   await renderScreen('Reports');
-  fireEvent.press(screen.getByRole('tab', { name: 'Activity' }));
+  await pressByRole('tab', 'Activity');
 
   await pressButton(/Van 07/);
 

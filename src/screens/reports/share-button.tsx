@@ -26,7 +26,7 @@ export function ShareButton({ report, order }: { report: ReportRead; order: Repo
       const { refusedRecipients } = await emailMutation.mutateAsync(recipientIds);
       closeSheet();
       if (refusedRecipients.length === 0) {
-        showToast(t('reports.share.sent', { count: recipientIds.length }), 'success');
+        showToast(t('reports.share.sent', { count: recipientIds.length }));
       } else {
         const names = refusedRecipients.map(({ name }) => name).join(', ');
         showToast(t('reports.share.refused', { names }), 'error');

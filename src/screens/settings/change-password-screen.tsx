@@ -56,7 +56,9 @@ export function ChangePasswordScreen() {
       applyServerErrors(error, form);
       return;
     }
-    showToast(t('changePassword.saved'), 'success');
+    showToast(t('changePassword.saved'));
+    // The user may have left during a slow request.
+    if (!navigation.isFocused()) return;
     allowLeaving();
     navigation.goBack();
   });

@@ -1,12 +1,21 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'msw';
 
 import { storedDeviceSettings } from '@/context/device-settings';
 import accounts from '@dev/accounts.json';
 import { buildCurrentUser } from '@dev/mock-api/data/sessions';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
+import { fillField, pressButton, pressByRole } from '@test/interactions';
 import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
+
+async function submitPasswords(current: string, newPassword: string, confirmation = newPassword) {
+  await fillField('Current password', current);
+  await fillField('New password', newPassword);
+  await fillField('Repeat new password', confirmation);
+  await pressButton('Save password');
+}
 
 describe('Settings', () => {
   it("selects the workspace's unit by default", async () => {
@@ -20,7 +29,7 @@ describe('Settings', () => {
   it('stores the selected unit', async () => {
     await renderScreen('Settings');
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Miles' }));
+    await pressByRole('tab', 'Miles');
 
     await screen.findByRole('tab', { name: 'Miles', selected: true });
     expect(await storedDeviceSettings.load()).toMatchObject({ distanceUnit: 'mi' });
@@ -29,7 +38,7 @@ describe('Settings', () => {
   it('applies the dark appearance', async () => {
     await renderScreen('Settings');
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Dark' }));
+    await pressByRole('tab', 'Dark');
 
     expect(await screen.findByText('Appearance')).toHaveStyle({ color: '#EEF3F1' });
   });
@@ -63,19 +72,12 @@ describe('Settings', () => {
 });
 
 describe('Change password', () => {
-  function submitPasswords(current: string, newPassword: string, confirmation = newPassword) {
-    fireEvent.changeText(screen.getByLabelText('Current password'), current);
-    fireEvent.changeText(screen.getByLabelText('New password'), newPassword);
-    fireEvent.changeText(screen.getByLabelText('Repeat new password'), confirmation);
-    fireEvent.press(screen.getByRole('button', { name: 'Save password' }));
-  }
-
-  beforeEach(() => renderScreen('ChangePassword'));
+  beforeEach(() => renderScreen('ChangePassword', { canGoBack: true }));
 
   it('sends the passwords as typed and closes the form', async () => {
     const requests = recordRequests('post', '/auth/password');
 
-    submitPasswords(accounts.password, ' battery staple ');
+    await submitPasswords(accounts.password, ' battery staple ');
 
     await waitFor(() => expect(screen.queryByLabelText('New password')).not.toBeOnTheScreen());
     expect(requests[0].body).toEqual({
@@ -91,7 +93,7 @@ describe('Change password', () => {
     ['correct horse', 'battery staple', 'battery', "The passwords don't match."],
     ['correct horse', 'correct horse', 'correct horse', /differs from the current one/],
   ])('rejects %j, %j, %j', async (current, newPassword, confirmation, expectedMessage) => {
-    submitPasswords(current, newPassword, confirmation);
+    await submitPasswords(current, newPassword, confirmation);
 
     expect(await screen.findByText(expectedMessage)).toBeVisible();
   });
@@ -103,8 +105,21 @@ describe('Change password', () => {
       ),
     );
 
-    submitPasswords(accounts.password, 'battery staple');
+    await submitPasswords(accounts.password, 'battery staple');
 
     expect(await screen.findByText(/Wait 15 minutes/)).toBeVisible();
   });
+});
+
+it('stays on Settings when a password change finishes after the user has left the form', async () => {
+  mockServer.use(http.post('/auth/password', () => delay(5000)));
+  const { navigation } = await renderScreen('Settings', { canGoBack: true });
+  await pressButton('Change password');
+  await submitPasswords(accounts.password, 'battery staple');
+
+  await pressButton('Back');
+  await pressButton('Discard changes');
+  await screen.findByText('Password changed');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Settings');
 });

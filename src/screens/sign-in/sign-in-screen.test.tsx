@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 import { createHash } from 'node:crypto';
 
@@ -6,6 +6,7 @@ import type { SsoLoginRequest } from '@/types/api';
 import accounts from '@dev/accounts.json';
 import { buildCurrentUser, createMockSession } from '@dev/mock-api/data/sessions';
 import { http } from '@dev/mock-api/http';
+import { fillField, pressButton } from '@test/interactions';
 import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -30,22 +31,22 @@ jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
 }));
 
-function submitCredentials(email: string, password: string) {
-  fireEvent.changeText(screen.getByLabelText('Work e-mail'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+async function submitCredentials(email: string, password: string) {
+  await fillField('Work e-mail', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
 }
 
 beforeEach(() => renderScreen('SignIn'));
 
 it('opens the dashboard for valid credentials with outer spaces', async () => {
-  submitCredentials(' maya@lakeshore.example ', accounts.password);
+  await submitCredentials(' maya@lakeshore.example ', accounts.password);
 
   expect(await screen.findByText('Active vehicles')).toBeVisible();
 });
 
 it('shows the access message for an unknown account', async () => {
-  submitCredentials('nobody@lakeshore.example', 'password');
+  await submitCredentials('nobody@lakeshore.example', 'password');
 
   expect(await screen.findByText(/Ask your fleet admin for access/)).toBeVisible();
 });
@@ -59,7 +60,7 @@ it.each([
   ['maya', 'password', 'Enter an address like name@company.com.'],
   ['maya@lakeshore.example', '', 'Enter your password.'],
 ])('rejects e-mail %j with password %j', async (email, password, expectedMessage) => {
-  submitCredentials(email, password);
+  await submitCredentials(email, password);
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
@@ -67,14 +68,14 @@ it.each([
 it('keeps the input when the server is unreachable', async () => {
   disconnectApi();
 
-  submitCredentials('maya@lakeshore.example', 'password');
+  await submitCredentials('maya@lakeshore.example', 'password');
 
   await screen.findByText(/Can't reach the server/);
   expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue('maya@lakeshore.example');
 });
 
-it('reveals the password on request', () => {
-  fireEvent.press(screen.getByRole('button', { name: 'Show characters' }));
+it('reveals the password on request', async () => {
+  await pressButton('Show characters');
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
@@ -82,9 +83,9 @@ it('reveals the password on request', () => {
 describe('single sign-on', () => {
   const openAuthSession = jest.mocked(openAuthSessionAsync);
 
-  function startSso(email = 'maya@lakeshore.example') {
-    fireEvent.changeText(screen.getByLabelText('Work e-mail'), email);
-    fireEvent.press(screen.getByRole('button', { name: 'Use single sign-on' }));
+  async function startSso(email = 'maya@lakeshore.example') {
+    await fillField('Work e-mail', email);
+    await pressButton('Use single sign-on');
   }
 
   /** The provider redirects with the request's state and `params`. */
@@ -119,7 +120,7 @@ describe('single sign-on', () => {
   it('signs in with the code and the verifier of the PKCE challenge', async () => {
     const requests = recordRequests('post', '/auth/sso/login');
 
-    startSso();
+    await startSso();
 
     await screen.findByText('Active vehicles');
     const { code, codeVerifier } = requests[0].body as SsoLoginRequest;
@@ -135,7 +136,7 @@ describe('single sign-on', () => {
   });
 
   it('requires only the e-mail', async () => {
-    startSso('');
+    await startSso('');
 
     expect(await screen.findByText('Enter your work e-mail.')).toBeVisible();
     expect(screen.queryByText('Enter your password.')).toBeNull();
@@ -144,7 +145,7 @@ describe('single sign-on', () => {
   it('explains that the e-mail has no provider', async () => {
     mockServer.resetHandlers();
 
-    startSso();
+    await startSso();
 
     expect(await screen.findByText(/Single sign-on isn't set up/)).toBeVisible();
   });
@@ -154,7 +155,7 @@ describe('single sign-on', () => {
     async (params) => {
       mockRedirect(params);
 
-      startSso();
+      await startSso();
 
       expect(await screen.findByText(/sign-in wasn't completed/)).toBeVisible();
     },
@@ -163,7 +164,7 @@ describe('single sign-on', () => {
   it('returns to the form without an error when the browser is closed', async () => {
     openAuthSession.mockResolvedValue({ type: WebBrowserResultType.CANCEL });
 
-    startSso();
+    await startSso();
 
     await waitFor(() => expect(openAuthSession).toHaveBeenCalled());
     await screen.findByRole('button', { name: 'Sign in', disabled: false });

@@ -3,14 +3,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import sortBy from 'lodash/sortBy';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertRow } from '@/components/alerts/alert-row';
 import { HANDLE_HEIGHT } from '@/components/map/map-detail-panel';
-import { MapPanel, QueryState } from '@/components/ui';
+import { MapPanel, QueryState, RowDivider } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useTopInset } from '@/hooks/use-top-inset';
 import type { AlertRead, TripDetail } from '@/types/api';
 
@@ -28,10 +28,6 @@ type Row = Segment | AlertRead;
 
 function isAlert(row: Row): row is AlertRead {
   return 'severity' in row;
-}
-
-function RowDivider() {
-  return <Divider bold />;
 }
 
 interface PlaybackPanelProps {
@@ -56,7 +52,7 @@ export function PlaybackPanel({
   const topInset = useTopInset();
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(query.refetch);
   const rows = useMemo(
     () =>
       sortBy<Row>([...segments, ...trip.alerts], (row) =>
@@ -75,11 +71,6 @@ export function PlaybackPanel({
   function seekToSegment(segment: Segment): void {
     playback.seekTo(segment.startOffsetS);
     collapsePanel();
-  }
-
-  function refreshTrip(): void {
-    setIsRefreshing(true);
-    void query.refetch().finally(() => setIsRefreshing(false));
   }
 
   function handleHeaderLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -130,8 +121,7 @@ export function PlaybackPanel({
             />
           </View>
         }
-        refreshing={isRefreshing}
-        onRefresh={refreshTrip}
+        {...refreshProps}
         // No row is visible at first, so small batches keep the first frames short.
         initialNumToRender={3}
         maxToRenderPerBatch={4}

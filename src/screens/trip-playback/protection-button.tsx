@@ -35,7 +35,7 @@ export function ProtectionButton({ trip }: { trip: TripRead }) {
       onSuccess() {
         setPendingAction(undefined);
         form.reset();
-        showToast(t(`protectedTrips.${action}.done`), 'success');
+        showToast(t(`protectedTrips.${action}.done`));
       },
     });
   }

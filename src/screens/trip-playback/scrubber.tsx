@@ -1,9 +1,9 @@
 import throttle from 'lodash/throttle';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { buildAdjustableProps, Text } from '@/components/ui';
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { TripDetail } from '@/types/api';
@@ -15,7 +15,6 @@ import type { Playback } from './use-playback';
 
 const LABEL_INTERVAL_MS = 100;
 const ACCESSIBILITY_STEP_COUNT = 20;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const LABEL_PROPS = {
   variant: 'secondary',
   tabular: true,
@@ -53,19 +52,15 @@ export function Scrubber({ trip, playback, children }: ScrubberProps) {
     formatDistance(interpolatePath(trip.path, offsetS).distanceKm),
   );
 
-  function stepOffset({ nativeEvent }: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+  function stepOffset(direction: number): void {
     seekTo(offset.get() + (direction * durationS) / ACCESSIBILITY_STEP_COUNT);
   }
 
   return (
     <View
-      accessible
-      accessibilityRole="adjustable"
+      {...buildAdjustableProps(stepOffset)}
       aria-label={t('playback.scrubber')}
       aria-valuetext={positionLabel}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={stepOffset}
     >
       {children}
       <View style={styles.labels}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow, Pill } from '@/components/ui';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { TripRead } from '@/types/api';
+import { formatDuration } from '@/utils/duration';
 import type { Observable } from '@/utils/observable';
 import { joinDetails } from '@/utils/text';
 
@@ -19,7 +20,7 @@ interface SegmentRowProps {
 
 export function SegmentRow({ trip, segment, offset, onPress }: SegmentRowProps) {
   const { t } = useTranslation();
-  const { formatDistance, formatDuration, formatSpeed, formatTime } = useFormatters();
+  const { formatDistance, formatSpeed, formatTime } = useFormatters();
   const { startOffsetS, endOffsetS, tone } = segment;
   const speed = formatSpeed(segment.averageSpeedKmh);
   const isCurrent = useSyncExternalStore(

@@ -10,10 +10,11 @@ import {
   mockTrips,
 } from '@dev/mock-api/data/trips';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { advanceTime } from '@test/clock';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { getMapMarker, getMapProps } from '@test/fake-map-view';
 import { emitSocketMessage } from '@test/fake-web-socket';
-import { fillField, pressButton, pressSheetButton } from '@test/interactions';
+import { fillField, pressButton, pressByRole, pressSheetButton } from '@test/interactions';
 import { mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -27,16 +28,11 @@ async function renderPlayer(role: Role = 'manager', at?: string) {
   return result;
 }
 
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 function getScrubber() {
   return screen.getByRole('adjustable', { name: 'Playback position' });
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T19:22:00Z') });
   mockTrips.value = [buildTrip({ start: START })];
 });
 
@@ -52,6 +48,17 @@ describe('the map', () => {
       'Stop',
       'Van 07',
     ]);
+  });
+
+  it.each([
+    ['Start', /12:00:00/],
+    ['Stop', /12:14:00/],
+  ])('seeks to the pressed %s marker', async (markerLabel, expectedTime) => {
+    await renderPlayer('manager', '2027-01-08T17:05:00Z');
+
+    await pressButton(markerLabel);
+
+    expect(getScrubber()).toHaveAccessibilityValue({ text: expectedTime });
   });
 
   it('colors the path by speed', async () => {
@@ -81,7 +88,7 @@ describe('playing', () => {
   ])('advances at %s', async (rate, expectedTime) => {
     await renderPlayer();
 
-    await fireEventAsync.press(screen.getByRole('tab', { name: rate }));
+    await pressByRole('tab', rate);
     await pressButton('Play');
     await advanceTime(1030);
     await pressButton('Pause');

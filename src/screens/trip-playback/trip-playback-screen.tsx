@@ -4,7 +4,7 @@ import { EmptyState, QueryState, Screen, ScrollContent } from '@/components/ui';
 import { usePermission } from '@/context/session';
 import { useTrip } from '@/hooks/use-trips';
 import type { ScreenProps } from '@/types/navigation';
-import { ApiError } from '@/utils/api-error';
+import { hasErrorCode } from '@/utils/api-error';
 
 import { LockedTrip } from './locked-trip';
 import { TripPlayer, TripPlayerSkeleton } from './trip-player';
@@ -16,7 +16,7 @@ export function TripPlaybackScreen({ route }: ScreenProps<'TripPlayback'>) {
   const query = useTrip(tripId);
   const trip = query.data;
   // Data from before a 404 is no longer the user's to see.
-  const isNotFound = query.error instanceof ApiError && query.error.code === 'not_found';
+  const isNotFound = hasErrorCode(query.error, 'not_found');
 
   if (query.isPending) return <TripPlayerSkeleton />;
   if (trip && !trip.locked && !isNotFound) {

@@ -7,6 +7,7 @@ import { FigureRow, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { TripRead } from '@/types/api';
+import { getDurationFigure } from '@/utils/duration';
 
 export function TripSummary({ trip }: { trip: TripRead }) {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export function TripSummary({ trip }: { trip: TripRead }) {
       <FigureRow
         figures={[
           { ...formatters.getDistanceFigure(trip.distanceKm), label: t('trips.figures.distance') },
-          { ...formatters.getDurationFigure(trip.durationS), label: t('trips.figures.duration') },
+          { ...getDurationFigure(trip.durationS), label: t('trips.figures.duration') },
           { ...formatters.getSpeedFigure(trip.maxSpeedKmh), label: t('trips.figures.topSpeed') },
         ]}
       />

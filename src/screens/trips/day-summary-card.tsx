@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import { Card, FigureRow, QueryState, Skeleton } from '@/components/ui';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { TripRead, TripTotals } from '@/types/api';
+import { getDurationFigure } from '@/utils/duration';
+import { formatNumber } from '@/utils/numbers';
 
 import { DayTimeline } from './day-timeline';
 import type { TripSelection } from './use-trip-selection';
@@ -20,7 +22,7 @@ interface DaySummaryCardProps {
 
 export function DaySummaryCard({ query, trips, selection, isFleet }: DaySummaryCardProps) {
   const { t } = useTranslation();
-  const { formatNumber, getDistanceFigure, getDurationFigure } = useFormatters();
+  const { getDistanceFigure } = useFormatters();
   // A trip from an earlier day is listed, but counts on the day that it started.
   const hasContinuedTrip = trips.some(({ start }) => isBefore(start, selection.dayFilter.from));
   const countKey = hasContinuedTrip ? 'trips.totals.newTrips' : 'trips.totals.trips';

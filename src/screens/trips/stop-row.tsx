@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDistanceM } from '@/components/map/distance';
-import { splitAddress } from '@/components/trips/trip-text';
 import { Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { TripRead } from '@/types/api';
 import { formatDuration } from '@/utils/duration';
+import { splitAddress } from '@/utils/location';
 
 /** Beyond this the vehicle moved between the trips: in a reporting gap, or with another operator. */
 const MAX_PARKED_DISPLACEMENT_M = 500;

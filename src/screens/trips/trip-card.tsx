@@ -12,14 +12,15 @@ import { makeStyles } from '@/hooks/use-app-theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { TripRead } from '@/types/api';
-import type { Day } from '@/utils/days';
+import { formatDay, type Day } from '@/utils/days';
+import { formatLocation } from '@/utils/location';
 import { joinDetails } from '@/utils/text';
 
 /** Explains how much of a trip that crosses midnight counts in the totals of `day`. */
 function MidnightNote({ trip, day }: { trip: TripRead; day: Day }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDay, formatDistance, getDay } = useFormatters();
+  const { formatDistance, getDay } = useFormatters();
   const firstDay = getDay(trip.start);
   const lastDay = trip.days.at(-1)?.day ?? day;
   if (firstDay === lastDay) return null;
@@ -53,8 +54,8 @@ export const TripCard = memo(function TripCard({ trip, day, hasVehicleName }: Tr
   const styles = useStyles();
   const formatters = useFormatters();
   const openScreen = useOpenScreen();
-  const startLocation = formatters.formatLocation({ address: trip.startAddress, ...trip.startPos });
-  const endLocation = formatters.formatLocation({ address: trip.endAddress, ...trip.endPos });
+  const startLocation = formatLocation({ address: trip.startAddress, ...trip.startPos });
+  const endLocation = formatLocation({ address: trip.endAddress, ...trip.endPos });
 
   return (
     <Card style={styles.card} onPress={() => openScreen('TripPlayback', { tripId: trip.id })}>

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildProtectedTrip,
@@ -7,8 +7,9 @@ import {
   mockTrips,
 } from '@dev/mock-api/data/trips';
 import { mockVehicles } from '@dev/mock-api/data/vehicles';
+import { advanceTime } from '@test/clock';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton, pressByRole } from '@test/interactions';
 import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -34,7 +35,6 @@ async function applyTimeWindow(start: string, end: string) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T19:22:00Z') });
   mockTrips.value = [noonTrip, morningTrip];
 });
 
@@ -62,7 +62,7 @@ describe('a day', () => {
     await findTripCards();
 
     mockTrips.value.unshift(buildRunningTrip());
-    await act(() => jest.advanceTimersByTimeAsync(31_000));
+    await advanceTime(31_000);
 
     expect(await screen.findByRole('button', { name: /14:08 – now/ })).toHaveTextContent(
       /In progress/,
@@ -123,7 +123,7 @@ describe('filters', () => {
     const requests = recordRequests('get', '/trips');
 
     await renderVehicleTrips(date);
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(100);
 
     expect(requests[0].query).toMatchObject({ vehicleId: 'vehicle-1', from, to });
   });
@@ -154,7 +154,7 @@ describe('filters', () => {
     expect(await findTripCards()).toHaveLength(2);
 
     await pressButton('Vehicle: All vehicles');
-    await fireEventAsync.press(await screen.findByRole('radio', { name: /Truck 12/ }));
+    await pressByRole('radio', /Truck 12/);
 
     expect(await screen.findByRole('button', { name: 'Vehicle: Truck 12' })).toBeOnTheScreen();
     expect(await findTripCards()).toHaveLength(1);

@@ -44,7 +44,7 @@ export function TripsScreen({ route }: ScreenProps<'Trips'>) {
   const vehicle = vehicleId ? (vehicleQuery.data ?? dayTrips.at(0)?.vehicle) : undefined;
   const isFleetList = !vehicleId && !isOperator;
 
-  const refetch = () =>
+  const refetchDay = () =>
     Promise.all(
       [listQuery, dayQuery, totalsQuery].map((query) => query.refetch({ cancelRefetch: false })),
     );
@@ -107,7 +107,7 @@ export function TripsScreen({ route }: ScreenProps<'Trips'>) {
       <PagedList
         // Each day opens at the top of its list.
         key={day}
-        query={{ ...listQuery, refetch }}
+        query={{ ...listQuery, refetch: refetchDay }}
         data={trips}
         keyExtractor={({ id }) => id}
         renderItem={renderTrip}

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { mockUsers } from '@dev/mock-api/data/users';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
+import { pressButton } from '@test/interactions';
 import { disconnectApi } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -9,7 +10,7 @@ function listEmails() {
   return screen.queryAllByText(/@lakeshore/).map((element) => element.props.children);
 }
 
-function enterSearch(text: string) {
+async function enterSearch(text: string) {
   fireEvent.changeText(screen.getByPlaceholderText('Search name or e-mail'), text);
 }
 
@@ -19,15 +20,15 @@ beforeEach(async () => {
 });
 
 it('filters by role', async () => {
-  fireEvent.press(screen.getByRole('button', { name: 'Dispatcher' }));
+  await pressButton('Dispatcher');
 
   await waitFor(() => expect(listEmails()).toEqual(['noor@lakeshore.example']));
 });
 
 it('offers to clear a search without matches', async () => {
-  enterSearch('nobody');
+  await enterSearch('nobody');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+  await pressButton('Clear filters');
 
   expect(await screen.findByText('Maya Okafor')).toBeVisible();
 });
@@ -44,7 +45,7 @@ it('searches the cached list offline', async () => {
   disconnectApi();
   await setNetworkConnected(false);
 
-  enterSearch('RAMAN');
+  await enterSearch('RAMAN');
 
   await waitFor(() => expect(listEmails()).toEqual(['dev@lakeshore.example']));
   expect(screen.getByText(/Offline — data from/)).toBeVisible();

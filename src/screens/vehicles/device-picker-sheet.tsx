@@ -56,7 +56,7 @@ export function DevicePickerSheet({
       options={options}
       value={deviceId}
       onChange={selectOption}
-      search={{ placeholder: t('devices.search'), remote: { ...searchInput, query } }}
+      search={{ placeholder: t('devices.search'), ...searchInput, query }}
     />
   );
 }

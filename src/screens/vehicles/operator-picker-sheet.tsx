@@ -56,7 +56,7 @@ export function OperatorPickerSheet({
       options={options}
       value={operatorId}
       onChange={selectOption}
-      search={{ placeholder: t('operators.search'), remote: { ...searchInput, query } }}
+      search={{ placeholder: t('operators.search'), ...searchInput, query }}
     />
   );
 }

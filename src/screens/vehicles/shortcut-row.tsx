@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/context/session';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { VehicleRead } from '@/types/api';
 
@@ -22,8 +23,7 @@ export function ShortcutRow({ vehicle }: { vehicle: VehicleRead }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { permissions } = useCurrentUser();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const hasTwoColumns = useIsNarrowScreen(MIN_SINGLE_ROW_WIDTH);
   const shortcuts = SHORTCUTS.filter(
     ({ key, permission }) =>
       permissions.includes(permission) &&

@@ -5,12 +5,10 @@ import { Card, ListRow } from '@/components/ui';
 import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
 import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
 import { spacing } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
 import { useLiveVehicle } from '@/hooks/use-live-vehicle';
 import { useNow } from '@/hooks/use-now';
 import type { VehicleRead } from '@/types/api';
-import { formatVehicleLocation } from '@/utils/location';
-import { joinDetails } from '@/utils/text';
+import { formatFixDetails, formatVehicleLocation } from '@/utils/location';
 
 export const PHOTO_ASPECT_RATIO = 2.04;
 
@@ -42,17 +40,12 @@ export function StatusCard({ storedVehicle }: { storedVehicle: VehicleRead }) {
 
 function LocationRow({ vehicle }: { vehicle: VehicleRead }) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormatters();
   const now = useNow();
   const { position, device } = vehicle;
 
   function describePosition() {
-    if (!position)
-      return t(device ? 'vehicles.profile.noPositionHint' : 'vehicles.profile.noDeviceHint');
-    return joinDetails(
-      t('snapshot.updated', { time: formatRelativeTime(position.ts, now) }),
-      position.satellites !== null && t('snapshot.satellites', { count: position.satellites }),
-    );
+    if (position) return formatFixDetails(position, now);
+    return t(device ? 'vehicles.profile.noPositionHint' : 'vehicles.profile.noDeviceHint');
   }
 
   return (

@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormPlaceholder } from '@/components/assets/form-placeholder';
-import { MAX_NAME_LENGTH, useAssetForm } from '@/components/assets/use-asset-form';
+import { useAssetForm } from '@/components/assets/use-asset-form';
 import { FormScreen, FormTextField } from '@/components/ui';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import {
   useCreateVehicle,
   useSetVehiclePhoto,
@@ -18,7 +19,7 @@ import {
 import type { PickedPhoto } from '@/services/photo-picker';
 import type { VehicleRead } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { ApiError } from '@/utils/api-error';
+import { hasErrorCode } from '@/utils/api-error';
 import { getSpecificErrorMessage } from '@/utils/error-message';
 
 import { PhotoField } from './photo-field';
@@ -61,7 +62,7 @@ function VehicleForm({ vehicle }: { vehicle: VehicleRead | undefined }) {
   });
 
   function setPhotoError(error: unknown) {
-    const isTooLarge = error instanceof ApiError && error.code === 'body_too_large';
+    const isTooLarge = hasErrorCode(error, 'body_too_large');
     const reason = isTooLarge ? t('vehicles.form.photoTooLarge') : getSpecificErrorMessage(error);
     form.setError('root.server', { message: t('vehicles.form.photoNotSaved', { reason }) });
   }

@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { ArchiveButton } from '@/components/assets/archive-button';
 import { AssetProfile } from '@/components/assets/asset-profile';
 import { EngineLockWarning } from '@/components/assets/engine-lock-warning';
 import { VehicleDocumentsSection } from '@/components/compliance/vehicle-documents-section';
-import { Banner } from '@/components/ui';
+import { EngineLockedBanner } from '@/components/vehicles/engine-locked-banner';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import { useUpdateVehicle, useVehicle } from '@/hooks/use-vehicles';
 import type { ScreenProps } from '@/types/navigation';
@@ -14,7 +12,6 @@ import { ShortcutRow } from './shortcut-row';
 import { StatusCard } from './status-card';
 
 export function VehicleProfileScreen({ route }: ScreenProps<'VehicleProfile'>) {
-  const { t } = useTranslation();
   const { vehicleId } = route.params;
   const openScreen = useOpenScreen();
   const query = useVehicle(vehicleId);
@@ -31,9 +28,7 @@ export function VehicleProfileScreen({ route }: ScreenProps<'VehicleProfile'>) {
     >
       {(vehicle) => (
         <>
-          {vehicle.engineLocked && (
-            <Banner tone="red" icon="lock-closed" message={t('snapshot.engineLocked')} />
-          )}
+          {vehicle.engineLocked && <EngineLockedBanner />}
           <StatusCard storedVehicle={vehicle} />
           <ShortcutRow vehicle={vehicle} />
           {!vehicle.archived && <AssignmentSection vehicle={vehicle} />}

@@ -128,7 +128,10 @@ describe('profile', () => {
 
 describe('form', () => {
   async function renderFilledForm(pickPhoto = async () => PHOTO) {
-    const result = await renderScreen('VehicleForm', { services: { photoPicker: { pickPhoto } } });
+    const result = await renderScreen('VehicleForm', {
+      canGoBack: true,
+      services: { photoPicker: { pickPhoto } },
+    });
     await fillField('Name', 'Van 30');
     await fillField('Plate', 'CRJA 030');
     return result;
@@ -210,7 +213,7 @@ describe('form', () => {
 
   it('removes the stored photo', async () => {
     mockVehicles.value[0].photoUrl = '/vehicles/vehicle-1/photo?v=1';
-    await renderScreen('VehicleForm', { params: { vehicleId: 'vehicle-1' } });
+    await renderScreen('VehicleForm', { canGoBack: true, params: { vehicleId: 'vehicle-1' } });
 
     await pressButton('Remove photo');
     await pressButton('Save changes');

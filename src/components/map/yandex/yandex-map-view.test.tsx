@@ -1,3 +1,4 @@
+import { advanceTime } from '@test/clock';
 import { yamapModule } from '@test/mock-yandex-native';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
@@ -65,10 +66,6 @@ async function renderMap(
   return { ...props, updateMap };
 }
 
-async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function completeCaptures() {
   await advanceTime(0);
   for (const view of screen.queryAllByTestId('marker-capture', { includeHiddenElements: true })) {
@@ -82,7 +79,6 @@ function emitMapEvent(eventName: string, nativeEvent = {}) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
 });
 

@@ -4,20 +4,15 @@ import { Linking } from 'react-native';
 import type { AlertDetail } from '@/types/api';
 import { buildAlert, buildAlertDetail, mockAlerts } from '@dev/mock-api/data/alerts';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
-import { resetMockStores } from '@dev/mock-api/store';
 import { createFakeNotificationService } from '@dev/notifications/fake-notification-service';
 import { setNetworkConnected } from '@test/device-events';
 import { getMapMarker, getMapProps } from '@test/fake-map-view';
 import { emitSocketMessage } from '@test/fake-web-socket';
+import { pressButton } from '@test/interactions';
 import { disconnectApi, mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 type RenderOptions = Parameters<typeof renderScreen<'AlertDetail'>>[1];
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T19:22:00Z') });
-  resetMockStores();
-});
 
 async function renderDetail(overrides: Partial<AlertDetail> = {}, options: RenderOptions = {}) {
   mockAlerts.value = [buildAlertDetail(overrides)];
@@ -68,7 +63,7 @@ it('explains an SOS without a position', async () => {
 it('shows who acknowledged and when', async () => {
   await renderDetail();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Acknowledge' }));
+  await pressButton('Acknowledge');
 
   expect(await screen.findByText('Maya Okafor · Today, 14:22')).toBeOnTheScreen();
 });
@@ -81,7 +76,7 @@ it('reports a refused acknowledgement', async () => {
   );
   await renderDetail();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Acknowledge' }));
+  await pressButton('Acknowledge');
 
   expect(await screen.findByText(/Your role doesn't allow this/)).toBeOnTheScreen();
 });
@@ -105,7 +100,7 @@ it('calls the operator', async () => {
   const openUrlSpy = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderDetail();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Call Dev Raman' }));
+  await pressButton('Call Dev Raman');
 
   expect(openUrlSpy).toHaveBeenCalledWith('tel:+14165550107');
 });
@@ -113,7 +108,7 @@ it('calls the operator', async () => {
 it('opens playback at the time of the alert', async () => {
   const { navigation } = await renderDetail();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Play the trip from this moment' }));
+  await pressButton('Play the trip from this moment');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'TripPlayback',

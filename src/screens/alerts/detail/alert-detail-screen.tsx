@@ -16,7 +16,7 @@ import { useAlert, useListedAlert } from '@/hooks/use-alerts';
 import { makeStyles } from '@/hooks/use-app-theme';
 import { useTopInset } from '@/hooks/use-top-inset';
 import type { ScreenProps } from '@/types/navigation';
-import { ApiError } from '@/utils/api-error';
+import { hasErrorCode } from '@/utils/api-error';
 
 import { AlertActions } from './alert-actions';
 import { AlertMap } from './alert-map';
@@ -33,7 +33,7 @@ export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
   const [panelHeight, setPanelHeight] = useState(0);
   const query = useAlert(route.params.alertId);
   const listedAlert = useListedAlert(route.params.alertId);
-  const isNotFound = query.error instanceof ApiError && query.error.code === 'not_found';
+  const isNotFound = hasErrorCode(query.error, 'not_found');
   const alert = query.data ?? listedAlert;
   const { height, fontScale } = useWindowDimensions();
   const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;

@@ -7,6 +7,7 @@ import { Banner, DividedRows, IconTile, KeyValueRow, Text } from '@/components/u
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { AlertDetail, AlertRead } from '@/types/api';
+import { formatLocation } from '@/utils/location';
 import { joinDetails } from '@/utils/text';
 
 import { ValueCard } from './value-card';
@@ -36,7 +37,6 @@ export function AlertSummary({ alert }: { alert: AlertRead }) {
 
 export function AlertFacts({ alert }: { alert: AlertRead | AlertDetail }) {
   const { t } = useTranslation();
-  const { formatLocation } = useFormatters();
   const { vehicle, geofence } = alert;
 
   return (

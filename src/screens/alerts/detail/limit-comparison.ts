@@ -3,6 +3,7 @@ import round from 'lodash/round';
 
 import { i18n } from '@/i18n';
 import type { AlertRead } from '@/types/api';
+import { formatDuration, getDurationFigure } from '@/utils/duration';
 import type { Formatters } from '@/utils/formatters';
 import { formatNumber, type Measurement } from '@/utils/numbers';
 
@@ -47,9 +48,9 @@ function getDisplayScale(
       };
     case 'idle':
       return {
-        figure: formatters.getDurationFigure(alertValue * secondsInMinute),
+        figure: getDurationFigure(alertValue * secondsInMinute),
         roundValue: round,
-        formatValue: (minuteCount) => formatters.formatDuration(minuteCount * secondsInMinute),
+        formatValue: (minuteCount) => formatDuration(minuteCount * secondsInMinute),
       };
     default:
       return null;

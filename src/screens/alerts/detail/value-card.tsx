@@ -9,6 +9,7 @@ import { radii, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { AlertRead } from '@/types/api';
+import { formatDuration } from '@/utils/duration';
 
 import { getLimitComparison } from './limit-comparison';
 
@@ -24,7 +25,7 @@ export function ValueCard({ alert }: { alert: AlertRead }) {
   const comparison = getLimitComparison(alert, formatters);
 
   if (!comparison) {
-    const duration = formatters.formatDuration((alert.value ?? 0) * secondsInMinute);
+    const duration = formatDuration((alert.value ?? 0) * secondsInMinute);
     const zone = t(`alertDetail.zones.${alert.geofence?.type ?? 'alert'}`);
     return (
       <Card variant="inset">

@@ -12,7 +12,7 @@ import { NoAssignmentCard } from '@/components/vehicles/no-assignment-card';
 import { VehiclesHeader } from './vehicles-widget';
 import type { WidgetProps } from './widget-props';
 
-function AssignedVehicleRow({ vehicle }: { vehicle: VehicleRead }) {
+function LiveVehicleRow({ vehicle }: { vehicle: VehicleRead }) {
   const openScreen = useOpenScreen();
   const liveVehicle = useLiveVehicle(vehicle);
   return (
@@ -37,7 +37,7 @@ export function AssignedVehiclesWidget({ dashboard }: WidgetProps) {
       <VehiclesHeader title={t('dashboard.vehicles.assigned')} />
       <CardGroup>
         {vehicles.map((vehicle) => (
-          <AssignedVehicleRow key={vehicle.id} vehicle={vehicle} />
+          <LiveVehicleRow key={vehicle.id} vehicle={vehicle} />
         ))}
       </CardGroup>
     </>

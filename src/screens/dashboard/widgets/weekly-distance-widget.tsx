@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Figure, Text } from '@/components/ui';
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { formatDay } from '@/utils/days';
 
 import { DAY_BAR_GAP, DayBars } from './day-bars';
 import type { WidgetProps } from './widget-props';
 
 export function WeeklyDistanceWidget({ dashboard: { days } }: WidgetProps) {
   const { t } = useTranslation();
-  const { formatDay, formatNumber, getDistanceFigure } = useFormatters();
+  const { getDistanceFigure } = useFormatters();
   const distancesKm = days.map((day) => day.distanceKm);
   const tripCount = sum(days.map((day) => day.tripCount));
 
@@ -20,9 +21,7 @@ export function WeeklyDistanceWidget({ dashboard: { days } }: WidgetProps) {
       <Text variant="secondary">{t('dashboard.distanceWeek')}</Text>
       <View style={styles.totals}>
         <Figure size="large" {...getDistanceFigure(sum(distancesKm))} />
-        <Text variant="secondary">
-          {t('dashboard.tripCount', { count: tripCount, formattedCount: formatNumber(tripCount) })}
-        </Text>
+        <Text variant="secondary">{t('dashboard.tripCount', { count: tripCount })}</Text>
       </View>
       <DayBars values={distancesKm} height={64} />
       <View style={styles.labels}>

@@ -6,10 +6,11 @@ import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { TripRead } from '@/types/api';
+import { getDurationFigure } from '@/utils/duration';
 
 export function CurrentTripCard({ trip }: { trip: TripRead | null }) {
   const { t } = useTranslation();
-  const { formatTime, getDistanceFigure, getDurationFigure } = useFormatters();
+  const { formatTime, getDistanceFigure } = useFormatters();
   const openScreen = useOpenScreen();
 
   if (!trip) {

@@ -4,14 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton, IconTile, ListRow, showToast } from '@/components/ui';
 import { sizes } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import type { LatestPosition } from '@/types/api';
-import { joinDetails } from '@/utils/text';
+import { formatFixDetails, formatLocation } from '@/utils/location';
 
 export function LocationRow({ position }: { position: LatestPosition }) {
   const { t } = useTranslation();
-  const { formatLocation, formatRelativeTime } = useFormatters();
   const now = useNow();
   const location = formatLocation(position);
 
@@ -23,10 +21,7 @@ export function LocationRow({ position }: { position: LatestPosition }) {
   return (
     <ListRow
       title={location}
-      subtitle={joinDetails(
-        t('snapshot.updated', { time: formatRelativeTime(position.ts, now) }),
-        position.satellites !== null && t('snapshot.satellites', { count: position.satellites }),
-      )}
+      subtitle={formatFixDetails(position, now)}
       subtitleLineCount={2}
       left={<IconTile icon="location-outline" />}
       right={

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, FigureRow } from '@/components/ui';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { LatestPosition } from '@/types/api';
+import { formatCompassPoint } from '@/utils/location';
 
 interface MotionCardProps {
   position: LatestPosition;
@@ -11,7 +12,7 @@ interface MotionCardProps {
 
 export function MotionCard({ position, distanceTodayKm }: MotionCardProps) {
   const { t } = useTranslation();
-  const { formatCompassPoint, getDistanceFigure, getSpeedFigure } = useFormatters();
+  const { getDistanceFigure, getSpeedFigure } = useFormatters();
   const { status, speedKmh, heading } = position;
   const distanceFigure =
     distanceTodayKm === undefined

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MapDetailPanel } from '@/components/map/map-detail-panel';
 import { Banner, EmptyState, QueryState, Skeleton } from '@/components/ui';
+import { EngineLockedBanner } from '@/components/vehicles/engine-locked-banner';
 import { radii, sizes } from '@/constants/theme';
 
 import type { VehicleSelection } from '../use-vehicle-selection';
@@ -68,9 +69,7 @@ function VehicleState({ selection: { position, query } }: { selection: VehicleSe
   return (
     <>
       {summary && <VehicleSummary vehicle={summary} position={position} />}
-      {vehicle?.engineLocked && (
-        <Banner tone="red" icon="lock-closed" message={t('snapshot.engineLocked')} />
-      )}
+      {vehicle?.engineLocked && <EngineLockedBanner />}
       {position && <LocationRow position={position} />}
       {position && <MotionCard position={position} distanceTodayKm={query.data?.distanceTodayKm} />}
       {vehicle && !position && (

@@ -7,10 +7,10 @@ import { PlateBadge } from '@/components/vehicles/plate-badge';
 import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
 import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
 import { spacing } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useNow } from '@/hooks/use-now';
 import type { LatestPosition } from '@/types/api';
+import { formatDuration } from '@/utils/duration';
 
 const PHOTO_WIDTH = 88;
 const NARROW_PHOTO_WIDTH = 66;
@@ -47,7 +47,6 @@ export function VehicleSummary({ vehicle, position }: VehicleSummaryProps) {
 
 function StatusWithDuration({ position }: { position: LatestPosition }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
   const durationS = Math.max(useNow() - Date.parse(position.statusSince), 0) / 1000;
   // Whole hours keep the caption as narrow as the pill.
   const roundedDurationS =
