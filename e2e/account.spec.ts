@@ -1,8 +1,8 @@
 import { getCredentials, logInToApi, logInWithCredentials } from './support/api';
 import { expect, test } from './support/fixtures';
 
-test('miles apply to the dashboard and survive a reload', async ({ page, signIn }) => {
-  await signIn('operator');
+test('miles apply to the dashboard and survive a reload', async ({ page, openApp }) => {
+  await openApp('operator');
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Settings' }).click();
 
@@ -13,9 +13,8 @@ test('miles apply to the dashboard and survive a reload', async ({ page, signIn 
   await expect(page.getByText(/\d\s*km/)).toHaveCount(0);
 });
 
-test('an administrator finds a user by e-mail', async ({ page, signIn }) => {
-  await signIn('admin');
-  await page.goto('/users');
+test('an administrator finds a user by e-mail', async ({ page, openApp }) => {
+  await openApp('admin', '/users');
   await page.getByText('maya@lakeshore.example').waitFor();
 
   await page.getByPlaceholder('Search name or e-mail').fill('NOOR@');
@@ -34,9 +33,9 @@ test.describe('password change', () => {
     });
   });
 
-  test('ends the other sessions but not this one', async ({ page, signIn }) => {
+  test('ends the other sessions but not this one', async ({ page, openApp }) => {
     const otherSession = await logInToApi('admin');
-    await signIn('admin');
+    await openApp('admin');
     await page.goto('/settings/password');
 
     await page.getByLabel('Current password').fill(password);

@@ -12,12 +12,12 @@ test('a restricted-zone entry notifies, and a tap opens the map at that point', 
   page,
   api,
   tracker,
-  signIn,
+  openApp,
 }) => {
   const geofenceName = await createRestrictedGeofence(api, GEOFENCE_CENTER);
   // After the first check, an alert notifies even if the socket is still connecting.
   const firstCheck = page.waitForResponse('**/notifications/missed-alerts', { timeout: 0 });
-  await signIn('dispatcher');
+  await openApp('dispatcher');
   await firstCheck;
 
   await tracker.sendPositions([POINT_OUTSIDE_GEOFENCE, GEOFENCE_CENTER]);
@@ -38,7 +38,7 @@ test('filtering to critical and one vehicle lists and acknowledges only those al
   page,
   api,
   tracker,
-  signIn,
+  openApp,
 }) => {
   const otherTracker = await createTracker(api);
   async function listUnacknowledgedKinds(vehicleId: string) {
@@ -52,7 +52,7 @@ test('filtering to critical and one vehicle lists and acknowledges only those al
     { ...EVENT_POSITION, event: 'sos' },
   ]);
   await expect.poll(() => listUnacknowledgedKinds(tracker.vehicle.id)).toHaveLength(2);
-  await signIn('dispatcher');
+  await openApp('dispatcher');
   await page.getByRole('tab', { name: 'Alerts' }).click();
   const rows = page.getByTestId('alert-list').getByRole('button', { name: /\d\d:\d\d/ });
   await rows.filter({ hasText: otherTracker.vehicle.name }).waitFor();

@@ -25,9 +25,9 @@ test.describe('in an empty workspace', () => {
 
   test('a new vehicle with a device is in Assets, and on the map after its first position', async ({
     page,
-    signIn,
+    openApp,
   }) => {
-    await signIn('emptyWorkspaceManager');
+    await openApp('emptyWorkspaceManager');
     await page.getByRole('tab', { name: 'Assets' }).click();
     await expect(page.getByText('0 vehicles · 0 devices')).toBeVisible();
 
@@ -70,9 +70,9 @@ test.describe('in an empty workspace', () => {
 test('without a network, Vehicles shows cached data and disables edits', async ({
   page,
   context,
-  signIn,
+  openApp,
 }) => {
-  await signIn('manager');
+  await openApp('manager');
   await page.getByRole('tab', { name: 'Assets' }).click();
   await page.getByRole('button', { name: 'Pickup 03 CPLM 930' }).waitFor();
   await page.getByRole('tab', { name: 'Dashboard' }).click();
@@ -88,9 +88,8 @@ test('without a network, Vehicles shows cached data and disables edits', async (
   await expect(page.getByRole('button', { name: 'Change assignment' })).toBeDisabled();
 });
 
-test('a chosen photo appears on the vehicle profile', async ({ page, tracker, signIn }) => {
-  await signIn('manager');
-  await page.goto(`/vehicles/${tracker.vehicle.id}`);
+test('a chosen photo appears on the vehicle profile', async ({ page, tracker, openApp }) => {
+  await openApp('manager', `/vehicles/${tracker.vehicle.id}`);
   await pressButton(page, 'Edit vehicle');
 
   const fileChooser = page.waitForEvent('filechooser');

@@ -10,9 +10,8 @@ async function executeCommands(tracker: Tracker, response: string) {
   await tracker.sendCommandResults(commands.map(({ id }) => ({ id, success: true, response })));
 }
 
-test('a dispatcher is not offered engine lock', async ({ page, tracker, signIn }) => {
-  await signIn('dispatcher');
-  await page.goto(`/vehicles/${tracker.vehicle.id}`);
+test('a dispatcher is not offered engine lock', async ({ page, tracker, openApp }) => {
+  await openApp('dispatcher', `/vehicles/${tracker.vehicle.id}`);
 
   await page.getByRole('button', { name: 'Commands' }).click();
 
@@ -20,9 +19,8 @@ test('a dispatcher is not offered engine lock', async ({ page, tracker, signIn }
   await expect(page.getByRole('button', { name: /lock engine/i })).toHaveCount(0);
 });
 
-test('a manager locks and unlocks a stationary vehicle', async ({ page, tracker, signIn }) => {
-  await signIn('manager');
-  await page.goto(`/vehicles/${tracker.vehicle.id}/commands`);
+test('a manager locks and unlocks a stationary vehicle', async ({ page, tracker, openApp }) => {
+  await openApp('manager', `/vehicles/${tracker.vehicle.id}/commands`);
   await page.getByRole('button', LOCK_BUTTON).click();
   await tracker.sendPositions([STATIONARY_POSITION]);
   await expect(page.getByRole('dialog')).toContainText('Standing, 0 km/h');
@@ -39,10 +37,9 @@ test('a manager locks and unlocks a stationary vehicle', async ({ page, tracker,
   await expect(page.getByText('Engine locked')).toBeHidden();
 });
 
-test('the server refuses to lock a moving vehicle', async ({ page, tracker, signIn }) => {
-  await signIn('manager');
+test('the server refuses to lock a moving vehicle', async ({ page, tracker, openApp }) => {
   await tracker.sendPositions([{ ...STATIONARY_POSITION, speedKmh: 42 }]);
-  await page.goto(`/vehicles/${tracker.vehicle.id}/commands`);
+  await openApp('manager', `/vehicles/${tracker.vehicle.id}/commands`);
   await page.getByRole('button', LOCK_BUTTON).click();
 
   await page.getByRole('dialog').getByRole('button', LOCK_BUTTON).click();

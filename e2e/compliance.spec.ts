@@ -5,14 +5,14 @@ test('a manager renews an expired document', async ({
   page,
   api,
   tracker: { vehicle },
-  signIn,
+  openApp,
 }) => {
   await getData(
     api.POST('/compliance', {
       body: { vehicleId: vehicle.id, kind: 'insurance', expiresOn: '2020-01-01' },
     }),
   );
-  await signIn('manager');
+  await openApp('manager');
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Compliance' }).click();
 

@@ -28,9 +28,9 @@ test.beforeEach(async ({ api }) => {
   await tracker.sendPositions([{ lat: 43.66, lon: -79.39, ignition: false }]);
 });
 
-test('a polygon with crossing edges cannot be saved', async ({ page, api, signIn }) => {
+test('a polygon with crossing edges cannot be saved', async ({ page, api, openApp }) => {
   const name = buildUniqueName('Yard');
-  await signIn('manager');
+  await openApp('manager');
   await openNewGeofence(page, name);
   await page.getByRole('tab', { name: 'Polygon' }).click();
   await tapMap(page, 100, 220);
@@ -48,10 +48,10 @@ test('a tracker that enters a drawn circle raises an alert', async ({
   page,
   api,
   tracker,
-  signIn,
+  openApp,
 }) => {
   const name = buildUniqueName('Yard');
-  await signIn('manager');
+  await openApp('manager');
   await openNewGeofence(page, name);
   await page.getByRole('radio', { name: 'Restricted' }).click();
   await tapMap(page, 100, 220);

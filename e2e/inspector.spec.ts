@@ -47,12 +47,12 @@ test('an inspector reviews documents, a score, a protected trip and a report', a
   page,
   api,
   tracker,
-  signIn,
+  openApp,
 }) => {
   const operator = await createHistory(api, tracker);
   const { name, plate } = tracker.vehicle;
   const getButton = (label: string | RegExp) => page.getByRole('button', { name: label });
-  await signIn('inspector');
+  await openApp('inspector');
 
   await test.step('Compliance lists the expired document', async () => {
     await page.getByRole('tab', { name: 'Compliance' }).click();
@@ -87,9 +87,8 @@ test('an inspector reviews documents, a score, a protected trip and a report', a
   });
 });
 
-test('an inspector e-mails a report to a manager', async ({ page, signIn }) => {
-  await signIn('inspector');
-  await page.goto('/reports');
+test('an inspector e-mails a report to a manager', async ({ page, openApp }) => {
+  await openApp('inspector', '/reports');
 
   await page.getByRole('button', { name: 'Share' }).click();
   await page.getByRole('button', { name: 'E-mail to teammates' }).click();

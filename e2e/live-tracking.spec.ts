@@ -1,4 +1,5 @@
-import { expect, test } from './support/fixtures';
+import { getCredentials } from './support/api';
+import { expect, submitSignInForm, test } from './support/fixtures';
 import { createRestrictedGeofence } from './support/geofences';
 
 const GEOFENCE_CENTER = { lat: 43.67, lon: -79.42 };
@@ -11,12 +12,11 @@ test('a manager opens a snapshot, then sees a restricted-zone alert arrive', asy
   page,
   api,
   tracker,
-  signIn,
 }) => {
   const geofenceName = await createRestrictedGeofence(api, GEOFENCE_CENTER);
   const ts = new Date(Date.now() - 20_000).toISOString();
   await tracker.sendPositions([{ ...POINT_OUTSIDE_GEOFENCE, ts, speedKmh: 42, satellites: 11 }]);
-  await signIn('manager');
+  await submitSignInForm(page, getCredentials('manager'));
 
   await page.getByRole('tab', { name: 'Map' }).click();
   await page.getByPlaceholder('Search name, plate or operator').fill(tracker.vehicle.plate);

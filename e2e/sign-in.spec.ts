@@ -1,3 +1,4 @@
+import { getCredentials } from './support/api';
 import { expect, submitSignInForm, test } from './support/fixtures';
 
 test('an unknown account gets the access message and no sign-up option', async ({ page }) => {
@@ -10,8 +11,9 @@ test('an unknown account gets the access message and no sign-up option', async (
   await expect(page.getByText(/sign up|register|create an account/i)).toHaveCount(0);
 });
 
-test('a reload keeps the user signed in', async ({ page, signIn }) => {
-  await signIn('dispatcher');
+test('a reload keeps the user signed in', async ({ page }) => {
+  await submitSignInForm(page, getCredentials('dispatcher'));
+  await page.getByRole('tab', { name: 'Dashboard' }).waitFor();
 
   await page.reload();
 

@@ -32,8 +32,7 @@ async function recordTrip(api: ApiClient, tracker: Tracker) {
   return { trip: await getTrip(), listUrl: `/trips?vehicleId=${query.vehicleId}&date=${date}` };
 }
 
-async function openTrip(page: Page, listUrl: string) {
-  await page.goto(listUrl);
+async function openTrip(page: Page) {
   await page.getByRole('button', { name: '2.7 km · 4 min · max 48 km/h' }).click();
 }
 
@@ -51,11 +50,11 @@ test("playback follows the path and ends at the trip's distance", async ({
   page,
   api,
   tracker,
-  signIn,
+  openApp,
 }) => {
   const { listUrl } = await recordTrip(api, tracker);
-  await signIn('dispatcher');
-  await openTrip(page, listUrl);
+  await openApp('dispatcher', listUrl);
+  await openTrip(page);
   const getMarker = (name: string) => page.getByRole('button', { name, exact: true });
 
   await page.getByRole('tab', { name: '60×' }).click();
@@ -76,10 +75,10 @@ test("playback follows the path and ends at the trip's distance", async ({
   await expect(page.getByLabel('Playback position')).toContainText(':04:00 · 2.7 km');
 });
 
-test('dragging the speed chart seeks', async ({ page, api, tracker, signIn }) => {
+test('dragging the speed chart seeks', async ({ page, api, tracker, openApp }) => {
   const { listUrl } = await recordTrip(api, tracker);
-  await signIn('inspector');
-  await openTrip(page, listUrl);
+  await openApp('inspector', listUrl);
+  await openTrip(page);
   const scrubber = page.getByLabel('Playback position');
 
   await scrubber.dragTo(scrubber, { sourcePosition: { x: 20, y: 40 }, steps: 5 });
@@ -91,13 +90,13 @@ test('a manager protects a trip, finds it in Protected Trips and removes the pro
   page,
   api,
   tracker,
-  signIn,
+  openApp,
 }) => {
   const { listUrl } = await recordTrip(api, tracker);
   const reason = buildUniqueName('Claim');
   const sheet = page.getByRole('dialog');
-  await signIn('manager');
-  await openTrip(page, listUrl);
+  await openApp('manager', listUrl);
+  await openTrip(page);
 
   await page.getByRole('button', { name: 'Protect trip' }).click();
   await sheet.getByLabel('Reason (optional)').fill(reason);
@@ -119,14 +118,14 @@ test('a dispatcher sees only the summary of a protected trip', async ({
   page,
   api,
   tracker,
-  signIn,
+  openApp,
 }) => {
   const { trip, listUrl } = await recordTrip(api, tracker);
   const params = { path: { trip_id: trip.id } };
   await getData(api.PATCH('/trips/{trip_id}', { params, body: { protected: true } }));
-  await signIn('dispatcher');
+  await openApp('dispatcher', listUrl);
 
-  await openTrip(page, listUrl);
+  await openTrip(page);
 
   await expect(page.getByText('This trip is protected')).toBeVisible();
   await expect(page.getByText('2.7 km', { exact: true }).filter({ visible: true })).toBeVisible();

@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import type { LoginRequest, paths, Role } from '@/types/api';
+import type { LoginRequest, LoginResponse, paths, Role } from '@/types/api';
 import accounts from '@dev/accounts.json';
 
 import { API_URL } from './environment';
@@ -38,8 +38,12 @@ export function createApiClient(bearerToken?: string): ApiClient {
   });
 }
 
+export function createSession(credentials: LoginRequest): Promise<LoginResponse> {
+  return getData(createApiClient().POST('/auth/login', { body: credentials }));
+}
+
 export async function logInWithCredentials(credentials: LoginRequest): Promise<ApiClient> {
-  const { token } = await getData(createApiClient().POST('/auth/login', { body: credentials }));
+  const { token } = await createSession(credentials);
   return createApiClient(token);
 }
 

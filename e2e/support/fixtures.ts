@@ -2,7 +2,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 import type { LoginRequest } from '@/types/api';
 
-import { getCredentials, logInToApi, type Account, type ApiClient } from './api';
+import { createSession, getCredentials, logInToApi, type Account, type ApiClient } from './api';
 import { createTracker, type Tracker } from './tracker';
 
 interface Fixtures {
@@ -10,8 +10,8 @@ interface Fixtures {
   api: ApiClient;
   /** A new vehicle in the demo workspace, with its tracker. */
   tracker: Tracker;
-  /** Signs in through the form and waits for the dashboard. */
-  signIn: (account: Account) => Promise<void>;
+  /** Starts the app at `path` with a stored session for `account`. */
+  openApp: (account: Account, path?: string) => Promise<void>;
 }
 
 export async function submitSignInForm(
@@ -35,10 +35,11 @@ export const test = base.extend<Fixtures>({
   },
   api: async ({}, provide) => provide(await logInToApi('manager')),
   tracker: async ({ api }, provide) => provide(await createTracker(api)),
-  signIn: ({ page }, provide) =>
-    provide(async (account) => {
-      await submitSignInForm(page, getCredentials(account));
-      await page.getByRole('tab', { name: 'Dashboard' }).waitFor();
+  openApp: ({ page }, provide) =>
+    provide(async (account, path = '/') => {
+      const session = JSON.stringify(await createSession(getCredentials(account)));
+      await page.addInitScript((value) => localStorage.setItem('session', value), session);
+      await page.goto(path);
     }),
 });
 

@@ -12,8 +12,7 @@ import {
 } from '@/components/assets/use-operator-assignment';
 import { CardGroup, ConfirmationSheet, IconButton, ListRow, SectionHeader } from '@/components/ui';
 import { VehiclePickerSheet } from '@/components/vehicles/vehicle-picker-sheet';
-import { sizes } from '@/constants/theme';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { usePermission } from '@/context/session';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { OperatorContact, OperatorRead, VehicleRead, VehicleSummary } from '@/types/api';
