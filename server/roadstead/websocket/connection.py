@@ -24,6 +24,11 @@ class Connection:
     def enqueue_message(self, text: str) -> None:
         self._queue.put_nowait((text, asyncio.get_running_loop().time() + SEND_TIMEOUT_S))
 
+    def discard_messages(self) -> None:
+        """Free the queue now: a traceback can keep this object until a full garbage collection."""
+        while not self._queue.empty():
+            self._queue.get_nowait()
+
     async def send_messages(self) -> None:
         """Raise TimeoutError when the client is SEND_TIMEOUT_S behind; that bounds the queue."""
         while True:

@@ -82,5 +82,6 @@ def join_feed(connection: Connection) -> Iterator[WorkspaceFeed]:
         yield feed
     finally:
         feed.connections.remove(connection)
+        connection.discard_messages()
         if not feed.connections:
             feeds_by_workspace_id.pop(workspace_id).task.cancel()
