@@ -64,10 +64,12 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
     }
   }
 
-  function fitMatchingVehicles(): void {
+  const fitMatchingVehicles = useLatestCallback(() => {
     fleetCamera.fitCoordinates(filter.positions);
     if (isMapAvailable) setListSnapIndex(LIST_SNAP_INDEXES.collapsed);
-  }
+  });
+
+  const expandList = useLatestCallback(() => setListSnapIndex(LIST_SNAP_INDEXES.expanded));
 
   function handleAvailabilityChange(isAvailable: boolean): void {
     if (isAvailable === isMapAvailable) return;
@@ -103,7 +105,7 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
           <FleetHeader
             filter={filter}
             shouldFocusSearch={focusSearch}
-            onSearchFocus={() => setListSnapIndex(LIST_SNAP_INDEXES.expanded)}
+            onSearchFocus={expandList}
             onSearchSubmit={fitMatchingVehicles}
           />
           {isMapAvailable && (

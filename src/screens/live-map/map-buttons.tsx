@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +15,7 @@ interface MapButtonsProps {
   onFitAll: () => void;
 }
 
-export function MapButtons({ geofenceLayer, onFitAll }: MapButtonsProps) {
+export const MapButtons = memo(function MapButtons({ geofenceLayer, onFitAll }: MapButtonsProps) {
   const { t } = useTranslation();
   const { hasGeofences, isVisible, toggleVisibility } = geofenceLayer;
 
@@ -36,7 +37,7 @@ export function MapButtons({ geofenceLayer, onFitAll }: MapButtonsProps) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { alignSelf: 'flex-end', gap: 10, marginTop: 14, marginRight: spacing.lg },
