@@ -1,4 +1,8 @@
+from collections.abc import Callable, Coroutine
+
 from fastapi import APIRouter, Request, Response
+from fastapi.routing import APIRoute
+from pydantic import ValidationError
 
 from roadstead.auth.dependencies import bearer_scheme, get_bearer_token
 from roadstead.ingest import service
@@ -7,12 +11,38 @@ from roadstead.ingest.schemas import IngestRequest, IngestResponse
 router = APIRouter(prefix="/ingest", tags=["ingest"])
 
 
-@router.post("/positions", openapi_extra={"security": [{bearer_scheme.scheme_name: []}]})
+class PositionsRoute(APIRoute):
+    """Calls the endpoint directly: FastAPI's handler takes a quarter of the API's CPU time here."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[None, None, Response]]:
+        default_handler = super().get_route_handler()
+
+        async def handle_request(request: Request) -> Response:
+            try:
+                body = IngestRequest.model_validate_json(await request.body())
+            except ValidationError:
+                # It reports an invalid body in the same form as every other route.
+                return await default_handler(request)
+            result = await ingest_positions(request, body)
+            return Response(result.model_dump_json(), media_type="application/json")
+
+        return handle_request
+
+
 async def ingest_positions(request: Request, body: IngestRequest) -> IngestResponse:
     """Store a device's positions and exchange commands. The bearer token is its ingest token."""
     # Called directly: FastAPI takes longer to resolve a dependency than to store a position.
     token = await get_bearer_token(await bearer_scheme(request))
     return await service.ingest_positions(token, body)
+
+
+router.add_api_route(
+    "/positions",
+    ingest_positions,
+    methods=["POST"],
+    route_class_override=PositionsRoute,
+    openapi_extra={"security": [{bearer_scheme.scheme_name: []}]},
+)
 
 
 @router.get("/osmand/{token}", name="ingest_osmand_query", response_class=Response)
