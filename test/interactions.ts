@@ -16,3 +16,8 @@ export async function pressSheetButton(name: string | RegExp): Promise<void> {
 export async function fillField(label: string, text: string): Promise<void> {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function signOut(): Promise<void> {
+  await pressButton('Sign out');
+  await pressSheetButton('Sign out');
+}

@@ -45,15 +45,6 @@ const PERMISSIONS_BY_ROLE: Record<Role, Permission[]> = {
   ],
 };
 
-export const ROLES: Role[] = [
-  'admin',
-  'manager',
-  'dispatcher',
-  'operator',
-  'custodian',
-  'inspector',
-];
-
 const [demoWorkspace] = accounts.workspaces;
 
 /** The demo workspace's user with `role`. */

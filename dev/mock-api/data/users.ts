@@ -1,7 +1,8 @@
+import { ROLES } from '@/constants/roles';
 import type { UserRead } from '@/types/api';
 
 import { createMockStore } from '../store';
-import { buildCurrentUser, ROLES } from './sessions';
+import { buildCurrentUser } from './sessions';
 
 export const mockUsers = createMockStore<UserRead[]>(() =>
   ROLES.map(buildCurrentUser).map(({ id, name, email, role }) => ({

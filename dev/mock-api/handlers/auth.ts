@@ -1,6 +1,7 @@
+import { ROLES } from '@/constants/roles';
 import accounts from '@dev/accounts.json';
 
-import { buildCurrentUser, createMockSession, findRequestUser, ROLES } from '../data/sessions';
+import { buildCurrentUser, createMockSession, findRequestUser } from '../data/sessions';
 import { buildErrorResponse, http } from '../http';
 
 export const authHandlers = [

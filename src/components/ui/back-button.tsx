@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { RoundButton } from './round-button';
 
-export function BackButton({ variant }: { variant?: 'header' | 'floating' }) {
+interface BackButtonProps {
+  variant?: 'header' | 'floating';
+  onPress?: () => void;
+}
+
+export function BackButton({ variant, onPress }: BackButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -11,7 +16,7 @@ export function BackButton({ variant }: { variant?: 'header' | 'floating' }) {
       icon="chevron-back"
       label={t('ui.back')}
       variant={variant}
-      onPress={navigation.goBack}
+      onPress={onPress ?? navigation.goBack}
     />
   );
 }

@@ -4,7 +4,7 @@ import { buildAlert, mockAlerts } from '@dev/mock-api/data/alerts';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
 import { emitSocketMessage } from '@test/fake-web-socket';
-import { pressButton, pressByRole } from '@test/interactions';
+import { fillField, pressButton, pressByRole } from '@test/interactions';
 import { mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -73,7 +73,7 @@ describe('filters', () => {
     await renderAlerts();
     await pressButton('Vehicle');
 
-    fireEvent.changeText(await screen.findByPlaceholderText('Search name or plate'), ' ax 41 ');
+    await fillField('Search name or plate', ' ax 41 ');
 
     await waitFor(() => expect(screen.getByRole('radio')).toHaveTextContent(/Truck 12/));
   });

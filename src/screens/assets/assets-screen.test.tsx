@@ -36,8 +36,8 @@ it('searches once, after typing pauses', async () => {
   await renderLoadedAssets();
   const requests = recordRequests('get', '/vehicles');
 
-  fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), 'tr');
-  fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), 'truck ');
+  await fillField(SEARCH_LABEL, 'tr');
+  await fillField(SEARCH_LABEL, 'truck ');
   await waitUntilRemoved('Van 07');
 
   expect(requests.map(({ query }) => query.search)).toEqual(['truck']);
@@ -169,7 +169,7 @@ describe('offline', () => {
   });
 
   it('keeps the list under a banner and disables adding', () => {
-    expect(screen.getByText(/^Offline — data from \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getByText('Offline — data from 14:22')).toBeOnTheScreen();
     expect(screen.getByText('Van 07')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add vehicle' })).toBeDisabled();
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OperatorStatusPill } from '@/components/assets/operator-status-pill';
 import { Avatar } from '@/components/ui';
-import { OPERATOR_ROLES } from '@/constants/operator-roles';
+import { OPERATOR_ROLES } from '@/constants/roles';
 import { sizes } from '@/constants/theme';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import { useOperators } from '@/hooks/use-operators';

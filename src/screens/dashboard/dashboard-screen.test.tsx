@@ -136,6 +136,6 @@ it('shows the offline banner above cached content', async () => {
 
   await setNetworkConnected(false);
 
-  expect(screen.getByText(/^Offline — data from \d\d:\d\d$/)).toBeVisible();
+  expect(screen.getByText('Offline — data from 14:22')).toBeVisible();
   expect(screen.getByText('2 of 3')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressSheetButton } from '@test/interactions';
+import { pressButton, signOut } from '@test/interactions';
 import { renderScreen } from '@test/render-screen';
 
 it.each([
@@ -25,9 +25,7 @@ it.each([
 
 it('signs out after confirmation', async () => {
   await renderScreen('More');
-  await pressButton('Sign out');
-
-  await pressSheetButton('Sign out');
+  await signOut();
 
   expect(await screen.findByText('Use your work account')).toBeVisible();
 });

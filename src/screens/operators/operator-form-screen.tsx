@@ -10,7 +10,7 @@ import { FormPlaceholder } from '@/components/assets/form-placeholder';
 import { useAssetForm } from '@/components/assets/use-asset-form';
 import { FormScreen, FormTextField } from '@/components/ui';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { OPERATOR_ROLES } from '@/constants/operator-roles';
+import { OPERATOR_ROLES } from '@/constants/roles';
 import { useCreateOperator, useOperator, useUpdateOperator } from '@/hooks/use-operators';
 import { useVehicle } from '@/hooks/use-vehicles';
 import type { OperatorRead, OperatorRole } from '@/types/api';

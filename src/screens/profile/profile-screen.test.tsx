@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { mockVehicles } from '@dev/mock-api/data/vehicles';
 import { pullToRefresh } from '@test/device-events';
-import { pressButton, pressSheetButton } from '@test/interactions';
+import { signOut } from '@test/interactions';
 import { renderScreen } from '@test/render-screen';
 
 it("shows a manager's account without operator sections", async () => {
@@ -44,8 +44,7 @@ it('reloads the vehicles on pull-to-refresh', async () => {
 it('signs an operator out', async () => {
   await renderScreen('Profile', { role: 'operator' });
 
-  await pressButton('Sign out');
-  await pressSheetButton('Sign out');
+  await signOut();
 
   expect(await screen.findByLabelText('Work e-mail')).toBeVisible();
 });

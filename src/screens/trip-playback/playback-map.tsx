@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppMap } from '@/components/map/app-map';
+import { MapHeader } from '@/components/map/map-header';
 import { RoundButton } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { usePermission } from '@/context/session';
@@ -12,7 +13,6 @@ import type { TripDetail } from '@/types/api';
 import type { MapViewHandle } from '@/types/map';
 
 import { interpolatePath } from './path';
-import { PlaybackHeader } from './playback-header';
 import { ProtectionButton } from './protection-button';
 import type { Segment } from './segments';
 import { useOffsetListener, type Playback } from './use-playback';
@@ -86,7 +86,7 @@ export function PlaybackMap({ trip, segments, playback, panelHeight }: PlaybackM
         onViewportChange={camera.handleViewportChange}
         onAvailabilityChange={setIsMapAvailable}
       />
-      <PlaybackHeader>
+      <MapHeader>
         {canProtect && trip.end !== null && <ProtectionButton trip={trip} />}
         {isMapAvailable && (
           <RoundButton
@@ -96,7 +96,7 @@ export function PlaybackMap({ trip, segments, playback, panelHeight }: PlaybackM
             onPress={camera.fitRoute}
           />
         )}
-      </PlaybackHeader>
+      </MapHeader>
     </>
   );
 }

@@ -3,13 +3,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { MapHeader } from '@/components/map/map-header';
 import { Skeleton } from '@/components/ui';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { TripDetail } from '@/types/api';
 
-import { PlaybackHeader } from './playback-header';
 import { PlaybackMap } from './playback-map';
 import { PlaybackPanel } from './playback-panel';
 import { buildSegments } from './segments';
@@ -54,7 +54,7 @@ export function TripPlayerSkeleton() {
   const styles = useStyles();
   return (
     <View style={styles.screen}>
-      <PlaybackHeader />
+      <MapHeader />
       <View accessible role="progressbar" aria-label={t('ui.loading')} style={styles.skeletonPanel}>
         <Skeleton width="65%" height={20} />
         <Skeleton width="50%" />

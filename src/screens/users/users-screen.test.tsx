@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { mockUsers } from '@dev/mock-api/data/users';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
-import { pressButton } from '@test/interactions';
+import { fillField, pressButton } from '@test/interactions';
 import { disconnectApi } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -11,7 +11,7 @@ function listEmails() {
 }
 
 async function enterSearch(text: string) {
-  fireEvent.changeText(screen.getByPlaceholderText('Search name or e-mail'), text);
+  await fillField('Search name or e-mail', text);
 }
 
 beforeEach(async () => {

@@ -11,22 +11,13 @@ import {
   SearchField,
   SkeletonGroup,
 } from '@/components/ui';
+import { ROLES } from '@/constants/roles';
 import { useCurrentUser } from '@/context/session';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useUsers } from '@/hooks/use-users';
 import type { Role } from '@/types/api';
 
 import { UserRow } from './user-row';
-
-const ROLE_FILTERS: (Role | null)[] = [
-  null,
-  'admin',
-  'manager',
-  'dispatcher',
-  'operator',
-  'custodian',
-  'inspector',
-];
 
 export function UsersScreen() {
   const { t } = useTranslation();
@@ -50,7 +41,7 @@ export function UsersScreen() {
         onChangeText={setSearchText}
       />
       <ChipRow>
-        {ROLE_FILTERS.map((value) => (
+        {[null, ...ROLES].map((value) => (
           <Chip
             key={value ?? 'all'}
             label={value ? t(`labels.role.${value}`) : t('users.allRoles')}

@@ -6,6 +6,7 @@ import { buildAlert, mockAlerts } from '@dev/mock-api/data/alerts';
 import { buildCurrentUser, createMockSession } from '@dev/mock-api/data/sessions';
 import { MOCK_API_BASE_URL } from '@dev/mock-api/http';
 import { createFakeNotificationService } from '@dev/notifications/fake-notification-service';
+import '@test/clock';
 import '@test/mock-server';
 
 import { setApiBaseUrl } from '../api-client';
@@ -88,10 +89,9 @@ it('updates the summary silently while a burst continues', async () => {
 
 it('notifies separately again a minute after a burst', async () => {
   await notifyOfAlerts(context, buildAlerts(5));
-  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 60_000);
+  jest.advanceTimersByTime(60_000);
 
   await notifyOfAlerts(context, buildAlerts(1, { id: 'sos', kind: 'sos' }));
-  nowSpy.mockRestore();
 
   expect(listAudibleTitles()).toEqual(['5 new critical alerts', 'Van 07: SOS button pressed']);
 });

@@ -3,15 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { MapDetailPanel } from '@/components/map/map-detail-panel';
-import {
-  BackButton,
-  EmptyState,
-  FocusedStatusBar,
-  QueryState,
-  Skeleton,
-  SkeletonRow,
-} from '@/components/ui';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { MapHeader } from '@/components/map/map-header';
+import { EmptyState, QueryState, Skeleton, SkeletonRow } from '@/components/ui';
+import { radii, sizes } from '@/constants/theme';
 import { useAlert, useListedAlert } from '@/hooks/use-alerts';
 import { makeStyles } from '@/hooks/use-app-theme';
 import { useTopInset } from '@/hooks/use-top-inset';
@@ -40,13 +34,10 @@ export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
 
   return (
     <View style={styles.screen}>
-      <FocusedStatusBar />
       {alert && !isNotFound && (
         <AlertMap alert={alert} trail={query.data?.trail} padding={{ top, bottom: panelHeight }} />
       )}
-      <View style={[styles.backButton, { top }]}>
-        <BackButton variant="floating" />
-      </View>
+      <MapHeader />
       <MapDetailPanel collapsedContentHeight={HEADING_HEIGHT} onHeightChange={setPanelHeight}>
         {isNotFound ? (
           <EmptyState
@@ -82,5 +73,4 @@ function DetailSkeleton({ hasSummary }: { hasSummary: boolean }) {
 
 const useStyles = makeStyles(({ mapColors }) => ({
   screen: { flex: 1, backgroundColor: mapColors.land },
-  backButton: { position: 'absolute', left: spacing.lg, marginTop: spacing.xs },
 }));

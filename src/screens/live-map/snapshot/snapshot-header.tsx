@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip, RoundButton } from '@/components/ui';
-import { spacing } from '@/constants/theme';
-import { useTopInset } from '@/hooks/use-top-inset';
+import { MapHeader } from '@/components/map/map-header';
+import { Chip } from '@/components/ui';
 
 import type { useFollowCamera } from '../use-live-camera';
 
@@ -15,11 +13,9 @@ interface SnapshotHeaderProps {
 
 export function SnapshotHeader({ followCamera, onBack }: SnapshotHeaderProps) {
   const { t } = useTranslation();
-  const paddingTop = useTopInset() + spacing.xs;
 
   return (
-    <View style={[styles.header, { paddingTop }]}>
-      <RoundButton variant="floating" icon="chevron-back" label={t('ui.back')} onPress={onBack} />
+    <MapHeader onBack={onBack}>
       {followCamera && (
         <Chip
           isFloating
@@ -31,15 +27,6 @@ export function SnapshotHeader({ followCamera, onBack }: SnapshotHeaderProps) {
           }
         />
       )}
-    </View>
+    </MapHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.lg,
-    pointerEvents: 'box-none',
-  },
-});

@@ -5,13 +5,19 @@ import { BackButton, FocusedStatusBar } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useTopInset } from '@/hooks/use-top-inset';
 
-/** The back button over the map, with `children` as the buttons at the other end. */
-export function PlaybackHeader({ children }: { children?: ReactNode }) {
+interface MapHeaderProps {
+  /** Defaults to the previous screen. */
+  onBack?: () => void;
+  /** The controls opposite the back button. */
+  children?: ReactNode;
+}
+
+export function MapHeader({ onBack, children }: MapHeaderProps) {
   const paddingTop = useTopInset() + spacing.xs;
   return (
     <View style={[styles.header, { paddingTop }]}>
       <FocusedStatusBar />
-      <BackButton variant="floating" />
+      <BackButton variant="floating" onPress={onBack} />
       <View style={styles.actions}>{children}</View>
     </View>
   );

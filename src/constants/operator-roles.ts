@@ -1,3 +1,0 @@
-import type { OperatorRole } from '@/types/api';
-
-export const OPERATOR_ROLES = ['operator', 'custodian', 'inspector'] satisfies OperatorRole[];
