@@ -1,11 +1,16 @@
+from datetime import timedelta
+
 from roadstead.database import open_session
 from roadstead.task_queue import celery_app
 from roadstead.tracking.service import process_outbox
 from roadstead.tracking.timers import run_timers
+from roadstead.tracking.uptime import extend_uptime, get_uptime
 
 # The tasks take no arguments and beat repeats them, so a queued one that is this old is redundant.
 OUTBOX_TASK_EXPIRY_S = 5
 TIMER_TASK_EXPIRY_S = 30
+# After an outage of the server, every tracker looks offline until it has reconnected.
+RECONNECT_GRACE_PERIOD = timedelta(minutes=5)
 
 
 @celery_app.task(expires=OUTBOX_TASK_EXPIRY_S)
@@ -19,4 +24,5 @@ def process_outbox_task() -> None:
 @celery_app.task(expires=TIMER_TASK_EXPIRY_S)
 def run_timers_task() -> None:
     with open_session() as session:
-        run_timers(session)
+        run_timers(session, raises_offline_alerts=get_uptime() >= RECONNECT_GRACE_PERIOD)
+    extend_uptime()

@@ -28,11 +28,12 @@ SETTLED_VEHICLE_QUERY = (
 )
 
 
-def run_timers(session: Session) -> None:
+def run_timers(session: Session, *, raises_offline_alerts: bool = True) -> None:
     _close_overdue_trips(session)
     session.commit()
-    _raise_offline_alerts(session)
-    session.commit()
+    if raises_offline_alerts:
+        _raise_offline_alerts(session)
+        session.commit()
     publish_vehicles(session, update_offline_statuses(session))
     session.commit()
 
