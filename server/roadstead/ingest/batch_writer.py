@@ -40,8 +40,8 @@ class BatchWriter:
         return await pending.receipt
 
     async def _drain_queue(self) -> None:
-        await asyncio.sleep(COLLECTION_INTERVAL_S)
         while self._queue:
+            await asyncio.sleep(COLLECTION_INTERVAL_S)
             await self._write_batch(self._take_batch())
 
     def _take_batch(self) -> list[PendingSubmission]:
