@@ -10,6 +10,8 @@ async function openNewGeofence(page: Page, name: string) {
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Geofences' }).click();
   await page.getByRole('button', { name: 'Add geofence' }).click();
+  // Focusing a field while the panel slides in would scroll the panel over the map.
+  await expect(page.getByRole('button', { name: 'Save geofence' })).toBeInViewport();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
 }
 

@@ -1,12 +1,10 @@
 import BottomSheet, { useBottomSheet, type BottomSheetProps } from '@gorhom/bottom-sheet';
-import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { buildAdjustableProps } from './adjustable-props';
 import { SheetBackground, SheetHandle } from './sheet-parts';
-
-const RESIZE_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Lets a screen reader user, who cannot drag the panel, expand and collapse it. */
 function PanelHandle() {
@@ -14,13 +12,8 @@ function PanelHandle() {
   const { expand, collapse } = useBottomSheet();
   return (
     <View
-      accessible
-      role="slider"
+      {...buildAdjustableProps((direction) => (direction > 0 ? expand() : collapse()))}
       aria-label={t('ui.panelHeight')}
-      accessibilityActions={RESIZE_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === 'increment' ? expand() : collapse()
-      }
     >
       <SheetHandle />
     </View>
@@ -28,7 +21,7 @@ function PanelHandle() {
 }
 
 /** The persistent sheet over a map. With a `SheetContent` child it takes that child's height. */
-export function MapPanel(props: BottomSheetProps & { ref?: Ref<BottomSheet> }) {
+export function MapPanel(props: BottomSheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <BottomSheet
