@@ -5,6 +5,7 @@ import time
 from concurrent.futures import ProcessPoolExecutor
 from datetime import UTC, datetime, timedelta
 from functools import partial
+from uuid import UUID
 
 import msgspec
 from rich.progress import track
@@ -18,7 +19,10 @@ from roadstead.clock import get_current_time
 from roadstead.database import get_engine, open_session
 from roadstead.enums import AlertKind
 from roadstead.models import Alert, Device, Trip, User
-from roadstead.tracking.service import evaluate_stored_positions
+from roadstead.tracking.evaluation import evaluate_vehicle
+from roadstead.tracking.positions import stream_positions
+from roadstead.tracking.state_store import lock_vehicles
+from roadstead.tracking.storage import store_evaluations
 from roadstead.tracking.timers import run_timers
 from roadstead.users.service import get_user_by_email
 
@@ -82,7 +86,7 @@ def fill_vehicle_history(installation: Installation, until: int) -> int:
             .filter_by(vehicle_id=vehicle_id)
             .values(last_seen_at=reports[-1].recorded_at)
         )
-        evaluate_stored_positions(session, vehicle_id)
+        _evaluate_stored_positions(session, vehicle_id)
         # Backdated, so that the app does not notify of the history's alerts as if they were new.
         session.execute(
             update(Alert)
@@ -90,6 +94,18 @@ def fill_vehicle_history(installation: Installation, until: int) -> int:
             .values(raised_at=Alert.recorded_at)
         )
     return len(reports)
+
+
+def _evaluate_stored_positions(session: Session, vehicle_id: UUID) -> None:
+    """Run the rules on the positions newer than the rule state, which have no outbox entries."""
+    [vehicle] = lock_vehicles(session, [vehicle_id])
+    previous_timestamp = vehicle.state.timestamp
+    vehicle.is_trip_timed_out = False
+    positions = stream_positions(session, vehicle_id, previous_timestamp)
+    evaluation = evaluate_vehicle(vehicle, positions)
+    if vehicle.state.timestamp > previous_timestamp:
+        vehicle.last_received_at = vehicle.state.timestamp
+        store_evaluations(session, [evaluation])
 
 
 def _acknowledge_old_alerts(session: Session, manager: User, after: datetime) -> None:

@@ -1,5 +1,15 @@
+"""Sums over `daily_totals`, and the planner settings for large ones."""
+
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
+
+from roadstead.models import DailyTotal
+
+TRIP_COUNT = func.coalesce(func.sum(DailyTotal.trip_count), 0).label("trip_count")
+DISTANCE_KM = func.coalesce(func.sum(DailyTotal.distance_km), 0).label("distance_km")
+DRIVING_S = func.coalesce(func.sum(DailyTotal.driving_s), 0).label("driving_s")
+IDLE_S = func.coalesce(func.sum(DailyTotal.idle_s), 0).label("idle_s")
+ALERT_COUNT = func.coalesce(func.sum(DailyTotal.alert_count), 0).label("alert_count")
 
 TRANSACTION_SETTINGS = {
     # With the default of 4 MB, grouping a year of daily totals spills to disk.

@@ -1,5 +1,6 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+from datetime import timedelta
 from functools import cache
 from ipaddress import IPv4Address
 from typing import Literal
@@ -31,6 +32,10 @@ class Settings(BaseSettings):
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")
     smtp_sender: NameEmail | None = None
+
+    @property
+    def retention(self) -> timedelta:
+        return timedelta(days=self.retention_days)
 
 
 @cache

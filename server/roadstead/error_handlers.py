@@ -11,7 +11,7 @@ from redis import RedisError
 from sqlalchemy.exc import IntegrityError, OperationalError
 from starlette.exceptions import HTTPException
 
-from roadstead.errors import ApiError, FieldError, InvalidFieldError
+from roadstead.errors import UNAVAILABLE_MESSAGE, ApiError, FieldError, InvalidFieldError
 
 logger = logging.getLogger(__name__)
 
@@ -70,11 +70,10 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     @app.exception_handler(RedisError)
     async def handle_connection_error(_: Request, error: Exception) -> JSONResponse:
-        message = "PostgreSQL or Redis is unavailable"
         # No traceback: during an outage this runs for every tracker's request.
-        logger.error("%s: %s", message, error.__cause__ or error)
+        logger.error("%s: %s", UNAVAILABLE_MESSAGE, error.__cause__ or error)
         status = HTTPStatus.SERVICE_UNAVAILABLE
-        return build_error_response(ApiError(status, "service_unavailable", message))
+        return build_error_response(ApiError(status, "service_unavailable", UNAVAILABLE_MESSAGE))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:

@@ -1,10 +1,12 @@
-"""Errors that services raise. The app words each `code` for its users."""
+"""Errors that services raise. The app maps each `code` to a message for its users."""
 
 from collections.abc import Sequence
 from http import HTTPStatus
 from uuid import UUID
 
 from roadstead.schemas import ApiModel
+
+UNAVAILABLE_MESSAGE = "PostgreSQL or Redis is unavailable"
 
 
 class FieldError(ApiModel):

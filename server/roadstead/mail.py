@@ -64,7 +64,7 @@ def send_message(message: EmailMessage) -> list[str]:
     """Return the recipients that the SMTP server refused while it accepted the others."""
     settings = get_settings()
     try:
-        with closing(_connect(settings)) as client:
+        with closing(_open_connection(settings)) as client:
             if settings.smtp_security == "starttls":
                 client.starttls(context=ssl.create_default_context())
             if settings.smtp_username:
@@ -87,7 +87,7 @@ def _get_sender() -> NameEmail:
     return sender
 
 
-def _connect(settings: Settings) -> smtplib.SMTP:
+def _open_connection(settings: Settings) -> smtplib.SMTP:
     host, port = settings.smtp_host, settings.smtp_port
     if settings.smtp_security == "tls":
         # Without an explicit context, smtplib verifies no certificate.

@@ -4,6 +4,8 @@ import re
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, false, func
 
+from roadstead.models import User, Vehicle
+
 SEPARATORS = " -()."
 
 
@@ -19,3 +21,11 @@ def match_code(column: SQLColumnExpression[str | None], text: str) -> ColumnElem
     """Match a plate, IMEI or phone number, however either side is spaced or dashed."""
     code = remove_separators(text)
     return match_text(func.translate(column, SEPARATORS, ""), code) if code else false()
+
+
+def match_vehicle(text: str) -> ColumnElement[bool]:
+    return match_text(Vehicle.name, text) | match_code(Vehicle.plate, text)
+
+
+def match_user(text: str) -> ColumnElement[bool]:
+    return match_text(User.name, text) | match_text(User.email, text)

@@ -4,6 +4,9 @@ from celery import Celery
 
 from roadstead.config import get_settings
 
+# Beat repeats each task, so a queued one that is this old is redundant.
+TASK_EXPIRY_S = 30
+
 celery_app = Celery("roadstead")
 # A callable is evaluated on first use, so importing a task requires no settings.
 celery_app.add_defaults(lambda: {"broker_url": get_settings().redis_url})

@@ -1,7 +1,6 @@
 """Each test run gets its own PostgreSQL database, and each test starts with empty tables."""
 
 import os
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -11,9 +10,11 @@ from dotenv import dotenv_values
 from sqlalchemy import create_engine, make_url, text
 from sqlalchemy.orm import Session
 
+from dev.paths import APP_DEV_DIRECTORY, SERVER_DIRECTORY
 from roadstead.auth.passwords import password_context
 from roadstead.database import get_engine
 from roadstead.models import Base
+from tests.clock import NOW
 
 pytest_plugins = [
     "tests.fixtures.accounts",
@@ -22,12 +23,12 @@ pytest_plugins = [
     "tests.fixtures.commands",
     "tests.fixtures.history",
     "tests.fixtures.mail",
+    "tests.fixtures.sockets",
     "tests.fixtures.tracker",
     "tests.fixtures.trips",
 ]
 
-SERVER_DIRECTORY = Path(__file__).parents[1]
-ENVIRONMENT = dotenv_values(SERVER_DIRECTORY.parent / "dev" / "server.env") | dict(os.environ)
+ENVIRONMENT = dotenv_values(APP_DEV_DIRECTORY / "server.env") | dict(os.environ)
 DATABASE_URL = make_url(ENVIRONMENT["DATABASE_URL"]).set(
     drivername="postgresql+psycopg", database=f"roadstead_test_{uuid4().hex[:8]}"
 )
@@ -36,8 +37,15 @@ os.environ.update(
     DATABASE_URL=DATABASE_URL.render_as_string(hide_password=False),
     REDIS_URL=ENVIRONMENT["REDIS_URL"],
     SECRET_KEY=uuid4().hex,
+    SMTP_HOST="",
 )
 password_context.update(bcrypt__rounds=4)
+
+
+@pytest.fixture(autouse=True)
+def freeze_clock(request, time_machine):
+    if request.node.get_closest_marker("time_machine") is None:
+        time_machine.move_to(NOW, tick=False)
 
 
 @pytest.fixture(scope="session")

@@ -84,16 +84,16 @@ def test_uvicorn_socket_urls_and_frames_are_dropped(log_output, level, template)
 
 
 @pytest.mark.parametrize(
-    "fail",
+    "raise_error",
     [
         lambda session: session.execute(text("SELECT missing(:value)"), {"value": PASSWORD}),
         lambda _: LoginResponse(token=PASSWORD),
     ],
     ids=["SQL parameter", "model input"],
 )
-def test_traceback_holds_no_values(session, log_output, fail):
+def test_traceback_holds_no_values(session, log_output, raise_error):
     try:
-        fail(session)
+        raise_error(session)
     except Exception:
         logging.getLogger("roadstead.example").exception("operation failed")
 

@@ -31,8 +31,7 @@ def import_addresses(
             segment_count, district_count = _replace_region(session, region, file)
             regions = storage.list_regions(session)
     except osm.InvalidExtractError as error:
-        typer.echo(f"Error: {file}: {error}. No address was changed.", err=True)
-        raise typer.Exit(1) from error
+        raise SystemExit(f"Error: {file}: {error}. No address was changed.") from None
     typer.echo(f"Imported {segment_count:,} street segments and {district_count:,} districts.")
     typer.echo(f"Regions: {', '.join(regions)}")
 
@@ -43,7 +42,7 @@ def delete_addresses(region: Annotated[str, typer.Argument(help="The region to d
     with open_session() as session:
         regions = storage.list_regions(session)
         if region not in regions:
-            raise typer.BadParameter(f"region {region!r} is not one of {regions}")
+            raise SystemExit(f"Error: region {region!r} is not one of {regions}")
         storage.delete_region(session, region)
     typer.echo(f"Deleted region {region}.")
 

@@ -2,8 +2,8 @@
 
 import math
 
-EARTH_RADIUS_M = 6_378_137
-WORLD_WIDTH = math.tau * EARTH_RADIUS_M
+EQUATORIAL_RADIUS_M = 6_378_137
+WORLD_WIDTH = math.tau * EQUATORIAL_RADIUS_M
 # The projection is infinite at the poles.
 MAX_LATITUDE = 89.9
 
@@ -11,8 +11,8 @@ MAX_LATITUDE = 89.9
 def project_point(lat: float, lon: float) -> tuple[float, float]:
     """Return (x, y) in projected metres."""
     return (
-        EARTH_RADIUS_M * math.radians(lon),
-        EARTH_RADIUS_M * math.asinh(math.tan(_clamp_to_radians(lat))),
+        EQUATORIAL_RADIUS_M * math.radians(lon),
+        EQUATORIAL_RADIUS_M * math.asinh(math.tan(_clamp_to_radians(lat))),
     )
 
 

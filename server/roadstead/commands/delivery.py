@@ -1,4 +1,4 @@
-"""Hands queued commands to a device that is in contact now."""
+"""Claims queued commands for delivery to a connected device."""
 
 from uuid import UUID
 
@@ -10,7 +10,7 @@ from roadstead.commands.lock_safety import DeliveryDecision, get_delivery_decisi
 from roadstead.commands.queue import (
     build_deliverable_condition,
     fail_queued_commands,
-    load_lock_evidence,
+    load_telemetry,
     lock_device_row,
 )
 from roadstead.enums import CommandFailureReason, CommandState, CommandType
@@ -37,8 +37,8 @@ def claim_next_command(
 
     for command in queued_commands:
         if command.type is CommandType.ENGINE_LOCK:
-            evidence = load_lock_evidence(session, device)
-            decision = get_delivery_decision(evidence, get_current_time())
+            telemetry = load_telemetry(session, device)
+            decision = get_delivery_decision(telemetry, get_current_time())
             if decision is DeliveryDecision.FAIL:
                 reason = CommandFailureReason.VEHICLE_MOVING
                 fail_queued_commands(session, device, reason, Command.id == command.id)

@@ -26,7 +26,7 @@ class StoredFix(NamedTuple):
         return min(self.recorded_at, self.received_at)
 
 
-class LockEvidence(NamedTuple):
+class Telemetry(NamedTuple):
     # Newest first.
     recent_fixes: Sequence[StoredFix]
     report_state: ReportState
@@ -44,47 +44,47 @@ class DeliveryDecision(Enum):
     FAIL = auto()
 
 
-def get_lock_refusal(evidence: LockEvidence, now: datetime) -> LockRefusal | None:
-    fix = _get_latest_fix(evidence)
+def get_lock_refusal(telemetry: Telemetry, now: datetime) -> LockRefusal | None:
+    fix = _get_latest_fix(telemetry)
     if fix is None:
         return LockRefusal.NO_POSITION
-    if _is_stale(fix, now) and evidence.report_state.ignition is not False:
+    if _is_stale(fix, now) and telemetry.report_state.ignition is not False:
         return LockRefusal.POSITION_STALE
-    if _may_be_moving(fix, evidence, now):
+    if _may_be_moving(fix, telemetry, now):
         return LockRefusal.VEHICLE_MOVING
     return None
 
 
-def get_delivery_decision(evidence: LockEvidence, now: datetime) -> DeliveryDecision:
-    fix = _get_latest_fix(evidence)
+def get_delivery_decision(telemetry: Telemetry, now: datetime) -> DeliveryDecision:
+    fix = _get_latest_fix(telemetry)
     if fix is None:
         return DeliveryDecision.WAIT
-    if _may_be_moving(fix, evidence, now):
+    if _may_be_moving(fix, telemetry, now):
         return DeliveryDecision.FAIL
 
     is_current_fix = _is_current(fix.recorded_at, now) and _is_current(fix.received_at, now)
     # A derived speed is an average, which stays low while the vehicle accelerates.
     if is_current_fix and fix.speed_kmh is not None:
         return DeliveryDecision.SEND
-    state = evidence.report_state
+    state = telemetry.report_state
     if state.ignition is False and _is_current(state.confirmed_off_at, now):
         return DeliveryDecision.SEND
     return DeliveryDecision.WAIT
 
 
-def _get_latest_fix(evidence: LockEvidence) -> StoredFix | None:
+def _get_latest_fix(telemetry: Telemetry) -> StoredFix | None:
     """Where the order of fixes is uncertain, the fastest counts."""
     return max(
-        evidence.recent_fixes, key=lambda fix: (fix.observed_at, fix.speed_kmh or 0), default=None
+        telemetry.recent_fixes, key=lambda fix: (fix.observed_at, fix.speed_kmh or 0), default=None
     )
 
 
-def _may_be_moving(fix: StoredFix, evidence: LockEvidence, now: datetime) -> bool:
-    if _get_speed_kmh(fix, evidence.recent_fixes) < LOCK_SPEED_LIMIT_KMH:
+def _may_be_moving(fix: StoredFix, telemetry: Telemetry, now: datetime) -> bool:
+    if _get_speed_kmh(fix, telemetry.recent_fixes) < LOCK_SPEED_LIMIT_KMH:
         return False
     # The last fix before a garage is a moving one. Only a later switch from on to off overrules
     # it, because a tracker whose ignition input is not wired reports "off" at any speed.
-    state = evidence.report_state
+    state = telemetry.report_state
     has_parked_since_fix = (
         state.ignition is False
         and state.switched_off_at is not None

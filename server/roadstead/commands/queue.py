@@ -12,7 +12,7 @@ from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session
 
 from roadstead.clock import get_current_time
-from roadstead.commands.lock_safety import LockEvidence, StoredFix
+from roadstead.commands.lock_safety import StoredFix, Telemetry
 from roadstead.enums import CommandFailureReason, CommandState, CommandType
 from roadstead.ingest.report_state import ReportState
 from roadstead.models import Command, Device, Position, User
@@ -27,7 +27,7 @@ def lock_device_row(session: Session, condition: ColumnElement[bool]) -> Device 
     return session.scalar(statement.execution_options(populate_existing=True))
 
 
-def load_lock_evidence(session: Session, device: Device) -> LockEvidence:
+def load_telemetry(session: Session, device: Device) -> Telemetry:
     """Read the stored positions, not the rule state, which may lag behind them."""
     rows = session.execute(
         select(
@@ -41,7 +41,7 @@ def load_lock_evidence(session: Session, device: Device) -> LockEvidence:
         .order_by(Position.recorded_at.desc())
         .limit(RECENT_FIX_COUNT)
     )
-    return LockEvidence(
+    return Telemetry(
         recent_fixes=[StoredFix._make(row) for row in rows],
         report_state=msgspec.convert(device.report_state, ReportState),
     )

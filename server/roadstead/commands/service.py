@@ -11,7 +11,7 @@ from roadstead.commands.lock_safety import (
     LockRefusal,
     get_lock_refusal,
 )
-from roadstead.commands.queue import enqueue_command, load_lock_evidence, lock_device_row
+from roadstead.commands.queue import enqueue_command, load_telemetry, lock_device_row
 from roadstead.commands.schemas import CommandCreate, CommandQuery, CommandRead
 from roadstead.enums import CommandType, DeviceProtocol
 from roadstead.errors import ConflictError
@@ -77,5 +77,5 @@ def _find_command(session: Session, vehicle_id: UUID, idempotency_key: str) -> C
 
 
 def _check_lock_safety(session: Session, device: Device) -> None:
-    if refusal := get_lock_refusal(load_lock_evidence(session, device), get_current_time()):
+    if refusal := get_lock_refusal(load_telemetry(session, device), get_current_time()):
         raise ConflictError(refusal, LOCK_REFUSAL_MESSAGES[refusal])

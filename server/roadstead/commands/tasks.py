@@ -1,9 +1,6 @@
 from roadstead.commands.queue import time_out_commands
 from roadstead.database import open_session
-from roadstead.task_queue import celery_app
-
-# Beat repeats the task, so a queued one that is this old is redundant.
-TASK_EXPIRY_S = 30
+from roadstead.task_queue import TASK_EXPIRY_S, celery_app
 
 
 @celery_app.task(expires=TASK_EXPIRY_S)

@@ -13,11 +13,12 @@ from roadstead.compliance.schemas import (
     ComplianceStatus,
     ComplianceSummary,
 )
-from roadstead.errors import ConflictError, NotFoundError
+from roadstead.errors import NotFoundError
 from roadstead.models import ComplianceItem, User, Vehicle
 from roadstead.pagination import Page, fetch_page
-from roadstead.search import match_code, match_text
+from roadstead.search import match_vehicle
 from roadstead.vehicles.service import get_vehicle
+from roadstead.vehicles.validation import check_vehicle_not_archived
 from roadstead.websocket.publisher import Topic, publish_change
 
 DUE_SOON_PERIOD = timedelta(days=30)
@@ -39,9 +40,7 @@ def list_items(session: Session, user: User, query: ComplianceQuery) -> Page[Com
     if query.vehicle_id:
         statement = statement.where(ComplianceItem.vehicle_id == query.vehicle_id)
     if query.search:
-        statement = statement.where(
-            match_text(Vehicle.name, query.search) | match_code(Vehicle.plate, query.search)
-        )
+        statement = statement.where(match_vehicle(query.search))
     items, next_cursor = fetch_page(
         session, statement, query, sort_key=[ComplianceItem.expires_on, ComplianceItem.id]
     )
@@ -60,8 +59,7 @@ def get_summary(session: Session, user: User) -> ComplianceSummary:
 
 def create_item(session: Session, user: User, request: ComplianceItemCreate) -> ComplianceItem:
     vehicle = get_vehicle(session, user, request.vehicle_id)
-    if vehicle.archived:
-        raise ConflictError("vehicle_archived", f"vehicle {vehicle.id} is archived")
+    check_vehicle_not_archived(vehicle)
     item = ComplianceItem(
         workspace_id=user.workspace_id,
         vehicle=vehicle,

@@ -3,6 +3,7 @@ from datetime import date, timedelta
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from roadstead.aggregation import DISTANCE_KM, TRIP_COUNT
 from roadstead.alerts.schemas import AlertFilter, AlertQuery
 from roadstead.alerts.service import build_alert_conditions, list_alerts
 from roadstead.auth.permissions import Permission, has_permission
@@ -75,11 +76,7 @@ def _get_alert_overview(session: Session, user: User, today: date) -> AlertOverv
 def _list_day_distances(session: Session, user: User, today: date) -> list[DayDistance]:
     days = [today - timedelta(days=offset) for offset in reversed(range(DAY_COUNT))]
     rows = session.execute(
-        select(
-            DailyTotal.day,
-            func.sum(DailyTotal.distance_km).label("distance_km"),
-            func.sum(DailyTotal.trip_count).label("trip_count"),
-        )
+        select(DailyTotal.day, DISTANCE_KM, TRIP_COUNT)
         .where(build_daily_total_scope(user), DailyTotal.day.between(days[0], today))
         .group_by(DailyTotal.day)
     )

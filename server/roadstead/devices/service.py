@@ -18,12 +18,13 @@ from roadstead.devices.schemas import (
 )
 from roadstead.devices.tokens import generate_ingest_token, hash_ingest_token
 from roadstead.enums import CommandFailureReason, CommandType, DeviceProtocol
-from roadstead.errors import ConflictError, InvalidFieldError, NotFoundError
+from roadstead.errors import InvalidFieldError, NotFoundError
 from roadstead.models import Device, User, Vehicle
 from roadstead.pagination import Page, fetch_page
 from roadstead.rules.status import OFFLINE_TIMEOUT
-from roadstead.search import match_code, match_text
+from roadstead.search import match_code, match_text, match_vehicle
 from roadstead.tracking.service import reset_vehicle_tracking
+from roadstead.vehicles.validation import check_vehicle_not_archived
 from roadstead.websocket.publisher import Topic, publish_change
 
 
@@ -42,8 +43,7 @@ def list_devices(session: Session, user: User, query: DeviceQuery) -> Page[Devic
     )
     if query.search:
         vehicle_ids = select(Vehicle.id).where(
-            Vehicle.workspace_id == user.workspace_id,
-            match_text(Vehicle.name, query.search) | match_code(Vehicle.plate, query.search),
+            Vehicle.workspace_id == user.workspace_id, match_vehicle(query.search)
         )
         statement = statement.where(
             match_code(Device.imei, query.search)
@@ -124,7 +124,7 @@ def clear_rejections(device: Device) -> None:
 
 def assign_device(session: Session, device: Device, vehicle: Vehicle) -> None:
     """Take `device` from its current vehicle and put it in place of the device of `vehicle`."""
-    check_vehicle_assignable(vehicle)
+    check_vehicle_not_archived(vehicle)
     if device.archived:
         raise InvalidFieldError("deviceId", "device_archived", f"device {device.id} is archived")
     if vehicle.device:
@@ -132,11 +132,6 @@ def assign_device(session: Session, device: Device, vehicle: Vehicle) -> None:
     unassign_device(session, device)
     device.vehicle = vehicle
     session.flush()
-
-
-def check_vehicle_assignable(vehicle: Vehicle) -> None:
-    if vehicle.archived:
-        raise ConflictError("vehicle_archived", f"vehicle {vehicle.id} is archived")
 
 
 def unassign_device(session: Session, device: Device) -> None:

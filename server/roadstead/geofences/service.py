@@ -74,6 +74,5 @@ def serialize_geofence(session: Session, user: User, geofence: Geofence) -> Geof
 
 
 def _record_change(session: Session, geofence: Geofence, *, resets_visits: bool) -> None:
-    session.flush()
     record_geofence_change(session, geofence, resets_visits=resets_visits)
     publish_change(session, geofence.workspace_id, Topic.GEOFENCES)

@@ -17,18 +17,18 @@ from roadstead.ingest.storage import (
 from roadstead.ingest.submission import (
     DeviceIdentity,
     ImeiIdentity,
-    Receipt,
     Submission,
+    SubmissionResult,
     TokenIdentity,
 )
 from roadstead.protocols.osmand import convert_speed
 
 
-def store_submissions(submissions: Sequence[Submission]) -> list[Receipt | None]:
-    """Commit `submissions` and return a receipt for each, or None if its device is unknown."""
-    receipts: list[Receipt | None] = []
+def store_submissions(submissions: Sequence[Submission]) -> list[SubmissionResult | None]:
+    """Commit `submissions` and return a result for each, or None if its device is unknown."""
+    results: list[SubmissionResult | None] = []
     batch_rows: list[PositionRow] = []
-    retention = timedelta(days=get_settings().retention_days)
+    retention = get_settings().retention
     with get_engine().begin() as connection:
         devices = lock_devices(connection, [submission.identity for submission in submissions])
         devices_by_identity = _index_devices(devices)
@@ -38,7 +38,7 @@ def store_submissions(submissions: Sequence[Submission]) -> list[Receipt | None]
         for submission in submissions:
             device = devices_by_identity.get(submission.identity)
             if device is None:
-                receipts.append(None)
+                results.append(None)
                 continue
             rows, rejections_by_index = _normalize_submission(submission, device, retention)
             batch_rows += rows
@@ -49,10 +49,12 @@ def store_submissions(submissions: Sequence[Submission]) -> list[Receipt | None]
                 device.rejection_counts[reason.value] = device.rejection_counts.get(reason, 0) + 1
                 update.rejection_counts = device.rejection_counts
                 update.last_rejected_at = submission.received_at
-            receipts.append(Receipt(device.id, rejections_by_index, device.has_queued_commands))
+            results.append(
+                SubmissionResult(device.id, rejections_by_index, device.has_queued_commands)
+            )
         insert_positions(connection, batch_rows)
         update_devices(connection, updates_by_imei.values())
-    return receipts
+    return results
 
 
 def _index_devices(devices: Sequence[DeviceRow]) -> dict[DeviceIdentity, DeviceRow]:

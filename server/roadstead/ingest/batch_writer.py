@@ -10,7 +10,7 @@ from sqlalchemy.exc import OperationalError
 
 from roadstead.ingest.batch import store_submissions
 from roadstead.ingest.outbox_trigger import trigger_outbox_processing
-from roadstead.ingest.submission import Receipt, Submission
+from roadstead.ingest.submission import Submission, SubmissionResult
 
 logger = logging.getLogger(__name__)
 
@@ -20,7 +20,7 @@ MAX_BATCH_REPORT_COUNT = 2000
 
 class PendingSubmission(Struct, frozen=True):
     submission: Submission
-    receipt: asyncio.Future[Receipt | None]
+    future: asyncio.Future[SubmissionResult | None]
 
 
 class BatchWriter:
@@ -31,13 +31,13 @@ class BatchWriter:
         self._drain_task: asyncio.Task[None] | None = None
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="batch-writer")
 
-    async def submit(self, submission: Submission) -> Receipt | None:
+    async def submit(self, submission: Submission) -> SubmissionResult | None:
         """Return after `submission` is committed. The result is None for an unknown device."""
         pending = PendingSubmission(submission, asyncio.get_running_loop().create_future())
         self._queue.append(pending)
         if self._drain_task is None or self._drain_task.done():
             self._drain_task = asyncio.create_task(self._drain_queue())
-        return await pending.receipt
+        return await pending.future
 
     async def _drain_queue(self) -> None:
         while self._queue:
@@ -57,20 +57,20 @@ class BatchWriter:
         submissions = [pending.submission for pending in batch]
         loop = asyncio.get_running_loop()
         try:
-            receipts = await loop.run_in_executor(self._executor, store_submissions, submissions)
+            results = await loop.run_in_executor(self._executor, store_submissions, submissions)
         except Exception as error:
             await self._handle_failure(batch, error)
             return
         trigger_outbox_processing()
-        for pending, receipt in zip(batch, receipts, strict=True):
-            if not pending.receipt.cancelled():
-                pending.receipt.set_result(receipt)
+        for pending, result in zip(batch, results, strict=True):
+            if not pending.future.cancelled():
+                pending.future.set_result(result)
 
     async def _handle_failure(self, batch: list[PendingSubmission], error: Exception) -> None:
         if isinstance(error, OperationalError) or len(batch) == 1:
             for pending in batch:
-                if not pending.receipt.cancelled():
-                    pending.receipt.set_exception(error)
+                if not pending.future.cancelled():
+                    pending.future.set_exception(error)
             return
         # The database is up, so the data caused the error. Only its own submission may fail.
         logger.warning("batch of %d submissions failed; retrying each half", len(batch))

@@ -17,7 +17,7 @@ logger = logging.getLogger(__name__)
 # A pass costs several milliseconds of CPU time however few positions it evaluates.
 MIN_TRIGGER_INTERVAL_S = 0.05
 RETRY_INTERVAL_S = 5
-# One task drains the whole outbox, so more would only pile up while workers are busy or down.
+# One task drains the whole outbox, so more would only accumulate while workers are busy or down.
 MAX_QUEUED_TASK_COUNT = 2
 
 trigger_request = threading.Event()

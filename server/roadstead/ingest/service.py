@@ -22,7 +22,7 @@ from roadstead.ingest.schemas import (
     RejectedPosition,
     ReportedPosition,
 )
-from roadstead.ingest.submission import Receipt, Submission, TokenIdentity
+from roadstead.ingest.submission import Submission, SubmissionResult, TokenIdentity
 from roadstead.protocols import osmand
 from roadstead.protocols.messages import DecodeError, ReplyOutcome, Report
 
@@ -39,17 +39,17 @@ async def ingest_positions(token: str, request: IngestRequest) -> IngestResponse
             reports.append(None)
             messages_by_index[index] = _describe_error(error)
 
-    receipt = await _submit(Submission(TokenIdentity(hash_ingest_token(token)), reports))
+    result = await _store_submission(Submission(TokenIdentity(hash_ingest_token(token)), reports))
 
     commands = []
-    if request.command_results or receipt.has_queued_commands:
-        results = request.command_results or []
-        commands = await asyncio.to_thread(_exchange_commands, receipt.device_id, results)
+    if request.command_results or result.has_queued_commands:
+        command_results = request.command_results or []
+        commands = await asyncio.to_thread(_exchange_commands, result.device_id, command_results)
     return IngestResponse(
-        accepted_count=len(reports) - len(receipt.rejections_by_index),
+        accepted_count=len(reports) - len(result.rejections_by_index),
         rejected_positions=[
             RejectedPosition(index=index, reason=reason, message=messages_by_index.get(index))
-            for index, reason in receipt.rejections_by_index.items()
+            for index, reason in result.rejections_by_index.items()
         ],
         commands=commands,
     )
@@ -65,14 +65,14 @@ async def ingest_osmand_report(token: str, content: bytes, *, is_json: bool) -> 
         # Counted and acknowledged: phones resend a refused report forever, blocking later ones.
         report = None
     identity = TokenIdentity(hash_ingest_token(token))
-    await _submit(Submission(identity, [report], uses_device_speed_unit=not is_json))
+    await _store_submission(Submission(identity, [report], uses_device_speed_unit=not is_json))
 
 
-async def _submit(submission: Submission) -> Receipt:
-    receipt = await batch_writer.submit(submission)
-    if receipt is None:
+async def _store_submission(submission: Submission) -> SubmissionResult:
+    result = await batch_writer.submit(submission)
+    if result is None:
         raise UnauthorizedError
-    return receipt
+    return result
 
 
 def _build_report(position: ReportedPosition) -> Report:

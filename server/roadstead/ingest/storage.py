@@ -1,4 +1,4 @@
-"""The bulk statements of a batch. Rows travel as one JSON value, which is the fastest form."""
+"""The bulk statements of a batch. Rows are bound as one JSON parameter, the fastest form."""
 
 from collections.abc import Iterable, Sequence
 from datetime import datetime

@@ -36,7 +36,7 @@ class Submission(Struct):
     received_at: datetime = field(default_factory=get_current_time)
 
 
-class Receipt(Struct, frozen=True):
+class SubmissionResult(Struct, frozen=True):
     """The result of a committed submission."""
 
     device_id: UUID

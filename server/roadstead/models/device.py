@@ -18,7 +18,7 @@ class Device(Base):
     __table_args__ = (
         # Unique across workspaces, because TCP trackers identify themselves by IMEI alone.
         Index("uq_devices_imei", "imei", unique=True, postgresql_where=text("NOT archived")),
-        # Every report updates its device. Free space in each page spares the index updates.
+        # Every report updates its device. Free space in each page avoids index updates.
         {"postgresql_with": {"fillfactor": 30}},
     )
 
@@ -41,7 +41,7 @@ class Device(Base):
     last_rejected_at: Mapped[datetime | None]
     # A serialized ingest.report_state.ReportState.
     report_state: Mapped[dict[str, object]] = mapped_column(JSONB, server_default="{}")
-    # The newest TCP connection of the device. Older ones may linger half-open on any gateway.
+    # The newest TCP connection of the device. Older ones may remain half-open on any gateway.
     connection_id: Mapped[UUID | None]
 
     vehicle: Mapped["Vehicle | None"] = relationship(back_populates="device")

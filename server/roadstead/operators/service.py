@@ -20,7 +20,7 @@ from roadstead.operators.schemas import (
     OperatorUpdate,
 )
 from roadstead.pagination import Page, fetch_page
-from roadstead.search import match_code, match_text
+from roadstead.search import match_code, match_text, match_user
 from roadstead.websocket.publisher import Topic, publish_change
 
 # Only an admin may list the users of the other roles.
@@ -71,7 +71,7 @@ def list_linkable_users(
         User.active,
         User.role.in_(LINKABLE_ROLES),
         ~User.operator.has(),
-        match_text(User.name, query.search) | match_text(User.email, query.search),
+        match_user(query.search),
     )
     users, next_cursor = fetch_page(session, statement, query, sort_key=[User.name, User.id])
     items = [LinkableUser.model_validate(linkable_user) for linkable_user in users]

@@ -10,8 +10,9 @@ import msgspec
 
 from roadstead.enums import AlertKind, SpeedUnit
 from roadstead.protocols.messages import DecodeError, Report
+from roadstead.rules.fixes import KMH_PER_METER_PER_SECOND
 
-KMH_PER_UNIT = {SpeedUnit.KNOTS: 1.852, SpeedUnit.MPS: 3.6, SpeedUnit.KMH: 1.0}
+KMH_PER_UNIT = {SpeedUnit.KNOTS: 1.852, SpeedUnit.MPS: KMH_PER_METER_PER_SECOND, SpeedUnit.KMH: 1.0}
 MIN_MILLISECOND_TIMESTAMP = 10**11
 BOOLEANS = {"true": True, "1": True, "on": True, "false": False, "0": False, "off": False}
 EVENTS_BY_ALARM = {

@@ -7,7 +7,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, func, null, select, tuple_
 from sqlalchemy.orm import Session
 
-from roadstead.aggregation import configure_aggregation
+from roadstead.aggregation import (
+    ALERT_COUNT,
+    DISTANCE_KM,
+    DRIVING_S,
+    IDLE_S,
+    TRIP_COUNT,
+    configure_aggregation,
+)
 from roadstead.enums import ReportType
 from roadstead.errors import InvalidFieldError
 from roadstead.models import DailyTotal, Report, Vehicle
@@ -115,13 +122,13 @@ def _select_row_keys(report: Report, order: ReportOrder) -> KeyStatement:
 def _get_sort_key(report: Report, column: ReportColumn) -> ColumnElement[Any]:
     sort_keys: dict[ReportColumn, ColumnElement[Any]] = {
         ReportColumn.VEHICLE: Vehicle.name.expression,
-        ReportColumn.TRIPS: totals.TRIP_COUNT,
-        ReportColumn.DISTANCE: totals.DISTANCE_KM,
-        ReportColumn.DRIVING: totals.DRIVING_S,
-        ReportColumn.IDLE: totals.IDLE_S,
+        ReportColumn.TRIPS: TRIP_COUNT,
+        ReportColumn.DISTANCE: DISTANCE_KM,
+        ReportColumn.DRIVING: DRIVING_S,
+        ReportColumn.IDLE: IDLE_S,
     }
     if report.type is ReportType.UTILISATION:
-        sort_keys[ReportColumn.UTILISATION] = totals.DRIVING_S + totals.IDLE_S
+        sort_keys[ReportColumn.UTILISATION] = DRIVING_S + IDLE_S
         sort_keys[ReportColumn.DAYS_USED] = USED_DAY_COUNT
     else:
         zone = report.workspace.timezone
@@ -130,7 +137,7 @@ def _get_sort_key(report: Report, column: ReportColumn) -> ColumnElement[Any]:
         sort_keys[ReportColumn.FIRST_START] = func.timezone(zone, FIRST_START_AT) - DailyTotal.day
         sort_keys[ReportColumn.LAST_STOP] = func.timezone(zone, LAST_STOP_AT) - DailyTotal.day
         sort_keys[ReportColumn.TOP_SPEED] = MAX_SPEED_KMH
-        sort_keys[ReportColumn.ALERTS] = totals.ALERT_COUNT
+        sort_keys[ReportColumn.ALERTS] = ALERT_COUNT
     if column not in sort_keys:
         message = f"sort={column} is not a column of the {report.type} report"
         raise InvalidFieldError("sort", "unknown_column", message)

@@ -18,7 +18,7 @@ from roadstead.reports.schemas import (
     ReportShare,
     ReportShareResult,
 )
-from roadstead.search import match_text
+from roadstead.search import match_user
 
 RECIPIENT_ROLES = [
     role
@@ -30,9 +30,7 @@ RECIPIENT_ROLES = [
 def list_recipients(session: Session, user: User, query: RecipientQuery) -> Page[ReportRecipient]:
     statement = _select_recipients(user)
     if query.search:
-        statement = statement.where(
-            match_text(User.name, query.search) | match_text(User.email, query.search)
-        )
+        statement = statement.where(match_user(query.search))
     users, next_cursor = fetch_page(session, statement, query, sort_key=[User.name, User.id])
     items = [ReportRecipient.model_validate(recipient) for recipient in users]
     return Page(items=items, next_cursor=next_cursor)

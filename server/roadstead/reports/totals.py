@@ -5,17 +5,13 @@ from collections.abc import Sequence
 from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
+from roadstead.aggregation import ALERT_COUNT, DISTANCE_KM, DRIVING_S, IDLE_S, TRIP_COUNT
 from roadstead.auth.scopes import Condition
 from roadstead.clock import get_current_time
 from roadstead.day_range import DayRange
 from roadstead.models import DailyTotal, Report, Vehicle
 from roadstead.reports.schemas import ReportMeasures, ReportPeriod, ReportTotals
 
-TRIP_COUNT = func.coalesce(func.sum(DailyTotal.trip_count), 0).label("trip_count")
-DISTANCE_KM = func.coalesce(func.sum(DailyTotal.distance_km), 0).label("distance_km")
-DRIVING_S = func.coalesce(func.sum(DailyTotal.driving_s), 0).label("driving_s")
-IDLE_S = func.coalesce(func.sum(DailyTotal.idle_s), 0).label("idle_s")
-ALERT_COUNT = func.coalesce(func.sum(DailyTotal.alert_count), 0).label("alert_count")
 MEASURES = (TRIP_COUNT, DISTANCE_KM, DRIVING_S, IDLE_S, ALERT_COUNT)
 
 

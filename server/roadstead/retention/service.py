@@ -1,6 +1,6 @@
 """Deletes expired trips, alerts and positions. Each small batch is its own transaction."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -38,7 +38,7 @@ def _get_cutoff(session: Session, vehicle_id: UUID, timezone: str) -> datetime:
 
     Replay rebuilds the totals of a trip's first day from all the trips of that day.
     """
-    expiry_time = get_current_time() - timedelta(days=get_settings().retention_days)
+    expiry_time = get_current_time() - get_settings().retention
     spanning_trip_start = session.scalar(
         select(func.min(Trip.started_at)).where(
             Trip.vehicle_id == vehicle_id,

@@ -31,7 +31,7 @@ class GeofenceIndex:
         self.revision = revision
         self._get_candidates = lru_cache(MAX_CACHED_CELL_COUNT)(self._find_candidates)
 
-    def find_containing(self, latitude: float, longitude: float) -> list[UUID]:
+    def find_geofence_ids(self, latitude: float, longitude: float) -> list[UUID]:
         candidates = self._get_candidates(
             latitude // CELL_SIZE_DEGREES, longitude // CELL_SIZE_DEGREES
         )

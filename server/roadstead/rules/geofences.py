@@ -27,7 +27,7 @@ def evaluate_geofences(
     fix = _suppress_parked_drift(state, step, step.fix)
     is_trip_start = state.trip is not None and state.trip.started_at == step.fix.timestamp
     previous_fix = None if is_trip_start else step.previous_fix
-    inside_ids = index.find_containing(fix.latitude, fix.longitude)
+    inside_ids = index.find_geofence_ids(fix.latitude, fix.longitude)
 
     visits = {}
     for geofence_id in {*state.geofence_visits, *inside_ids}:
@@ -39,8 +39,8 @@ def evaluate_geofences(
             not is_changed and _is_in_exit_margin(geofence, fix)
         )
         is_reset = previous_fix is None or is_changed
-        is_muted = is_replay and (previous_fix or fix).timestamp < geofence.changed_at
-        raises_crossing = not is_reset and not is_muted
+        is_suppressed = is_replay and (previous_fix or fix).timestamp < geofence.changed_at
+        raises_crossing = not is_reset and not is_suppressed
         visit = None if is_reset else state.geofence_visits.get(geofence_id)
 
         if not is_inside:
@@ -51,7 +51,7 @@ def evaluate_geofences(
             visit = GeofenceVisit(fix.timestamp)
             if raises_crossing:
                 _record_crossing(geofence, GeofenceEvent.ENTER, visit, fix, events)
-        if is_muted:
+        if is_suppressed:
             visit.speeding_since = None
         else:
             _evaluate_speeding(geofence, visit, fix, events)

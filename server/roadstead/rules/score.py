@@ -10,7 +10,7 @@ from roadstead.enums import AlertKind, Severity
 MAX_SCORE = 100
 MIN_GOOD_SCORE = 85
 MIN_FAIR_SCORE = 70
-# Also the least distance that points are divided by, so that one event cannot ruin a short drive.
+# Also the minimum divisor, which limits the weight of one event on a short distance.
 REFERENCE_DISTANCE_KM = 100
 
 

@@ -22,7 +22,7 @@ def infer_ignition(state: RuleState) -> bool:
         return state.ignition
     if state.trip is not None and state.trip.is_recognized:
         return True
-    # A derived speed is no evidence here: GPS drift alone exceeds the threshold.
+    # A derived speed is not used here: GPS drift alone exceeds the threshold.
     return (state.reported_speed_kmh or 0) >= MIN_MOVING_SPEED_KMH
 
 

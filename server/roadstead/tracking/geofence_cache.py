@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from msgspec import Struct
-from sqlalchemy import inspect, select, update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from roadstead.clock import get_current_time
@@ -40,12 +40,11 @@ def get_workspace_geofences(
 
 
 def record_geofence_change(session: Session, geofence: Geofence, *, resets_visits: bool) -> None:
-    """Call in the transaction that creates, edits, pauses or deletes `geofence`.
+    """Call in the transaction that creates, edits or pauses `geofence`.
 
     With `resets_visits`, each vehicle's next fix sets its inside state without an alert.
     """
     session.flush()
-    is_active = not inspect(geofence).deleted and geofence.active
     revision = session.execute(
         update(Workspace)
         .where(Workspace.id == geofence.workspace_id)
@@ -54,11 +53,11 @@ def record_geofence_change(session: Session, geofence: Geofence, *, resets_visit
     ).scalar_one()
     if resets_visits:
         geofence.revision = revision
-    if resets_visits or not is_active:
-        _update_vehicles_inside(session, geofence, is_active)
+    if resets_visits or not geofence.active:
+        _update_vehicles_inside(session, geofence)
 
 
-def _update_vehicles_inside(session: Session, geofence: Geofence, is_active: bool) -> None:
+def _update_vehicles_inside(session: Session, geofence: Geofence) -> None:
     """Update `geofence_ids` now, since a parked vehicle may not report for hours."""
     shape = _build_shape(geofence)
     south, west, north, east = shape.bounds
@@ -77,7 +76,7 @@ def _update_vehicles_inside(session: Session, geofence: Geofence, is_active: boo
     for state in states:
         state.geofence_ids = [other for other in state.geofence_ids if other != geofence.id]
         state.updated_at = get_current_time()
-        if not is_active or state.latitude is None or state.longitude is None:
+        if not geofence.active or state.latitude is None or state.longitude is None:
             continue
         if shape.contains_point(state.latitude, state.longitude):
             state.geofence_ids = [*state.geofence_ids, geofence.id]

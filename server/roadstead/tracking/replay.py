@@ -1,7 +1,6 @@
 """Late positions: restore the preceding trip's checkpoint and run the same rules from there."""
 
 from collections.abc import Sequence
-from datetime import timedelta
 from itertools import chain
 
 from sqlalchemy import delete, or_, select, update
@@ -54,7 +53,7 @@ def replay_vehicle(
 
 
 def _load_state_before(session: Session, vehicle: TrackedVehicle, timestamp: float) -> RuleState:
-    retention_start = get_current_time() - timedelta(days=get_settings().retention_days)
+    retention_start = get_current_time() - get_settings().retention
     checkpoint = session.scalar(
         select(Trip.checkpoint)
         .where(
@@ -111,7 +110,7 @@ def _remove_trips(session: Session, trips: Sequence[Trip], updates: Sequence[Tri
         if is_merged or stored.protected_at is None:
             session.connection().execute(delete(Trip).where(Trip.id == stored.id))
         else:
-            # A protected trip outlives its evidence, but no longer counts or starts a replay.
+            # A protected trip is kept, but adds nothing to daily totals and is no checkpoint.
             session.connection().execute(
                 update(Trip).where(Trip.id == stored.id).values(checkpoint_at=None, day_totals=None)
             )

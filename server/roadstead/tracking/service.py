@@ -20,7 +20,6 @@ from roadstead.tracking.outbox import (
     read_outbox_head,
     take_pending_positions,
 )
-from roadstead.tracking.positions import stream_positions
 from roadstead.tracking.replay import replay_vehicle
 from roadstead.tracking.sql import convert_to_datetime
 from roadstead.tracking.state_store import lock_vehicles
@@ -74,18 +73,6 @@ def reset_vehicle_tracking(session: Session, vehicle_id: UUID) -> None:
             offline_timeout_s=None,
         )
     )
-
-
-def evaluate_stored_positions(session: Session, vehicle_id: UUID) -> None:
-    """Evaluate imported history: positions without outbox entries, newer than the rule state."""
-    [vehicle] = lock_vehicles(session, [vehicle_id])
-    previous_timestamp = vehicle.state.timestamp
-    vehicle.is_trip_timed_out = False
-    positions = stream_positions(session, vehicle_id, previous_timestamp)
-    evaluation = evaluate_vehicle(vehicle, positions)
-    if vehicle.state.timestamp > previous_timestamp:
-        vehicle.last_received_at = vehicle.state.timestamp
-        store_evaluations(session, [evaluation])
 
 
 def _process_batch(session: Session, batch: list[VehicleEntries]) -> list[VehicleEntries]:

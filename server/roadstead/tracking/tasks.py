@@ -1,14 +1,13 @@
 from datetime import timedelta
 
 from roadstead.database import open_session
-from roadstead.task_queue import celery_app
+from roadstead.task_queue import TASK_EXPIRY_S, celery_app
 from roadstead.tracking.service import process_outbox
 from roadstead.tracking.timers import run_timers
 from roadstead.tracking.uptime import extend_uptime, get_uptime
 
-# The tasks take no arguments and beat repeats them, so a queued one that is this old is redundant.
+# Shorter than TASK_EXPIRY_S, because ingest queues this task many times a second.
 OUTBOX_TASK_EXPIRY_S = 5
-TIMER_TASK_EXPIRY_S = 30
 # After an outage of the server, every tracker looks offline until it has reconnected.
 RECONNECT_GRACE_PERIOD = timedelta(minutes=5)
 
@@ -21,7 +20,7 @@ def process_outbox_task() -> None:
         process_outbox_task.apply_async()
 
 
-@celery_app.task(expires=TIMER_TASK_EXPIRY_S)
+@celery_app.task(expires=TASK_EXPIRY_S)
 def run_timers_task() -> None:
     with open_session() as session:
         run_timers(session, raises_offline_alerts=get_uptime() >= RECONNECT_GRACE_PERIOD)

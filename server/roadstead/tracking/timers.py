@@ -21,7 +21,7 @@ from roadstead.tracking.sql import ANY_VEHICLE_ID, extract_timestamp
 from roadstead.tracking.state_store import lock_vehicles
 from roadstead.tracking.storage import publish_vehicles, store_evaluations
 
-SETTLED_VEHICLE_QUERY = (
+VEHICLES_WITHOUT_BACKLOG_QUERY = (
     select(VehicleState.vehicle_id)
     .where(~exists().where(OutboxEntry.vehicle_id == VehicleState.vehicle_id))
     .with_for_update(of=VehicleState, skip_locked=True)
@@ -46,7 +46,7 @@ def close_trips(session: Session, vehicles: Sequence[TrackedVehicle]) -> None:
 
 
 def _close_overdue_trips(session: Session) -> None:
-    query = SETTLED_VEHICLE_QUERY.where(VehicleState.trip_deadline <= get_current_time())
+    query = VEHICLES_WITHOUT_BACKLOG_QUERY.where(VehicleState.trip_deadline <= get_current_time())
     close_trips(session, lock_vehicles(session, session.scalars(query)))
 
 
@@ -55,7 +55,7 @@ def _raise_offline_alerts(session: Session) -> None:
     last_seen_at = func.greatest(Device.last_seen_at, VehicleState.last_received_at)
     timeout = VehicleState.offline_timeout_s * literal(timedelta(seconds=1), Interval)
     query = (
-        SETTLED_VEHICLE_QUERY.add_columns(extract_timestamp(last_seen_at))
+        VEHICLES_WITHOUT_BACKLOG_QUERY.add_columns(extract_timestamp(last_seen_at))
         .join(Device, Device.vehicle_id == VehicleState.vehicle_id)
         .where(last_seen_at + timeout <= now)
         .where(

@@ -28,7 +28,7 @@ CAN_VIEW = require_permission(Permission.VIEW_TRIPS)
 def list_trips(
     session: DatabaseSession, user: CurrentUser, query: Annotated[TripQuery, Query()]
 ) -> Page[TripRead]:
-    """List the trips that overlap the range, latest start first."""
+    """List the trips that overlap the range: running trips first, then by latest start."""
     return service.list_trips(session, user, query)
 
 

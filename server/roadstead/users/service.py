@@ -8,7 +8,7 @@ from roadstead.auth.sessions import revoke_sessions
 from roadstead.errors import InvalidFieldError, NotFoundError
 from roadstead.models import User, Workspace
 from roadstead.pagination import Page, fetch_page
-from roadstead.search import match_text
+from roadstead.search import match_user
 from roadstead.users.schemas import UserCreate, UserQuery, UserRead, WorkspaceCreate
 
 
@@ -52,10 +52,7 @@ def list_workspace_users(session: Session, workspace: Workspace) -> list[User]:
 
 
 def list_users(session: Session, workspace: Workspace, query: UserQuery) -> Page[UserRead]:
-    statement = select(User).where(
-        User.workspace_id == workspace.id,
-        match_text(User.name, query.search) | match_text(User.email, query.search),
-    )
+    statement = select(User).where(User.workspace_id == workspace.id, match_user(query.search))
     if query.role:
         statement = statement.where(User.role == query.role)
     users, next_cursor = fetch_page(session, statement, query, sort_key=[User.name, User.id])

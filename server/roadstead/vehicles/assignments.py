@@ -4,24 +4,20 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from roadstead.devices.service import (
-    assign_device,
-    check_vehicle_assignable,
-    get_device,
-    unassign_device,
-)
+from roadstead.devices.service import assign_device, get_device, unassign_device
 from roadstead.enums import OperatorRole, OperatorStatus
 from roadstead.errors import InvalidFieldError
 from roadstead.models import Operator, User, Vehicle
 from roadstead.operators.service import get_operator
 from roadstead.vehicles.schemas import VehicleUpdate
+from roadstead.vehicles.validation import check_vehicle_not_archived
 
 
 def update_assignments(
     session: Session, user: User, vehicle: Vehicle, request: VehicleUpdate
 ) -> None:
     if request.device_id or request.operator_id or request.custodian_id:
-        check_vehicle_assignable(vehicle)
+        check_vehicle_not_archived(vehicle)
     if "device_id" in request.model_fields_set and request.device_id != vehicle.device_id:
         if request.device_id:
             assign_device(session, get_device(session, user, request.device_id), vehicle)
@@ -36,7 +32,7 @@ def update_assignments(
 
 
 def assign_by_role(session: Session, operator: Operator, vehicle: Vehicle) -> None:
-    check_vehicle_assignable(vehicle)
+    check_vehicle_not_archived(vehicle)
     if operator.role is OperatorRole.CUSTODIAN:
         vehicle.custodian = operator
     else:

@@ -9,7 +9,7 @@ from roadstead.errors import NotFoundError
 from roadstead.models import Operator, User, Vehicle, VehicleState
 from roadstead.pagination import Page, fetch_page
 from roadstead.positions.service import find_latest_positions
-from roadstead.search import match_code, match_text
+from roadstead.search import match_text, match_vehicle
 from roadstead.vehicles.assignments import clear_assignments, update_assignments
 from roadstead.vehicles.schemas import (
     VehicleCreate,
@@ -45,9 +45,7 @@ def get_vehicle(session: Session, user: User, vehicle_id: UUID) -> Vehicle:
 
 def list_vehicles(session: Session, user: User, query: VehicleQuery) -> Page[VehicleRead]:
     statement = select_vehicles(user).where(Vehicle.archived == query.archived)
-    matches_search = match_text(Vehicle.name, query.search) | match_code(
-        Vehicle.plate, query.search
-    )
+    matches_search = match_vehicle(query.search)
     # A filter on a field that the role cannot read would reveal that field.
     if has_permission(user, Permission.VIEW_POSITIONS):
         statement = _filter_by_details(statement, query)

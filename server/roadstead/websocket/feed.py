@@ -19,9 +19,9 @@ from roadstead.positions.service import find_latest_positions
 from roadstead.schemas import ApiModel
 from roadstead.tracking.sql import force_index_lookups
 from roadstead.websocket.access import Access
+from roadstead.websocket.concurrency import run_until_first_completes
 from roadstead.websocket.connection import Connection
 from roadstead.websocket.publisher import Change, Topic, get_channel_name
-from roadstead.websocket.race import run_until_first_completes
 from roadstead.websocket.schemas import AlertsMessage, ChangedMessage, PositionsMessage
 
 POSITION_INTERVAL_S = 1.0

@@ -52,8 +52,6 @@ def publish_change(
 
 @event.listens_for(Session, "after_commit")
 def send_pending_changes(session: Session) -> None:
-    if session.in_nested_transaction():
-        return
     try:
         for workspace_id, change in session.info.pop(PENDING_CHANGES_KEY, []):
             get_redis().publish(get_channel_name(workspace_id), msgspec.json.encode(change))
@@ -63,5 +61,4 @@ def send_pending_changes(session: Session) -> None:
 
 @event.listens_for(Session, "after_rollback")
 def discard_pending_changes(session: Session) -> None:
-    if not session.in_nested_transaction():
-        session.info.pop(PENDING_CHANGES_KEY, None)
+    session.info.pop(PENDING_CHANGES_KEY, None)

@@ -10,11 +10,11 @@ from pydantic import ValidationError
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
 
-from roadstead.errors import UnauthorizedError
+from roadstead.errors import UNAVAILABLE_MESSAGE, UnauthorizedError
 from roadstead.websocket.access import load_access
+from roadstead.websocket.concurrency import run_until_first_completes
 from roadstead.websocket.connection import Connection
 from roadstead.websocket.feed import WorkspaceFeed
-from roadstead.websocket.race import run_until_first_completes
 from roadstead.websocket.schemas import AuthenticationMessage, ReadyMessage
 
 logger = logging.getLogger(__name__)
@@ -34,8 +34,7 @@ async def stream_changes(websocket: WebSocket) -> None:
     except (UnauthorizedError, ValidationError):
         raise WebSocketException(UNAUTHORIZED_CLOSE_CODE, "token is invalid or revoked") from None
     except (OperationalError, RedisError):
-        reason = "PostgreSQL or Redis is unavailable"
-        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, reason) from None
+        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, UNAVAILABLE_MESSAGE) from None
     except TimeoutError:
         # No close frame is sent, because a client that does not read would block it too.
         logger.info("dropped a WebSocket client that timed out")

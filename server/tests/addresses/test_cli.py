@@ -1,19 +1,13 @@
 import osmium
 import pytest
 from osmium.osm.mutable import Node, Way
-from typer.testing import CliRunner
 
 from roadstead.addresses.service import find_addresses
 from roadstead.addresses.storage import delete_region
-from roadstead.cli import app
 from roadstead.database import open_session
 
 POINT = (52.0, 13.0005)
 MAIN_STREET_TAGS = {"highway": "residential", "name": "Main St"}
-
-
-def run_cli(*arguments):
-    return CliRunner().invoke(app, [str(argument) for argument in arguments])
 
 
 @pytest.fixture
@@ -41,39 +35,39 @@ def write_extract(tmp_path):
         ({"highway": "motorway", "ref": "A 9"}, "A 9, Old Town"),
     ],
 )
-def test_import_loads_streets_and_districts(session, write_extract, tags, expected):
-    run_cli("import-addresses", write_extract(tags=tags))
+def test_import_loads_streets_and_districts(session, run_command, write_extract, tags, expected):
+    run_command("import-addresses", write_extract(tags=tags))
 
     assert find_addresses(session, [POINT]) == [expected]
 
 
-def test_newer_download_replaces_its_region(session, write_extract):
-    run_cli("import-addresses", write_extract("north-latest.osm.pbf"))
+def test_newer_download_replaces_its_region(session, run_command, write_extract):
+    run_command("import-addresses", write_extract("north-latest.osm.pbf"))
 
-    run_cli("import-addresses", write_extract("north-270109.osm.pbf", lat=53.0))
+    run_command("import-addresses", write_extract("north-270109.osm.pbf", lat=53.0))
 
     assert find_addresses(session, [POINT, (53.0, 13.0)]) == [None, "Main St, Old Town"]
 
 
-def test_region_option_overrides_the_file_name(session, write_extract):
-    run_cli("import-addresses", write_extract())
+def test_region_option_overrides_the_file_name(session, run_command, write_extract):
+    run_command("import-addresses", write_extract())
 
-    run_cli("import-addresses", write_extract("export.pbf", lat=53.0), "--region", "north")
+    run_command("import-addresses", write_extract("export.pbf", lat=53.0), "--region", "north")
 
     assert find_addresses(session, [POINT]) == [None]
 
 
-def test_import_keeps_other_regions(session, write_extract):
-    run_cli("import-addresses", write_extract())
+def test_import_keeps_other_regions(session, run_command, write_extract):
+    run_command("import-addresses", write_extract())
 
-    result = run_cli("import-addresses", write_extract("south.osm.pbf", lat=48.0))
+    output = run_command("import-addresses", write_extract("south.osm.pbf", lat=48.0))
 
-    assert "Regions: north, south" in result.output
+    assert "Regions: north, south" in output
     assert find_addresses(session, [POINT]) == ["Main St, Old Town"]
 
 
-def test_missing_node_splits_a_way(session, write_extract):
-    run_cli("import-addresses", write_extract(node_ids=(1, 2, 99, 3)))
+def test_missing_node_splits_a_way(session, run_command, write_extract):
+    run_command("import-addresses", write_extract(node_ids=(1, 2, 99, 3)))
 
     assert find_addresses(session, [POINT, (52.0, 13.01)]) == ["Main St, Old Town", None]
 
@@ -83,29 +77,30 @@ def test_missing_node_splits_a_way(session, write_extract):
     [lambda _: b"", lambda _: b"<html>Not Found</html>", lambda content: content[:-10]],
     ids=["empty", "wrong format", "truncated"],
 )
-def test_invalid_file_changes_nothing(session, write_extract, corrupt_content):
+def test_invalid_file_changes_nothing(session, run_command, write_extract, corrupt_content):
     path = write_extract()
-    run_cli("import-addresses", path)
+    run_command("import-addresses", path)
     path.write_bytes(corrupt_content(path.read_bytes()))
 
-    result = run_cli("import-addresses", path)
+    output = run_command("import-addresses", path)
 
-    assert result.exit_code == 1
-    assert "not a complete OpenStreetMap PBF file" in result.output
+    assert output.startswith(f"Error: {path}: not a complete OpenStreetMap PBF file")
     assert find_addresses(session, [POINT]) == ["Main St, Old Town"]
 
 
-def test_extract_without_streets_changes_nothing(session, write_extract):
-    run_cli("import-addresses", write_extract())
+def test_extract_without_streets_changes_nothing(session, run_command, write_extract):
+    run_command("import-addresses", write_extract())
 
-    result = run_cli("import-addresses", write_extract(tags={"highway": "steps", "name": "Stairs"}))
+    output = run_command(
+        "import-addresses", write_extract(tags={"highway": "steps", "name": "Stairs"})
+    )
 
-    assert "contains no named streets" in result.output
+    assert "contains no named streets" in output
     assert find_addresses(session, [POINT]) == ["Main St, Old Town"]
 
 
-def test_lookups_continue_while_a_region_is_replaced(session, write_extract):
-    run_cli("import-addresses", write_extract())
+def test_lookups_continue_while_a_region_is_replaced(session, run_command, write_extract):
+    run_command("import-addresses", write_extract())
 
     with open_session() as import_session:
         delete_region(import_session, "north")
@@ -113,13 +108,13 @@ def test_lookups_continue_while_a_region_is_replaced(session, write_extract):
         assert find_addresses(session, [POINT]) == ["Main St, Old Town"]
 
 
-def test_delete_removes_a_region(session, write_extract):
-    run_cli("import-addresses", write_extract())
+def test_delete_removes_a_region(session, run_command, write_extract):
+    run_command("import-addresses", write_extract())
 
-    run_cli("delete-addresses", "north")
+    run_command("delete-addresses", "north")
 
     assert find_addresses(session, [POINT]) == [None]
 
 
-def test_delete_refuses_an_unknown_region(session):
-    assert "region 'nort' is not one of" in run_cli("delete-addresses", "nort").output
+def test_delete_refuses_an_unknown_region(run_command):
+    assert "region 'nort' is not one of" in run_command("delete-addresses", "nort")

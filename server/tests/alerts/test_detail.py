@@ -1,12 +1,8 @@
-from datetime import UTC, datetime
-
 import pytest
 from sqlalchemy import select, update
 
 from roadstead.models import Alert, Trip
-
-NOW = datetime(2027, 1, 8, 12, tzinfo=UTC)
-pytestmark = pytest.mark.time_machine(NOW, tick=False)
+from tests.clock import NOW
 
 SOS_POSITION = {"lat": 52.002, "lon": 13.0, "event": "sos"}
 

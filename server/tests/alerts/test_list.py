@@ -1,14 +1,8 @@
-from datetime import UTC, datetime, timedelta
-
-import pytest
+from datetime import timedelta
 
 from roadstead.enums import Severity
-
-NOON = datetime(2027, 1, 8, 12, tzinfo=UTC)
-
-
-def list_values(client, field, **params):
-    return [item[field] for item in client.get("/alerts", params=params).json()["items"]]
+from tests.clock import NOW
+from tests.responses import fetch_item_values
 
 
 def test_severity_and_vehicle_filters_combine(client, vehicle, create_vehicle, create_alert):
@@ -16,36 +10,38 @@ def test_severity_and_vehicle_filters_combine(client, vehicle, create_vehicle, c
     create_alert(vehicle, severity=Severity.WARNING)
     create_alert(create_vehicle(), severity=Severity.CRITICAL)
 
-    alert_ids = list_values(client, "id", severity="critical", vehicleId=str(vehicle.id))
+    alert_ids = fetch_item_values(
+        client, "/alerts", "id", severity="critical", vehicleId=str(vehicle.id)
+    )
 
     assert alert_ids == [str(matching_alert.id)]
 
 
 def test_range_is_half_open_and_newest_first(client, vehicle, create_alert):
     for hour in (9, 10, 11, 12):
-        create_alert(vehicle, recorded_at=NOON.replace(hour=hour))
+        create_alert(vehicle, recorded_at=NOW.replace(hour=hour))
     time_range = {"from": "2027-01-08T10:00:00Z", "to": "2027-01-08T12:00:00Z"}
 
-    timestamps = list_values(client, "ts", **time_range)
+    timestamps = fetch_item_values(client, "/alerts", "ts", **time_range)
 
     assert timestamps == ["2027-01-08T11:00:00Z", "2027-01-08T10:00:00Z"]
 
 
 def test_pages_cover_alerts_with_equal_times_once(client, vehicle, create_alert):
-    alerts = [create_alert(vehicle, recorded_at=NOON) for _ in range(3)]
+    alerts = [create_alert(vehicle, recorded_at=NOW) for _ in range(3)]
 
     first_page = client.get("/alerts?limit=2").json()
-    remaining_ids = list_values(client, "id", cursor=first_page["nextCursor"])
+    remaining_ids = fetch_item_values(client, "/alerts", "id", cursor=first_page["nextCursor"])
 
     listed_ids = [item["id"] for item in first_page["items"]] + remaining_ids
     assert sorted(listed_ids) == sorted(str(alert.id) for alert in alerts)
 
 
 def test_unacknowledged_only_omits_acknowledged_alerts(client, vehicle, create_alert):
-    create_alert(vehicle, acknowledged_at=NOON)
+    create_alert(vehicle, acknowledged_at=NOW)
     create_alert(vehicle)
 
-    assert list_values(client, "acknowledgedAt", unacknowledgedOnly=True) == [None]
+    assert fetch_item_values(client, "/alerts", "acknowledgedAt", unacknowledgedOnly=True) == [None]
 
 
 def test_operator_lists_own_alerts_only(
@@ -55,28 +51,30 @@ def test_operator_lists_own_alerts_only(
     own_alert = create_alert(vehicle, operator_id=create_operator(user_id=user.id).id)
     create_alert(vehicle)
 
-    assert list_values(create_client(user), "id") == [str(own_alert.id)]
+    assert fetch_item_values(create_client(user), "/alerts", "id") == [str(own_alert.id)]
 
 
-@pytest.mark.time_machine(NOON)
 def test_custodian_pages_past_sort_window(
     create_client, create_user, create_operator, create_vehicle, create_alert
 ):
     user = create_user("custodian")
     vehicle = create_vehicle(custodian_id=create_operator(user_id=user.id).id)
     for age_days in (1, 2, 3, 100):
-        create_alert(vehicle, recorded_at=NOON - timedelta(days=age_days), value=age_days)
+        create_alert(vehicle, recorded_at=NOW - timedelta(days=age_days), value=age_days)
     client = create_client(user)
 
     first_page = client.get("/alerts?limit=2").json()
 
     assert [item["value"] for item in first_page["items"]] == [1, 2]
-    assert list_values(client, "value", cursor=first_page["nextCursor"]) == [3, 100]
+    assert fetch_item_values(client, "/alerts", "value", cursor=first_page["nextCursor"]) == [
+        3,
+        100,
+    ]
 
 
 def test_summary_counts_unacknowledged_alerts_of_filter(client, vehicle, create_alert):
     create_alert(vehicle, severity=Severity.INFO)
-    create_alert(vehicle, severity=Severity.INFO, acknowledged_at=NOON)
+    create_alert(vehicle, severity=Severity.INFO, acknowledged_at=NOW)
     create_alert(vehicle, severity=Severity.CRITICAL)
 
     assert client.get("/alerts/summary?severity=info").json() == {"unacknowledgedCount": 1}

@@ -17,7 +17,8 @@ from roadstead.models import (
     VehiclePhoto,
     Workspace,
 )
-from tests.api.routes import PASSWORD, encode_jpeg
+from tests.api.routes import PASSWORD
+from tests.images import encode_image
 
 ROLES_BY_CALLER = {role.value: role for role in Role} | {
     "other_operator": Role.OPERATOR,
@@ -95,7 +96,7 @@ def create_records(
                 expires_at=now,
             ),
         }
-        jpeg = encode_jpeg()
+        jpeg = encode_image()
         session.add(VehiclePhoto(vehicle_id=vehicle.id, list_jpeg=jpeg, full_jpeg=jpeg))
         session.add_all(records.values())
         session.commit()

@@ -2,12 +2,10 @@
 
 import json
 from datetime import timedelta
-from io import BytesIO
-
-from PIL import Image
 
 from roadstead.clock import get_current_time
 from roadstead.openapi import OUTPUT_PATH
+from tests.images import encode_image
 
 PASSWORD = "correct horse"
 OPERATIONS_BY_ROUTE = {
@@ -36,7 +34,7 @@ def build_request(route, ids, **params):
         params |= {"id": "phone", "lat": 52, "lon": 13}
     request = {"method": method, "url": path.format_map(ids), "params": params}
     if route == "PUT /vehicles/{vehicle_id}/photo":
-        return request | {"files": {"photo": encode_jpeg()}}
+        return request | {"files": {"photo": encode_image()}}
     return request | {"json": build_bodies(ids).get(route)}
 
 
@@ -76,9 +74,3 @@ def build_bodies(ids):
 def build_time_range():
     now = get_current_time()
     return {"from": (now - timedelta(days=7)).isoformat(), "to": now.isoformat()}
-
-
-def encode_jpeg():
-    output = BytesIO()
-    Image.new("RGB", (8, 8)).save(output, "JPEG")
-    return output.getvalue()

@@ -3,7 +3,6 @@ from pathlib import Path
 
 import pytest
 
-from roadstead.clock import get_current_time
 from tests.api.routes import OPERATIONS_BY_ROUTE, build_request, build_time_range
 
 
@@ -17,7 +16,7 @@ def load_access_table():
 
 
 EXPECTED_STATUSES_BY_ROUTE = load_access_table()
-OUTSIDERS = ["other_operator", "other_custodian", "other_workspace"]
+OUT_OF_SCOPE_CALLERS = ["other_operator", "other_custodian", "other_workspace"]
 
 
 def test_every_route_has_a_row():
@@ -39,7 +38,7 @@ def test_each_caller_gets_the_status_in_the_table(create_fleet, send_request, ro
     assert statuses == EXPECTED_STATUSES_BY_ROUTE[route]
 
 
-@pytest.mark.parametrize("caller", OUTSIDERS)
+@pytest.mark.parametrize("caller", OUT_OF_SCOPE_CALLERS)
 def test_running_trip_outside_the_scope_is_not_found(fleet, send_request, caller):
     tokens, ids = fleet
     request = build_request("GET /trips/{trip_id}", ids | {"trip_id": ids["running_trip_id"]})
@@ -47,11 +46,10 @@ def test_running_trip_outside_the_scope_is_not_found(fleet, send_request, caller
     assert send_request(request, tokens[caller]).status_code == 404
 
 
-@pytest.mark.parametrize("caller", OUTSIDERS)
+@pytest.mark.parametrize("caller", OUT_OF_SCOPE_CALLERS)
 def test_records_outside_the_scope_change_no_list_or_total(
-    create_callers, create_records, send_request, time_machine, caller
+    create_callers, create_records, send_request, caller
 ):
-    time_machine.move_to(get_current_time(), tick=False)
     users, tokens = create_callers()
     requests = {
         route: build_request(route, defaultdict(str), raisedAfter=build_time_range()["from"])

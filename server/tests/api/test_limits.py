@@ -80,7 +80,7 @@ def test_every_json_route_refuses_an_unusable_body(call_route, content, expected
     assert statuses == dict.fromkeys(JSON_ROUTES, expected_status)
 
 
-def test_half_an_emoji_in_any_text_field_is_refused(call_route, fleet):
+def test_lone_surrogate_in_any_text_field_is_refused(call_route, fleet):
     statuses = {}
     for route in JSON_ROUTES:
         body = build_request(route, fleet[1])["json"]

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.responses import list_field_errors
+
 
 @pytest.fixture
 def user(create_user):
@@ -14,10 +16,6 @@ def client(create_client, user):
 def change_password(client, current_password="correct horse", new_password="battery staple"):
     body = {"currentPassword": current_password, "newPassword": new_password}
     return client.post("/auth/password", json=body)
-
-
-def list_field_errors(response):
-    return [(error["field"], error["code"]) for error in response.json()["fieldErrors"]]
 
 
 @pytest.mark.parametrize(

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from roadstead.clock import get_current_time
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -44,7 +44,7 @@ def test_email_matches_without_case_or_outer_spaces(log_in, user):
 def test_unknown_account_is_denied_access(log_in, user):
     response = log_in(f"unknown-{user.email}")
 
-    assert (response.status_code, response.json()["code"]) == (403, "access_denied")
+    assert get_error(response) == (403, "access_denied")
 
 
 @pytest.mark.parametrize("password", ["wrong horse", "", "x" * 73, "nul\0byte"])
@@ -68,7 +68,7 @@ def test_block_ends_after_fifteen_minutes(log_in, user, time_machine):
     for _ in range(10):
         log_in(user.email, "wrong horse")
 
-    time_machine.move_to(get_current_time() + timedelta(minutes=15, seconds=1))
+    time_machine.shift(timedelta(minutes=15, seconds=1))
 
     assert log_in(user.email).status_code == 200
 
@@ -80,7 +80,7 @@ def test_logout_revokes_the_token(client):
 
 
 def test_token_expires_after_thirty_days(client, time_machine):
-    time_machine.move_to(get_current_time() + timedelta(days=30, seconds=1))
+    time_machine.shift(timedelta(days=30, seconds=1))
 
     assert client.get("/auth/me").status_code == 401
 

@@ -1,14 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import UTC, datetime
 
 import pytest
 
 from roadstead.commands.delivery import claim_next_command, release_claim
 from roadstead.commands.tasks import time_out_commands_task
-
-NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
-
-pytestmark = pytest.mark.time_machine(NOW, tick=False)
 
 
 @pytest.fixture
@@ -65,7 +60,7 @@ def test_buffered_fix_leaves_the_lock_queued_even_when_resent(
     time_machine.shift(90)
 
     for _ in range(2):
-        tracker.send_position(ts="2027-03-01T12:00:30Z", speedKmh=0, ignition=ignition)
+        tracker.send_position(ts="2027-01-08T12:00:30Z", speedKmh=0, ignition=ignition)
 
     assert list_commands("state") == [("queued",)]
 
@@ -73,8 +68,8 @@ def test_buffered_fix_leaves_the_lock_queued_even_when_resent(
 def test_late_stationary_fix_does_not_hide_a_moving_one(tracker, queued_lock_id, time_machine):
     time_machine.shift(10)
     positions = [
-        {"ts": "2027-03-01T12:00:10Z", "speedKmh": 30},
-        {"ts": "2027-03-01T12:00:05Z", "speedKmh": 0},
+        {"ts": "2027-01-08T12:00:10Z", "speedKmh": 30},
+        {"ts": "2027-01-08T12:00:05Z", "speedKmh": 0},
     ]
 
     assert tracker.send_positions(positions, lat=52, lon=13)["commands"] == []
@@ -193,14 +188,10 @@ def test_result_from_another_device_is_ignored(
     assert list_commands("state") == [("sent",)]
 
 
-def test_timeout_reaches_the_socket(
-    sent_lock_id, running_client, create_token, create_user, time_machine
-):
+def test_timeout_reaches_the_socket(sent_lock_id, open_socket, create_user, time_machine):
     time_machine.shift(120)
-    with running_client.websocket_connect("/ws") as socket:
-        socket.send_json({"token": create_token(create_user("dispatcher"))})
-        socket.receive_json()
+    socket = open_socket(create_user("dispatcher"))
 
-        time_out_commands_task()
+    time_out_commands_task()
 
-        assert socket.receive_json() == {"type": "changed", "resource": "commands"}
+    assert socket.receive_json() == {"type": "changed", "resource": "commands"}

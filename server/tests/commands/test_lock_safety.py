@@ -1,17 +1,17 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
 from roadstead.commands.lock_safety import (
     DeliveryDecision,
-    LockEvidence,
     StoredFix,
+    Telemetry,
     get_delivery_decision,
     get_lock_refusal,
 )
 from roadstead.ingest.report_state import ReportState
+from tests.clock import NOW
 
-NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
 SEND, WAIT, FAIL = DeliveryDecision.SEND, DeliveryDecision.WAIT, DeliveryDecision.FAIL
 
 
@@ -24,7 +24,7 @@ def build_fix(age_s, speed_kmh, received_age_s=0, latitude=52.0):
 
 
 def decide_delivery(fixes, **state):
-    return get_delivery_decision(LockEvidence(fixes, ReportState(**state)), NOW)
+    return get_delivery_decision(Telemetry(fixes, ReportState(**state)), NOW)
 
 
 @pytest.mark.parametrize(
@@ -43,7 +43,7 @@ def decide_delivery(fixes, **state):
     ],
 )
 def test_lock_is_refused_unless_the_vehicle_is_known_to_be_stationary(fixes, ignition, expected):
-    assert get_lock_refusal(LockEvidence(fixes, ReportState(ignition=ignition)), NOW) == expected
+    assert get_lock_refusal(Telemetry(fixes, ReportState(ignition=ignition)), NOW) == expected
 
 
 @pytest.mark.parametrize(

@@ -1,12 +1,11 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, datetime
 
 import pytest
 
 from roadstead.enums import Severity, VehicleStatus
-from roadstead.models import DailyTotal
 
 # 00:30 on 9 January in the workspace's time zone.
-pytestmark = pytest.mark.time_machine(datetime(2027, 1, 8, 23, 30, tzinfo=UTC))
+pytestmark = pytest.mark.time_machine(datetime(2027, 1, 8, 23, 30, tzinfo=UTC), tick=False)
 
 
 def test_vehicles_are_counted_by_status(client, create_located_vehicle, create_vehicle):
@@ -40,14 +39,12 @@ def test_latest_alerts_are_limited_to_ten(client, create_alert, vehicle):
 
 
 def test_operator_distance_counts_only_own_driving(
-    create_client, create_user, create_operator, save_record, vehicle
+    create_client, create_user, create_operator, create_daily_total, vehicle
 ):
     user = create_user("operator")
-    key = {"workspace_id": vehicle.workspace_id, "vehicle_id": vehicle.id, "day": date(2027, 1, 9)}
-    save_record(
-        DailyTotal(**key, operator_id=create_operator(user=user).id, distance_km=12, trip_count=1)
-    )
-    save_record(DailyTotal(**key, distance_km=30, trip_count=2))
+    operator = create_operator(user=user)
+    create_daily_total(vehicle, "2027-01-09", operator_id=operator.id, distance_km=12)
+    create_daily_total(vehicle, "2027-01-09", distance_km=30)
 
     today = create_client(user).get("/dashboard").json()["days"][-1]
 

@@ -1,17 +1,8 @@
-import socket
-
 import pytest
 from redis import Redis
 from sqlalchemy import create_engine
 
 from dev import services
-
-
-@pytest.fixture
-def closed_port():
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        yield reserved_socket.getsockname()[1]
 
 
 def test_unreachable_redis_is_named_in_one_line(monkeypatch, closed_port):

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.responses import list_field_errors
+
 CIRCLE = {
     "name": "Rail Yard",
     "type": "restricted",
@@ -32,9 +34,9 @@ def build_polygon(*points):
     ],
 )
 def test_invalid_geofence_is_refused_with_its_field(client, fields, expected_field, expected_code):
-    [error] = client.post("/geofences", json=CIRCLE | fields).json()["fieldErrors"]
+    response = client.post("/geofences", json=CIRCLE | fields)
 
-    assert (error["field"], error["code"]) == (expected_field, expected_code)
+    assert list_field_errors(response) == [(expected_field, expected_code)]
 
 
 def test_name_is_unique_without_case_or_outer_spaces(client, create_geofence):

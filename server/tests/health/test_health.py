@@ -1,6 +1,5 @@
 from datetime import timedelta
 
-import pytest
 from redis import Redis
 from sqlalchemy import create_engine
 
@@ -21,7 +20,7 @@ def test_backlog_reports_its_age(create_client, save_record, vehicle):
 
     age_s = create_client().get("/health").json()["oldestUnprocessedAgeS"]
 
-    assert age_s == pytest.approx(600, abs=30)
+    assert age_s == 600
 
 
 def test_unreachable_redis_gives_503(create_client, monkeypatch, tmp_path):

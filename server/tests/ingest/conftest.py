@@ -6,8 +6,10 @@ import pytest
 from anyio.from_thread import start_blocking_portal
 from sqlalchemy import event
 
+from dev.frames import gt06
 from roadstead.database import get_engine
 from roadstead.ingest.tcp.server import TrackerServer
+from roadstead.protocols.tcp_codecs import GT06_CODEC
 
 SOCKET_TIMEOUT_S = 10
 
@@ -60,15 +62,27 @@ def start_gateway(session, monkeypatch):
 
 
 @pytest.fixture
+def gt06_connection(start_gateway, create_tracker, vehicle):
+    """A connection on which the GT06 tracker of `vehicle` has logged in."""
+    device = create_tracker(vehicle, protocol="gt06").device
+    connection = start_gateway(GT06_CODEC)()
+    connection.send_frames(gt06.build_login(device.imei))
+    connection.read_frame(GT06_CODEC)
+    return connection
+
+
+@pytest.fixture
 def fail_next_commit(session):
     """Return a function that makes the batch writer lose its connection before its next commit."""
-    is_armed = threading.Event()
+    is_failure_pending = threading.Event()
 
     def terminate_backend(connection):
-        if is_armed.is_set() and threading.current_thread().name.startswith("batch-writer"):
-            is_armed.clear()
+        if is_failure_pending.is_set() and threading.current_thread().name.startswith(
+            "batch-writer"
+        ):
+            is_failure_pending.clear()
             connection.exec_driver_sql("SELECT pg_terminate_backend(pg_backend_pid())")
 
     event.listen(get_engine(), "commit", terminate_backend)
-    yield is_armed.set
+    yield is_failure_pending.set
     event.remove(get_engine(), "commit", terminate_backend)

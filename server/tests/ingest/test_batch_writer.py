@@ -1,6 +1,6 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import text
@@ -9,11 +9,9 @@ from roadstead.ingest.batch import store_submissions
 from roadstead.ingest.batch_writer import BatchWriter
 from roadstead.ingest.submission import Submission, TokenIdentity
 from roadstead.protocols.messages import Report
+from tests.clock import NOW
 
-NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
 FIX = Report(NOW, 52, 13)
-
-pytestmark = pytest.mark.time_machine(NOW, tick=False)
 
 
 @pytest.fixture
@@ -22,17 +20,17 @@ def identities(create_device, create_vehicle):
     return [TokenIdentity(device.ingest_token_hash) for device in devices]
 
 
-def submit_concurrently(identities, reports):
-    async def submit_all():
+def submit_reports(identities, reports):
+    async def gather_results():
         writer = BatchWriter()
         submissions = map(Submission, identities, [[report] for report in reports])
         return await asyncio.gather(*map(writer.submit, submissions), return_exceptions=True)
 
-    return [type(result).__name__ for result in asyncio.run(submit_all())]
+    return [type(result).__name__ for result in asyncio.run(gather_results())]
 
 
 def test_concurrent_submissions_share_one_transaction(identities, session):
-    submit_concurrently(identities, [FIX] * 3)
+    submit_reports(identities, [FIX] * 3)
 
     statement = text("SELECT count(*), count(DISTINCT xmin::text) FROM positions")
     assert session.execute(statement).one() == (3, 1)
@@ -41,9 +39,9 @@ def test_concurrent_submissions_share_one_transaction(identities, session):
 def test_report_that_the_database_refuses_fails_alone(identities):
     unstorable_report = Report(NOW, 52, 13, ignition="unknown")
 
-    result_types = submit_concurrently(identities, [FIX, unstorable_report, FIX])
+    result_types = submit_reports(identities, [FIX, unstorable_report, FIX])
 
-    assert result_types == ["Receipt", "DataError", "Receipt"]
+    assert result_types == ["SubmissionResult", "DataError", "SubmissionResult"]
 
 
 def test_writers_with_opposite_device_order_do_not_deadlock(identities, list_stored_positions):

@@ -12,9 +12,9 @@ from roadstead.ingest.tcp.stream import TrackerStream
 from roadstead.protocols.messages import Report
 from roadstead.protocols.tcp_codecs import GT06_CODEC, TELTONIKA_CODEC
 from roadstead.tracking.service import process_outbox
+from tests.clock import NOW
 
-NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
-EARLIER = datetime(2027, 3, 1, 11, 59, tzinfo=UTC)
+EARLIER = datetime(2027, 1, 8, 11, 59, tzinfo=UTC)
 IMEI = "352093081452251"
 LOGIN = teltonika.build_login(IMEI)
 FIRST_FRAME = teltonika.build_record_frame([teltonika.build_record(Report(EARLIER, 52, 13))])
@@ -22,8 +22,6 @@ SECOND_FRAME = teltonika.build_record_frame([teltonika.build_record(Report(NOW, 
 LOGIN_AND_FRAME_REPLY = bytes.fromhex("01 00000001")
 GPS_BLOCK = gt06.build_gps_block(Report(EARLIER, 52, 13))
 GT06_HEARTBEAT = gt06.build_heartbeat(gt06.build_status_block(ignition=False))
-
-pytestmark = pytest.mark.time_machine(NOW, tick=False)
 
 
 @pytest.fixture
@@ -41,15 +39,6 @@ def connection(open_connection):
     connection = open_connection()
     connection.send_frames(LOGIN)
     connection.read_bytes(1)
-    return connection
-
-
-@pytest.fixture
-def gt06_connection(start_gateway, create_device, vehicle):
-    create_device(imei=IMEI, protocol="gt06", vehicle=vehicle)
-    connection = start_gateway(GT06_CODEC)()
-    connection.send_frames(gt06.build_login(IMEI))
-    connection.read_frame(GT06_CODEC)
     return connection
 
 
@@ -131,13 +120,13 @@ def test_undecodable_frame_is_counted_on_the_device(connection, session, device)
 
 
 def test_only_a_connection_without_login_is_closed_after_30_s(open_connection, time_machine):
-    silent_connection, connection = open_connection(), open_connection()
+    anonymous_connection, connection = open_connection(), open_connection()
     connection.send_frames(LOGIN)
     connection.read_bytes(1)
 
     time_machine.shift(30)
 
-    assert silent_connection.read_bytes(1) == b""
+    assert anonymous_connection.read_bytes(1) == b""
     connection.send_frames(FIRST_FRAME)
     assert connection.read_bytes(4).hex() == "00000001"
 

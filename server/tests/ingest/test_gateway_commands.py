@@ -1,15 +1,12 @@
-from datetime import UTC, datetime
-
 import pytest
 
 from dev.frames import gt06, teltonika
 from roadstead.clock import get_current_time
 from roadstead.protocols.messages import Report
 from roadstead.protocols.tcp_codecs import GT06_CODEC, TELTONIKA_CODEC
+from tests.clock import NOW
 
 IMEI = "352093081452251"
-
-pytestmark = pytest.mark.time_machine(datetime(2027, 3, 1, 12, tzinfo=UTC), tick=False)
 
 
 class TeltonikaTracker:
@@ -58,14 +55,11 @@ def teltonika_tracker(start_gateway, create_tracker, vehicle):
 
 
 @pytest.fixture
-def gt06_connection(start_gateway, create_tracker, vehicle):
-    create_tracker(vehicle, imei=IMEI, protocol="gt06")
-    connection = start_gateway(GT06_CODEC)()
-    location = gt06.build_location(gt06.build_gps_block(Report(get_current_time(), 52, 13)))
-    connection.send_frames(gt06.build_login(IMEI), location)
-    connection.read_frame(GT06_CODEC)
-    send_heartbeat(connection)
-    return connection
+def gt06_connection(gt06_connection):
+    """The tracker has also reported that it is parked."""
+    gt06_connection.send_frames(gt06.build_location(gt06.build_gps_block(Report(NOW, 52, 13))))
+    send_heartbeat(gt06_connection)
+    return gt06_connection
 
 
 @pytest.mark.parametrize(

@@ -7,9 +7,9 @@ import pytest
 from roadstead.ingest.normalization import ReportNormalizer
 from roadstead.ingest.report_state import ReportState
 from roadstead.protocols.messages import Report
+from tests.clock import NOW
 
-NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
-EARLIER = datetime(2027, 3, 1, 11, tzinfo=UTC)
+EARLIER = datetime(2027, 1, 8, 11, tzinfo=UTC)
 FIX = Report(EARLIER, 52, 13, ignition=True)
 
 
@@ -50,7 +50,7 @@ def test_change_in_a_repeated_fix_is_stored_once(normalize_reports, change, expe
     assert normalize_reports(replace(FIX, **change)) == []
 
 
-def test_repeated_timestamp_inside_buffered_data_is_not_the_present(normalize_reports):
+def test_repeated_timestamp_inside_buffered_data_adds_no_state_change(normalize_reports):
     next_fix = replace(FIX, recorded_at=EARLIER + timedelta(seconds=10))
 
     assert normalize_reports(FIX, replace(FIX, ignition=False), next_fix) == []
@@ -87,7 +87,7 @@ def test_heartbeat_is_ordered_after_a_fix_from_a_fast_clock(normalize_reports):
 
     [(recorded_at, _, _)] = normalize_reports(fix, Report(ignition=False))
 
-    assert recorded_at == datetime(2027, 3, 1, 12, 0, 30, 1000, tzinfo=UTC)
+    assert recorded_at == datetime(2027, 1, 8, 12, 0, 30, 1000, tzinfo=UTC)
 
 
 def test_late_fix_does_not_change_the_known_ignition(normalize_reports, state):

@@ -1,15 +1,13 @@
-from datetime import UTC, datetime
-
 import pytest
 
-NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
+from tests.clock import NOW
+from tests.responses import get_error
+
 FIELDS = {"id": "phone", "lat": "52", "lon": "13", "speed": "10"}
 JSON_BODY = {
     "device_id": "phone",
     "location": {"coords": {"latitude": 52, "longitude": 13, "speed": 10}},
 }
-
-pytestmark = pytest.mark.time_machine(NOW, tick=False)
 
 
 @pytest.fixture
@@ -63,7 +61,7 @@ def test_unusable_report_is_counted_and_acknowledged(send_report, session, vehic
 def test_report_without_an_id_is_refused(send_report):
     response = send_report(params={"lat": "52", "lon": "13"})
 
-    assert (response.status_code, response.json()["code"]) == (400, "missing_device_id")
+    assert get_error(response) == (400, "missing_device_id")
 
 
 def test_unknown_token_is_unauthorized(send_report):

@@ -4,12 +4,10 @@ import pytest
 from sqlalchemy import func, select
 
 from roadstead.models import OutboxEntry
+from tests.clock import NOW
 
-NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
-EARLIER = datetime(2027, 3, 1, 11, 59, tzinfo=UTC)
+EARLIER = datetime(2027, 1, 8, 11, 59, tzinfo=UTC)
 POSITION = {"ts": EARLIER, "lat": 52.0, "lon": 13.0}
-
-pytestmark = pytest.mark.time_machine(NOW, tick=False)
 
 
 def test_position_is_stored_as_reported(tracker, vehicle, list_stored_positions):
@@ -20,7 +18,7 @@ def test_position_is_stored_as_reported(tracker, vehicle, list_stored_positions)
 
 
 @pytest.mark.parametrize(
-    "timestamp", ["2027-03-01T12:59:00+01:00", "2027-03-01T11:59:00", "2007-07-16T11:59:00Z"]
+    "timestamp", ["2027-01-08T12:59:00+01:00", "2027-01-08T11:59:00", "2007-05-25T11:59:00Z"]
 )
 def test_timestamp_is_normalized(tracker, list_stored_positions, timestamp):
     tracker.send_position(ts=timestamp)
@@ -68,7 +66,7 @@ def test_rejections_are_counted_on_the_device(client, tracker):
 
     device = client.get(f"/devices/{tracker.device.id}").json()
     assert device["rejectionCounts"] == {"zero_coordinates": 2, "out_of_range": 1}
-    assert device["lastRejectedAt"] == "2027-03-01T12:00:00Z"
+    assert device["lastRejectedAt"] == "2027-01-08T12:00:00Z"
 
 
 def test_request_without_positions_updates_last_seen(tracker):

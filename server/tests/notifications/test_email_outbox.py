@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import func, select
@@ -6,9 +6,6 @@ from sqlalchemy import func, select
 from roadstead.enums import DistanceUnit
 from roadstead.notifications.email_outbox import SENDER_LOCK_KEY
 from roadstead.notifications.tasks import send_alert_emails_task
-
-NOW = datetime(2027, 1, 8, 12, tzinfo=UTC)
-pytestmark = pytest.mark.time_machine(NOW, tick=False)
 
 RECIPIENT = "maya@havel.example"
 

@@ -1,12 +1,11 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
 from roadstead.enums import Severity
 from roadstead.notifications import service
-
-NOW = datetime(2027, 1, 8, 12, tzinfo=UTC)
-pytestmark = pytest.mark.time_machine(NOW, tick=False)
+from tests.clock import NOW
+from tests.responses import get_error
 
 
 def get_missed_alerts(client, raised_after="2027-01-08T11:00:00Z"):
@@ -36,7 +35,7 @@ def test_email_preference_leaves_severities_unchanged(client, smtp_settings):
 def test_email_cannot_be_enabled_without_smtp(client):
     response = client.patch("/notifications/preferences", json={"emailCriticalAlerts": True})
 
-    assert (response.status_code, response.json()["code"]) == (409, "mail_not_configured")
+    assert get_error(response) == (409, "mail_not_configured")
 
 
 def test_first_check_returns_only_cursor(client, vehicle, create_alert):

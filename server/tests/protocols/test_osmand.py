@@ -1,12 +1,10 @@
 import json
-from datetime import UTC, datetime
 
 import pytest
 
 from roadstead.protocols.messages import DecodeError, Report
 from roadstead.protocols.osmand import decode_json, decode_query
-
-NOON = datetime(2027, 3, 1, 12, tzinfo=UTC)
+from tests.clock import NOW
 
 
 def build_json(**location):
@@ -15,25 +13,25 @@ def build_json(**location):
 
 def test_query_is_decoded():
     query = (
-        b"id=1&lat=52.5&lon=-13.25&timestamp=1803902400&speed=20&bearing=63.5&sat=8&ignition=OFF"
+        b"id=1&lat=52.5&lon=-13.25&timestamp=1799409600&speed=20&bearing=63.5&sat=8&ignition=OFF"
     )
 
-    assert decode_query(query) == Report(NOON, 52.5, -13.25, 20, 63.5, 8, ignition=False)
+    assert decode_query(query) == Report(NOW, 52.5, -13.25, 20, 63.5, 8, ignition=False)
 
 
 @pytest.mark.parametrize(
     "timestamp",
     [
-        b"1803902400",
-        b"1803902400000",
-        b"2027-03-01T12:00:00Z",
-        b"2027-03-01T13:00:00%2B01:00",
-        b"2027-03-01T13:00:00+01:00",
-        b"2027-03-01+12%3A00%3A00.000",
+        b"1799409600",
+        b"1799409600000",
+        b"2027-01-08T12:00:00Z",
+        b"2027-01-08T13:00:00%2B01:00",
+        b"2027-01-08T13:00:00+01:00",
+        b"2027-01-08+12%3A00%3A00.000",
     ],
 )
 def test_timestamp_formats_are_equivalent(timestamp):
-    assert decode_query(b"id=1&timestamp=" + timestamp).recorded_at == NOON
+    assert decode_query(b"id=1&timestamp=" + timestamp).recorded_at == NOW
 
 
 @pytest.mark.parametrize("coordinates", [b"location=52.5,13.25", b"lat=52,5&lon=13,25"])
@@ -63,9 +61,9 @@ def test_unreadable_coordinates_or_time_are_a_decode_error(query):
 
 def test_json_speed_is_in_metres_per_second():
     coordinates = {"latitude": 52.5, "longitude": 13.25, "speed": 10, "heading": 90}
-    body = build_json(timestamp="2027-03-01T12:00:00.000Z", coords=coordinates)
+    body = build_json(timestamp="2027-01-08T12:00:00.000Z", coords=coordinates)
 
-    assert decode_json(body) == Report(NOON, 52.5, 13.25, speed_kmh=36, heading=90)
+    assert decode_json(body) == Report(NOW, 52.5, 13.25, speed_kmh=36, heading=90)
 
 
 def test_json_minus_one_means_unknown():

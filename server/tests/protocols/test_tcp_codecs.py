@@ -1,7 +1,6 @@
 """Properties that both binary protocols must hold for any input."""
 
 from contextlib import suppress
-from datetime import UTC, datetime
 
 import pytest
 from hypothesis import given, settings
@@ -18,8 +17,8 @@ from roadstead.protocols.messages import (
 )
 from roadstead.protocols.tcp_codecs import GT06_CODEC, TELTONIKA_CODEC
 from roadstead.protocols.teltonika.framing import build_frame, get_data
+from tests.clock import NOW
 
-NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
 GPS_BLOCK = gt06.build_gps_block(Report(NOW, 52, 13))
 STATUS_BLOCK = gt06.build_status_block(ignition=True)
 EXTENDED_RECORD = teltonika.build_record(Report(NOW, 52, 13, event="sos"), is_extended=True)

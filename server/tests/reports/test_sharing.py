@@ -46,11 +46,11 @@ def test_attachment_is_the_csv_with_a_byte_order_mark(
 
 
 @pytest.mark.usefixtures("smtp_settings")
-def test_sender_learns_that_the_mail_server_is_down(share_report, inspector):
+def test_unreachable_mail_server_is_an_error(share_report, inspector):
     assert share_report([inspector.id]).json()["code"] == "mail_delivery_failed"
 
 
-def test_sender_learns_which_recipient_was_refused(share_report, mailbox, inspector, create_user):
+def test_response_names_the_refused_recipient(share_report, mailbox, inspector, create_user):
     mailbox.rejections[inspector.email] = "550 No such user"
 
     result = share_report([inspector.id, create_user().id]).json()

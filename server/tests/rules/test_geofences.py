@@ -128,4 +128,4 @@ def test_speeding_does_not_span_a_reporting_gap():
 def test_index_finds_the_containing_geofence(shape, point, expected_count):
     index = GeofenceIndex([build_geofence(shape=shape)])
 
-    assert len(index.find_containing(*point)) == expected_count
+    assert len(index.find_geofence_ids(*point)) == expected_count

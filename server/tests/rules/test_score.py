@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, strategies
+from hypothesis import given, settings, strategies
 
 from roadstead.rules.score import (
     DrivingTotals,
@@ -39,6 +39,7 @@ def test_rating_changes_at_85_and_70(score, expected):
     assert get_rating(score) == expected
 
 
+@settings(derandomize=True, deadline=None, database=None)
 @given(
     strategies.builds(
         DrivingTotals,

@@ -1,11 +1,11 @@
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from math import nan
 
 import pytest
 
 from roadstead.rules import validity
+from tests.clock import NOW
 
-NOW = datetime(2027, 3, 1, 12, tzinfo=UTC)
 RETENTION = timedelta(days=400)
 
 
@@ -31,7 +31,7 @@ def test_time_before_the_last_unassignment_is_rejected():
 @pytest.mark.parametrize(
     ("recorded_at", "expected"),
     [
-        ("2007-07-16T11:59:00+00:00", "2027-03-01T11:59:00+00:00"),
+        ("2007-05-25T11:59:00+00:00", "2027-01-08T11:59:00+00:00"),
         ("2011-01-01T00:00:00+00:00", "2011-01-01T00:00:00+00:00"),
         ("1980-01-06T00:00:00+00:00", "1980-01-06T00:00:00+00:00"),
     ],

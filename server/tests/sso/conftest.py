@@ -1,4 +1,3 @@
-import socket
 from threading import Thread
 
 import pytest
@@ -16,11 +15,8 @@ def provider_server():
 
 
 @pytest.fixture
-def unreachable_issuer():
-    """The URL of a loopback port that is bound but refuses connections."""
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield f"http://127.0.0.1:{bound_socket.getsockname()[1]}"
+def unreachable_issuer(closed_port):
+    return f"http://127.0.0.1:{closed_port}"
 
 
 @pytest.fixture

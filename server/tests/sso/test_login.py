@@ -2,13 +2,10 @@ import pytest
 from joserfc.jwk import RSAKey
 
 from roadstead.database import get_redis
+from tests.responses import get_error
 from tests.sso.provider_server import VERIFIED_EMAIL_CLAIMS
 
 pytestmark = pytest.mark.usefixtures("provider", "user")
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_session_token_authenticates_requests(log_in, create_client):

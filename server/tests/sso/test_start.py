@@ -2,6 +2,7 @@ import socket
 
 import pytest
 
+from tests.responses import get_error
 from tests.sso.provider_server import DISCOVERY_PATH
 
 pytestmark = pytest.mark.usefixtures("provider")
@@ -22,7 +23,7 @@ def test_unknown_account_gets_the_provider_of_its_domain(start_sso):
 def test_unknown_domain_has_no_provider(start_sso):
     response = start_sso("maya@elbe.example")
 
-    assert (response.status_code, response.json()["code"]) == (409, "sso_not_configured")
+    assert get_error(response) == (409, "sso_not_configured")
 
 
 def test_shared_domain_selects_the_workspace_of_the_user(
@@ -50,7 +51,7 @@ def test_unreachable_provider_is_unavailable(start_sso, provider, unreachable_is
 
     response = start_sso()
 
-    assert (response.status_code, response.json()["code"]) == (502, "sso_unavailable")
+    assert get_error(response) == (502, "sso_unavailable")
 
 
 @pytest.mark.parametrize("response", [(503, b"Maintenance"), (200, b"<html></html>")])

@@ -95,7 +95,7 @@ def test_heartbeat_restores_only_the_parked_status(
     assert get_latest_position()["status"] == expected
 
 
-def test_silence_with_ignition_on_is_one_warning(send_reports, run_timers_at, list_alerts):
+def test_offline_with_ignition_on_is_one_warning(send_reports, run_timers_at, list_alerts):
     send_reports(build_report("10:00", 0))
 
     for time_of_day in ("10:14", "10:16", "10:45"):
@@ -107,7 +107,7 @@ def test_silence_with_ignition_on_is_one_warning(send_reports, run_timers_at, li
 
 
 @pytest.mark.parametrize(("hour_count", "expected"), [(23, []), (24, [("device_offline", "info")])])
-def test_silence_while_parked_is_info_after_24_hours(
+def test_offline_while_parked_is_info_after_24_hours(
     send_reports, session, time_machine, list_alerts, hour_count, expected
 ):
     send_reports(*PARKING_REPORTS)

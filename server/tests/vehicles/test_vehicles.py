@@ -2,10 +2,7 @@ import pytest
 
 from roadstead.enums import OperatorStatus, VehicleStatus
 from roadstead.models import VehicleState
-
-
-def list_names(client, **params):
-    return [vehicle["name"] for vehicle in client.get("/vehicles", params=params).json()["items"]]
+from tests.responses import fetch_item_values
 
 
 def test_new_vehicle_is_offline_without_a_position(client):
@@ -40,7 +37,7 @@ def test_search_matches_name_plate_or_operator(
     create_vehicle(name="Van 07", plate="BKTR 482", operator=create_operator(name="Dev Raman"))
     create_vehicle(name="100% electric")
 
-    assert list_names(client, search=search) == expected_names
+    assert fetch_item_values(client, "/vehicles", "name", search=search) == expected_names
 
 
 @pytest.mark.parametrize("params", [{"status": "idle"}, {"hasOperator": True}, {"hasDevice": True}])
@@ -51,7 +48,7 @@ def test_filter_lists_only_matching_vehicles(
     create_vehicle(name="Van 01", state=state, operator=create_operator(), device=create_device())
     create_vehicle(name="Van 02")
 
-    assert list_names(client, **params) == ["Van 01"]
+    assert fetch_item_values(client, "/vehicles", "name", **params) == ["Van 01"]
 
 
 def test_cursor_continues_after_the_previous_page(client, create_vehicle):
@@ -60,7 +57,7 @@ def test_cursor_continues_after_the_previous_page(client, create_vehicle):
 
     cursor = client.get("/vehicles", params={"limit": 2}).json()["nextCursor"]
 
-    assert list_names(client, cursor=cursor) == ["C"]
+    assert fetch_item_values(client, "/vehicles", "name", cursor=cursor) == ["C"]
 
 
 @pytest.mark.parametrize("params", [{"cursor": "not-a-cursor"}, {"cursor": "WzFd"}, {"limit": 501}])
@@ -76,11 +73,11 @@ def test_limited_role_lists_only_assigned_vehicles(
     create_vehicle(name="Assigned", **{role: create_operator(user=user)})
     create_vehicle(name="Unassigned")
 
-    assert list_names(create_client(user)) == ["Assigned"]
+    assert fetch_item_values(create_client(user), "/vehicles", "name") == ["Assigned"]
 
 
 def test_operator_without_a_linked_record_lists_no_vehicles(create_client, create_user, vehicle):
-    assert list_names(create_client(create_user("operator"))) == []
+    assert fetch_item_values(create_client(create_user("operator")), "/vehicles", "name") == []
 
 
 def test_inspector_reads_only_name_and_plate(
@@ -156,5 +153,5 @@ def test_archiving_clears_assignments(client, create_vehicle, create_device, cre
 def test_archived_vehicle_is_listed_only_on_request(client, create_vehicle):
     create_vehicle(name="Van 07", archived=True)
 
-    assert list_names(client) == []
-    assert list_names(client, archived=True) == ["Van 07"]
+    assert fetch_item_values(client, "/vehicles", "name") == []
+    assert fetch_item_values(client, "/vehicles", "name", archived=True) == ["Van 07"]

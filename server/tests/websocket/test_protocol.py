@@ -14,7 +14,7 @@ async def serve_stalled_client():
     """Send to a client that never reads until sending fails. Return the app's close code."""
     close_code = asyncio.Future()
 
-    async def send_forever(scope, receive, send):
+    async def send_until_disconnected(scope, receive, send):
         websocket = WebSocket(scope, receive, send)
         await websocket.accept()
         try:
@@ -24,7 +24,9 @@ async def serve_stalled_client():
             close_code.set_result(disconnect.code)
 
     listener = socket.create_server(("127.0.0.1", 0))
-    server = Server(Config(send_forever, ws=WebSocketProtocol, lifespan="off", log_config=None))
+    server = Server(
+        Config(send_until_disconnected, ws=WebSocketProtocol, lifespan="off", log_config=None)
+    )
     server_task = asyncio.create_task(server.serve([listener]))
     url = f"ws://127.0.0.1:{listener.getsockname()[1]}"
     client = await connect(url, compression=None, proxy=None)

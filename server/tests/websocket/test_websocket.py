@@ -1,5 +1,3 @@
-from contextlib import ExitStack
-
 import pytest
 from fastapi import WebSocketDisconnect
 
@@ -9,22 +7,9 @@ from roadstead.websocket.publisher import Topic, publish_change
 
 
 @pytest.fixture(autouse=True)
-def short_intervals(monkeypatch):
+def shorten_intervals(monkeypatch):
     monkeypatch.setattr("roadstead.websocket.connection.ACCESS_CHECK_INTERVAL_S", 0.02)
     monkeypatch.setattr("roadstead.websocket.feed.POSITION_INTERVAL_S", 0)
-
-
-@pytest.fixture
-def open_socket(running_client, create_token):
-    with ExitStack() as stack:
-
-        def open_socket(user):
-            socket = stack.enter_context(running_client.websocket_connect("/ws"))
-            socket.send_json({"token": create_token(user)})
-            assert socket.receive_json() == {"type": "ready"}
-            return socket
-
-        yield open_socket
 
 
 @pytest.fixture

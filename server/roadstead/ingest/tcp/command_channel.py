@@ -10,7 +10,7 @@ from roadstead.ingest.tcp.stream import TrackerStream
 from roadstead.protocols.messages import CommandReply, Message
 from roadstead.protocols.tcp_codecs import TcpCodec
 
-# A tracker uploads its records right after the login, and would read a command as their receipt.
+# A tracker uploads records right after its login, and would read a command as the acknowledgement.
 LOGIN_COMMAND_DELAY = timedelta(seconds=2)
 REPLY_TIMEOUT = timedelta(seconds=30)
 # A vehicle that waits at a traffic light is moving seconds later, so a lock directly follows a
@@ -33,7 +33,7 @@ class CommandChannel:
         self._engine_locked = False
 
     async def handle_message(self, message: Message) -> None:
-        """Take note of `message`, whose reports are already committed."""
+        """Update the channel's state from `message`, whose reports are already committed."""
         if message.reports:
             self._last_report_at = self._stream.last_received_at
         if message.command_reply:
@@ -50,13 +50,13 @@ class CommandChannel:
             return
         self.has_queued_commands = False
         command = await run_transaction(
-            claim_next_command, self._device_id, allow_lock=self._has_just_reported()
+            claim_next_command, self._device_id, allow_lock=self._has_recent_report()
         )
         if command is None:
             return
         # During the claim, time passed and more data may have arrived.
         is_lock = command.type is CommandType.ENGINE_LOCK
-        if not self._is_ready() or (is_lock and not self._has_just_reported()):
+        if not self._is_ready() or (is_lock and not self._has_recent_report()):
             await run_transaction(release_claim, command)
             return
         if is_lock:
@@ -66,7 +66,7 @@ class CommandChannel:
         self._stream.write(self._codec.encode_command(payload, command.sequence_number))
         self._reply_deadline = get_current_time() + REPLY_TIMEOUT
 
-    def _has_just_reported(self) -> bool:
+    def _has_recent_report(self) -> bool:
         return (
             self._last_report_at is not None
             and get_current_time() - self._last_report_at < MAX_LOCK_DELAY_AFTER_REPORT

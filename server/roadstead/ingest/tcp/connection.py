@@ -49,7 +49,7 @@ class TrackerConnection:
     def notify_queued_commands(self) -> None:
         if self._command_channel:
             self._command_channel.has_queued_commands = True
-            self.stream.wake_up()
+            self.stream.notify_activity()
 
     async def _read_login_frame(self) -> bytes | None:
         while self.stream.is_open:
@@ -63,12 +63,12 @@ class TrackerConnection:
         if imei is None:
             raise LoginError("the first frame is not a login")
         identity = ImeiIdentity(imei, self._codec.protocol)
-        receipt = await self._batch_writer.submit(Submission(identity, [], connection_id=self.id))
-        if receipt is None:
+        result = await self._batch_writer.submit(Submission(identity, [], connection_id=self.id))
+        if result is None:
             self.stream.write(self._codec.login_rejection)
             raise LoginError(f"no device with IMEI {imei} is registered for this protocol")
         self._acknowledge_frames([frame])
-        return identity, receipt.device_id
+        return identity, result.device_id
 
     async def _serve_frames(self, identity: ImeiIdentity, command_channel: CommandChannel) -> None:
         """Run until the stream is closed and every frame that it received is stored."""
@@ -112,10 +112,10 @@ class TrackerConnection:
             reports += message.reports
 
         submission = Submission(identity, reports, received_at=self.stream.last_received_at)
-        receipt = await retry_during_outage(lambda: self._batch_writer.submit(submission))
-        if receipt is None:
+        result = await retry_during_outage(lambda: self._batch_writer.submit(submission))
+        if result is None:
             raise LoginError(f"the device with IMEI {identity.imei} is no longer registered")
-        command_channel.has_queued_commands = receipt.has_queued_commands
+        command_channel.has_queued_commands = result.has_queued_commands
         for message in messages:
             await command_channel.handle_message(message)
         self._acknowledge_frames(frames)

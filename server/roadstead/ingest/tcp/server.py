@@ -41,7 +41,7 @@ class TrackerServer:
     async def monitor_connections(self) -> None:
         while True:
             await asyncio.sleep(POLL_INTERVAL_S)
-            self._close_silent_connections()
+            self._close_timed_out_connections()
             try:
                 await self._notify_queued_commands()
             except OperationalError as error:
@@ -71,7 +71,7 @@ class TrackerServer:
         finally:
             del self._tasks_by_connection[connection]
 
-    def _close_silent_connections(self) -> None:
+    def _close_timed_out_connections(self) -> None:
         now = get_current_time()
         for connection in self._tasks_by_connection:
             if connection.deadline <= now:

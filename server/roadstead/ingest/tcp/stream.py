@@ -38,7 +38,7 @@ class TrackerStream(asyncio.Protocol):
         self.last_received_at = get_current_time()
         if len(self.buffer) >= MAX_BUFFER_SIZE:
             self._transport.pause_reading()
-        self.wake_up()
+        self.notify_activity()
 
     def pause_writing(self) -> None:
         """The tracker has stopped reading its acknowledgements."""
@@ -47,16 +47,16 @@ class TrackerStream(asyncio.Protocol):
 
     def connection_lost(self, exc: Exception | None) -> None:
         self.is_open = False
-        self.wake_up()
+        self.notify_activity()
 
     async def wait_for_activity(self) -> None:
-        """Wait for new data, the end of the connection or a call of `wake_up`."""
+        """Wait for new data, the end of the connection or a call of `notify_activity`."""
         if self.is_open and len(self.buffer) < MAX_BUFFER_SIZE:
             self._transport.resume_reading()
         await self._activity.wait()
         self._activity.clear()
 
-    def wake_up(self) -> None:
+    def notify_activity(self) -> None:
         self._activity.set()
 
     def write(self, data: bytes) -> None:
@@ -66,7 +66,7 @@ class TrackerStream(asyncio.Protocol):
     def close(self) -> None:
         self.is_open = False
         self._transport.close()
-        self.wake_up()
+        self.notify_activity()
 
     def limit_retransmission(self, timeout: timedelta) -> None:
         """Drop the connection if written data stays undelivered for `timeout`.
