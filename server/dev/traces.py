@@ -41,10 +41,14 @@ def read_trace(path: Path, end_time: datetime) -> list[Report]:
 def _read_rows(path: Path) -> list[TraceRow]:
     with path.open(newline="", encoding="utf-8-sig", errors="replace") as file:
         reader = csv.DictReader(file, skipinitialspace=True)
+        reader.fieldnames = [name.strip().lower() for name in reader.fieldnames or []]
+        if "recorded_at" not in reader.fieldnames:
+            raise InvalidTraceError(f"{path}:1: expected a comma-separated header with recorded_at")
         try:
             return [
                 TraceRow.model_validate({name: value for name, value in row.items() if value})
                 for row in reader
+                if any(row.values())
             ]
         except ValidationError as error:
             detail = error.errors()[0]
