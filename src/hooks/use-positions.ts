@@ -17,8 +17,8 @@ export function useLatestPositions() {
   const buffer = useMemo(() => createPositionBuffer(queryClient), [queryClient]);
   const { refetch } = query;
 
-  useSocketMessage('positions', ({ positions }) => {
-    if (isFocused) buffer.addPositions(positions);
+  useSocketMessage('positions', ({ positions }) => buffer.addPositions(positions), {
+    enabled: isFocused,
   });
   useEffect(() => buffer.cancelFlush, [buffer]);
 

@@ -15,18 +15,21 @@ function hasType<Type extends MessageType>(
 }
 
 /**
- * Calls the latest `handler` for each message of `type` while the component is mounted. A query
- * that only needs a refetch declares `meta.resources` instead.
+ * Calls the latest `handler` for each message of `type` while `enabled` is true. A query that only
+ * needs a refetch declares `meta.resources` instead.
  */
 export function useSocketMessage<Type extends MessageType>(
   type: Type,
   handler: (message: MessageOfType<Type>) => void,
+  { enabled = true } = {},
 ): void {
   const client = useSocketClient();
   const handleMessage = useEffectEvent((message: SocketMessage) => {
     if (hasType(message, type)) handler(message);
   });
-  useEffect(() => client.subscribe((message) => handleMessage(message)), [client]);
+  useEffect(() => {
+    if (enabled) return client.subscribe((message) => handleMessage(message));
+  }, [client, enabled]);
 }
 
 export function useSocketStatus(): SocketStatus {

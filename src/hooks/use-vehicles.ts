@@ -25,11 +25,12 @@ export function useVehicles(filter: VehicleQuery, { enabled = true } = {}) {
   return useInfiniteQuery({ ...buildVehicleListQuery(filter), enabled });
 }
 
-export function useVehicle(vehicleId: string | undefined) {
+export function useVehicle(vehicleId: string | undefined, { enabled = true } = {}) {
   return useQuery({
     queryKey: ['vehicle', vehicleId],
     queryFn: vehicleId ? ({ signal }) => getVehicle(vehicleId, signal) : skipToken,
     ...useListedItem<VehicleRead>('vehicles', vehicleId),
+    enabled,
     meta: { resources: ['assets'] },
   });
 }

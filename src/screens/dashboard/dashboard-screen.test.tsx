@@ -5,7 +5,7 @@ import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/d
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { emitSocketMessage } from '@test/fake-web-socket';
-import { pressButton } from '@test/interactions';
+import { pressButton, pressByRole } from '@test/interactions';
 import { mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -70,6 +70,17 @@ it.each([
     expect(screen.getByText(expectedAddress)).toBeVisible();
   },
 );
+
+it('ignores socket positions while another tab is focused', async () => {
+  await renderScreen('Dashboard');
+  await screen.findByText('Spadina Ave, Downtown');
+  await pressByRole('tab', 'More');
+  const position = buildLatestPosition({ updatedAt: '2100-01-01T00:00:00Z', address: 'Laird Dr' });
+
+  await emitSocketMessage({ type: 'positions', positions: [position] });
+
+  expect(screen.getByText('Spadina Ave, Downtown', { hidden: true })).toBeOnTheScreen();
+});
 
 it('opens the snapshot from a vehicle card', async () => {
   const { navigation } = await renderScreen('Dashboard');

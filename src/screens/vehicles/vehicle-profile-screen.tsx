@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { ArchiveButton } from '@/components/assets/archive-button';
 import { AssetProfile } from '@/components/assets/asset-profile';
 import { EngineLockWarning } from '@/components/assets/engine-lock-warning';
@@ -14,7 +16,7 @@ import { StatusCard } from './status-card';
 export function VehicleProfileScreen({ route }: ScreenProps<'VehicleProfile'>) {
   const { vehicleId } = route.params;
   const openScreen = useOpenScreen();
-  const query = useVehicle(vehicleId);
+  const query = useVehicle(vehicleId, { enabled: useIsFocused() });
   const updateVehicle = useUpdateVehicle();
 
   return (

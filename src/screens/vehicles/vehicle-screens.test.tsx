@@ -43,6 +43,16 @@ describe('profile', () => {
     expect(await screen.findByText('Engine locked')).toBeOnTheScreen();
   });
 
+  it('refetches the vehicle when it regains focus', async () => {
+    await renderProfile();
+    await pressButton('Trips');
+    mockVehicles.value[0].engineLocked = true;
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Engine locked')).toBeOnTheScreen();
+  });
+
   it('hides a vehicle that has left the scope of the user', async () => {
     await renderProfile('vehicle-1', 'custodian');
     await screen.findByText('Dev Raman');
