@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AssetKind } from '@/components/assets/asset-kind';
 import { RoundButton, Screen, SegmentedControl } from '@/components/ui';
 import { useAssetSummary } from '@/hooks/use-asset-summary';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { joinDetails } from '@/utils/text';
 
 import { DeviceList } from './device-list';
@@ -13,19 +14,26 @@ import { VehicleList } from './vehicle-list';
 
 const ASSET_KINDS: AssetKind[] = ['vehicles', 'devices', 'operators'];
 
+/** Returns the count of each kind, or only that of `selectedKind` on a narrow screen. */
+function useSubtitle(selectedKind: AssetKind): string {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  const { data: summary } = useAssetSummary();
+  if (!summary) return t('assets.subtitle');
+
+  const countLabels = {
+    vehicles: t('vehicles.count', { count: summary.vehicleCount }),
+    devices: t('devices.count', { count: summary.deviceCount }),
+    operators: t('operators.count', { count: summary.operatorCount }),
+  };
+  return isNarrow ? countLabels[selectedKind] : joinDetails(...Object.values(countLabels));
+}
+
 export function AssetsScreen() {
   const { t } = useTranslation();
   const [kind, setKind] = useState<AssetKind>('vehicles');
-  const { data: summary } = useAssetSummary();
+  const subtitle = useSubtitle(kind);
   const addAction = useAddAction(kind);
-
-  const subtitle = summary
-    ? joinDetails(
-        t('vehicles.count', { count: summary.vehicleCount }),
-        t('devices.count', { count: summary.deviceCount }),
-        t('operators.count', { count: summary.operatorCount }),
-      )
-    : t('assets.subtitle');
 
   return (
     <Screen

@@ -65,6 +65,22 @@ export function GeofenceEditor({ geofence }: { geofence?: GeofenceRead }) {
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
   });
 
+  const footer = (
+    <>
+      <FormStatus error={errors.root?.server?.message} />
+      <View style={styles.actions}>
+        {geofence && <DeleteGeofenceButton geofence={geofence} onDeleted={closeEditor} />}
+        <Button
+          label={t('geofenceEditor.save')}
+          loading={isSubmitting}
+          disabled={isOffline}
+          onPress={() => void submitForm()}
+          style={styles.saveButton}
+        />
+      </View>
+    </>
+  );
+
   return (
     <View style={styles.screen}>
       <FocusedStatusBar />
@@ -72,20 +88,10 @@ export function GeofenceEditor({ geofence }: { geofence?: GeofenceRead }) {
       <MapDetailPanel
         collapsedContentHeight={NAME_FIELD_HEIGHT}
         minMapHeight={MIN_MAP_HEIGHT}
+        footer={footer}
         onHeightChange={setPanelHeight}
       >
         <GeofenceFields {...formProps} isNew={!geofence} onRadiusTyped={showWholeCircle} />
-        <FormStatus error={errors.root?.server?.message} />
-        <View style={styles.actions}>
-          {geofence && <DeleteGeofenceButton geofence={geofence} onDeleted={closeEditor} />}
-          <Button
-            label={t('geofenceEditor.save')}
-            loading={isSubmitting}
-            disabled={isOffline}
-            onPress={() => void submitForm()}
-            style={styles.saveButton}
-          />
-        </View>
       </MapDetailPanel>
       {discardSheet}
     </View>
@@ -94,6 +100,6 @@ export function GeofenceEditor({ geofence }: { geofence?: GeofenceRead }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm },
   saveButton: { flex: 1 },
 });
