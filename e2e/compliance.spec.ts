@@ -17,7 +17,7 @@ test('a manager renews an expired document', async ({
   await page.getByRole('button', { name: 'Compliance' }).click();
 
   await page.getByRole('button', { name: `${vehicle.name} · 1 Jan 2020` }).click();
-  await page.getByRole('button', { name: '1 year' }).click();
+  await page.getByRole('radio', { name: '1 year' }).click();
   await page.getByRole('button', { name: 'Renew' }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 

@@ -20,6 +20,7 @@ export function ChoiceField<Value extends string>({
         {options.map((option) => (
           <Chip
             key={option.value}
+            role="radio"
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}

@@ -42,6 +42,7 @@ export function ExpiryField({ value, termStartDay, error, onChange }: ExpiryFiel
           return (
             <Chip
               key={name}
+              role="radio"
               label={t(`compliance.form.terms.${name}`)}
               selected={day === value}
               onPress={() => onChange(day)}

@@ -17,8 +17,8 @@ interface ChipProps {
   icon?: IconName;
   /** Adds a chevron, for a chip that opens a picker. */
   isDropdown?: boolean;
-  /** Gives the chip the checkbox role and a check mark while it is selected. */
-  isCheckbox?: boolean;
+  /** A selected checkbox has a check mark. A button does not announce `selected`; its label must. */
+  role?: 'button' | 'radio' | 'checkbox';
   /** Replaces the border with a shadow, for use over a map. */
   isFloating?: boolean;
   accessibilityLabel?: string;
@@ -29,16 +29,14 @@ export function Chip({
   selected = false,
   dotTone,
   isDropdown = false,
-  isCheckbox = false,
+  role = 'button',
   isFloating = false,
-  icon = isCheckbox && selected ? 'checkmark' : undefined,
+  icon = role === 'checkbox' && selected ? 'checkmark' : undefined,
   ...pressableProps
 }: ChipProps) {
   const styles = useStyles();
   const color = selected ? 'onPrimary' : 'text';
-  const stateProps = isCheckbox
-    ? ({ role: 'checkbox', 'aria-checked': selected } as const)
-    : { 'aria-selected': selected };
+  const stateProps = role === 'button' ? {} : { role, 'aria-checked': selected };
 
   return (
     <PressableScale style={styles.touchTarget} {...stateProps} {...pressableProps}>

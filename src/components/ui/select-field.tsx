@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Field, useFieldStyles, type FieldProps } from './field';
@@ -8,7 +9,7 @@ import { Text } from './text';
 interface SelectFieldProps extends FieldProps {
   /** The selection as the user reads it. */
   valueLabel?: string | null;
-  placeholder?: string;
+  placeholder: string;
   icon?: IconName;
   /** Opens the picker: an `OptionSheet` or a `DateSheet`. */
   onPress: () => void;
@@ -21,14 +22,13 @@ export function SelectField({
   onPress,
   ...fieldProps
 }: SelectFieldProps) {
+  const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
   const text = valueLabel || placeholder;
   return (
     <Field {...fieldProps}>
       <PressableScale
-        aria-label={fieldProps.label}
-        aria-valuetext={text}
-
+        aria-label={t('ui.fieldValue', { label: fieldProps.label, value: text })}
         onPress={onPress}
         style={[fieldStyles.box, Boolean(fieldProps.error) && fieldStyles.invalidBox]}
       >

@@ -1,8 +1,10 @@
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { View } from 'react-native';
 
-import { radii, shadows, spacing } from '@/constants/theme';
+import { radii, shadows } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
+
+export const SHEET_HANDLE_HEIGHT = 27;
 
 // The library's own background and handle are announced as sliders that no gesture adjusts.
 
@@ -28,6 +30,6 @@ const useStyles = makeStyles(({ colors }) => ({
     boxShadow: shadows.sheet,
     pointerEvents: 'none',
   },
-  handle: { alignItems: 'center', paddingTop: 10, paddingBottom: spacing.md },
+  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', paddingTop: 10 },
   indicator: { width: 40, height: 5, borderRadius: radii.round, backgroundColor: colors.control },
 }));

@@ -59,6 +59,7 @@ export const playback = {
   fitRoute: 'Show the whole route',
   segments: 'Segments',
   averageSpeed: 'Average {{speed}}',
+  currentSegment: 'Current segment',
   legend: {
     label: 'Speed bands in {{unit}}: {{bands}}',
     below: '<{{max}}',

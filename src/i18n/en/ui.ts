@@ -5,7 +5,8 @@ export const ui = {
   clear: 'Clear',
   clearSearch: 'Clear search',
   dismiss: 'Dismiss',
-  panelHeight: 'Panel height',
+  panel: { height: 'Panel height', collapsed: 'Collapsed', expanded: 'Expanded' },
+  fieldValue: '{{label}}: {{value}}',
   retry: 'Retry',
   seeAll: 'See all',
   loading: 'Loading',
@@ -21,6 +22,7 @@ export const ui = {
     title: "You're offline",
     message: "This isn't saved on your phone. Reconnect to load it.",
     form: 'Offline — reconnect to save',
+    action: 'Offline — reconnect to continue',
   },
   discard: {
     title: 'Discard your changes?',

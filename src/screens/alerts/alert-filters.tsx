@@ -46,7 +46,7 @@ export function AlertFilters({ filter, onChange }: AlertFiltersProps) {
         ))}
         {canAcknowledge && (
           <Chip
-            isCheckbox
+            role="checkbox"
             label={t('alerts.filters.needsAttention')}
             selected={needsAttention}
             onPress={() => onChange({ needsAttention: !needsAttention })}

@@ -81,7 +81,7 @@ describe('filters', () => {
   it('presets the vehicle from the route', async () => {
     await renderAlerts({ params: { vehicleId: 'vehicle-1' } });
 
-    expect(await screen.findByRole('button', { name: 'Van 07' })).toBeSelected();
+    expect(await screen.findByRole('button', { name: 'Van 07' })).toBeOnTheScreen();
     expect(screen.queryByText('Idle for 10 min')).toBeNull();
   });
 

@@ -6,7 +6,7 @@ import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/d
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { emitSocketMessage } from '@test/fake-web-socket';
-import { fillField, pressButton, pressByRole, pressSheetButton } from '@test/interactions';
+import { fillField, pressButton, pressByRole } from '@test/interactions';
 import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -58,7 +58,7 @@ it.each([
   await screen.findByText(removedText);
 
   await pressButton('Filters');
-  await pressSheetButton(option);
+  await pressByRole('radio', option);
   await waitUntilRemoved(removedText);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -51,6 +51,7 @@ export function FilterSheet<Query extends object>({
             {group.options.map(({ label, params, tone }) => (
               <Chip
                 key={label}
+                role="radio"
                 label={label}
                 dotTone={tone}
                 selected={isMatch(filter, params)}

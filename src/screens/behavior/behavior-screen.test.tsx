@@ -97,7 +97,7 @@ describe("an operator's score", () => {
   it('shows the points lost to each kind of event', async () => {
     await renderScreen('OperatorBehavior', { params });
 
-    expect(await screen.findByRole('button', { name: /Long idling/ })).toHaveTextContent(
+    expect(await screen.findByRole('radio', { name: /Long idling/ })).toHaveTextContent(
       /10 min · 2 penalty points−2$/,
     );
   });

@@ -64,7 +64,8 @@ export function DeductionsSection({
           isSelected ? <IconTile icon="checkmark" /> : <IconTile {...PENALTY_APPEARANCE[penalty]} />
         }
         right={<ScoreLoss loss={scoreLoss} />}
-        aria-selected={isSelected}
+        role="radio"
+        aria-checked={isSelected}
         accessibilityHint={t('behavior.deductions.hint')}
         onPress={() => onSelectPenalty(isSelected ? null : penalty)}
       />

@@ -1,13 +1,16 @@
 import {
+  act,
   fireEventAsync,
   screen,
   waitForElementToBeRemoved,
   within,
 } from '@testing-library/react-native';
 import range from 'lodash/range';
+import { delay } from 'msw';
 
 import { buildComplianceItem, mockComplianceItems } from '@dev/mock-api/data/compliance';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { advanceTime } from '@test/clock';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { pressButton, pressByRole } from '@test/interactions';
 import { mockServer } from '@test/mock-server';
@@ -15,9 +18,9 @@ import { renderScreen } from '@test/render-screen';
 
 async function fillNewDocument() {
   await pressButton('Add document');
-  await pressButton('Vehicle');
+  await pressButton('Vehicle: Choose a vehicle');
   await pressByRole('radio', /Truck 12/);
-  await pressButton('1 year');
+  await pressByRole('radio', '1 year');
 }
 
 describe('list', () => {
@@ -34,7 +37,7 @@ describe('list', () => {
     await renderScreen('Compliance');
     await screen.findByText('Insurance');
 
-    await pressButton('Expired · 1');
+    await pressByRole('radio', 'Expired · 1');
 
     await waitForElementToBeRemoved(() => screen.getByText('Insurance'));
     expect(screen.getByText('Inspection')).toBeOnTheScreen();
@@ -103,10 +106,29 @@ describe('editing', () => {
     await renderScreen('Compliance');
     await pressButton(rowName);
 
-    await pressButton('1 year');
+    await pressByRole('radio', '1 year');
     await pressButton('Renew');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows a renewal failure that arrives after the sheet closed', async () => {
+    mockServer.use(
+      http.patch('/compliance/{item_id}', async ({ response }) => {
+        await delay(5000);
+        return response.untyped(buildErrorResponse(500, 'unknown'));
+      }),
+    );
+    const { navigation } = await renderScreen('Compliance');
+    await pressButton(/Insurance/);
+    await pressByRole('radio', '1 year');
+    await pressButton('Renew');
+    await act(async () => navigation.navigate('ChangePassword'));
+
+    await advanceTime(5000);
+
+    expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+    expect(screen.queryByTestId('sheet', { hidden: true })).toBeNull();
   });
 
   it('deletes a document after confirmation', async () => {
@@ -152,7 +174,7 @@ describe('on other screens', () => {
     await renderScreen('VehicleProfile', { params: { vehicleId: 'vehicle-1' } });
 
     await pressButton('Add document');
-    await pressButton('6 months');
+    await pressByRole('radio', '6 months');
     await pressButton('Save document');
 
     expect(await screen.findByRole('button', { name: /Expires 8 Jul 2027/ })).toHaveTextContent(

@@ -22,8 +22,9 @@ export function StatusCounts({ summary, selectedStatus, onChange }: StatusCounts
       {buildStatusFigures(summary).map(({ status, ...figure }) => (
         <PressableScale
           key={status}
+          role="radio"
           aria-label={joinDetails(figure.label, figure.value)}
-          aria-selected={status === selectedStatus}
+          aria-checked={status === selectedStatus}
           style={styles.button}
           onPress={() => onChange(status === selectedStatus ? null : status)}
         >

@@ -128,7 +128,7 @@ describe('form', () => {
   it('offers no commands for OsmAnd', async () => {
     await renderFilledForm();
 
-    await pressButton('OsmAnd');
+    await pressByRole('radio', 'OsmAnd');
 
     await screen.findByText('Speed unit');
     expect(screen.queryAllByRole('switch')).toEqual([]);
@@ -137,8 +137,8 @@ describe('form', () => {
   it('saves the OsmAnd speed unit', async () => {
     const requests = await renderFilledForm();
 
-    await pressButton('OsmAnd');
-    await pressButton('m/s');
+    await pressByRole('radio', 'OsmAnd');
+    await pressByRole('radio', 'm/s');
     await saveDevice();
 
     expect(requests[0].body).toMatchObject({ protocol: 'osmand', speedUnit: 'mps' });

@@ -93,7 +93,7 @@ export function GeofenceFields({ form, unitInputs, isNew, onRadiusTyped }: Geofe
           {adaptEventsToType(BOUNDARY_EVENTS, type).map((event) => (
             <Chip
               key={event}
-              isCheckbox
+              role="checkbox"
               label={t(`geofenceEditor.events.${event}`)}
               selected={events.includes(event)}
               onPress={() => toggleEvent(event)}

@@ -4,7 +4,7 @@ import range from 'lodash/range';
 import { buildGeofence, mockGeofences } from '@dev/mock-api/data/geofences';
 import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
-import { fillField } from '@test/interactions';
+import { fillField, pressByRole } from '@test/interactions';
 import { mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -20,9 +20,8 @@ it('shows the shape, the vehicles inside and the type', async () => {
 
 it('filters by type', async () => {
   await renderScreen('Geofences');
-  const [allowedChip] = await screen.findAllByRole('button', { name: 'Allowed' });
 
-  await fireEventAsync.press(allowedChip);
+  await pressByRole('radio', 'Allowed');
 
   expect(screen.getByText('Port Lands Depot')).toBeOnTheScreen();
   expect(screen.queryByText('Rail Yard')).toBeNull();

@@ -75,6 +75,7 @@ export function GeofencesScreen() {
         {[null, ...GEOFENCE_TYPES].map((type) => (
           <Chip
             key={type}
+            role="radio"
             label={type ? t(`geofences.types.${type}`) : t('geofences.allTypes')}
             selected={type === filter.type}
             onPress={() => setFilter({ ...filter, type })}

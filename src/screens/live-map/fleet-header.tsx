@@ -115,6 +115,7 @@ const StatusChip = memo(function StatusChip({
   const label = status ? t(`labels.vehicleStatus.${status}`) : t('liveMap.all');
   return (
     <Chip
+      role="radio"
       isFloating
       label={
         count === undefined ? label : t('liveMap.filter', { label, total: formatNumber(count) })

@@ -10,7 +10,7 @@ import { advanceTime } from '@test/clock';
 import { setAppState, setNetworkConnected } from '@test/device-events';
 import { getMapMarker, getMapProps } from '@test/fake-map-view';
 import { emitSocketMessage } from '@test/fake-web-socket';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton, pressByRole } from '@test/interactions';
 import { mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -164,7 +164,7 @@ describe('filters', () => {
   it('filters markers and the list by status', async () => {
     await renderLiveMap();
 
-    await pressButton('Idle 1');
+    await pressByRole('radio', 'Idle 1');
 
     expect(getMarkerLabels()).toEqual(['Truck 12']);
     expect(screen.queryByText('Van 07')).toBeNull();
@@ -181,7 +181,7 @@ describe('filters', () => {
 
   it('clears filters that match nothing', async () => {
     await renderLiveMap();
-    await pressButton('Parked 0');
+    await pressByRole('radio', 'Parked 0');
 
     await pressButton('Clear filters');
 
@@ -190,7 +190,7 @@ describe('filters', () => {
 
   it('fits the camera to the matching vehicles', async () => {
     await renderLiveMap();
-    await pressButton('Idle 1');
+    await pressByRole('radio', 'Idle 1');
 
     await pressButton('Show all vehicles');
 

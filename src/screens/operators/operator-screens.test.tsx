@@ -72,7 +72,7 @@ describe('form', () => {
     await renderScreen('OperatorForm');
     await fillField('Name', 'Ian F.');
 
-    await pressButton('App account');
+    await pressButton(/^App account/);
     await pressByRole('radio', /Ian Fraser/);
     await pressButton('Save operator');
 

@@ -91,12 +91,14 @@ export function RangeSheet({ value, onChange, ...sheetProps }: RangeSheetProps) 
           {presets.map(({ name, range }) => (
             <Chip
               key={name}
+              role="radio"
               label={t(`reports.presets.${name}`)}
               selected={name === selectedPreset?.name}
               onPress={() => selectReport({ ...value, range })}
             />
           ))}
           <Chip
+            role="radio"
             icon="calendar-outline"
             label={t('reports.range.custom')}
             selected={!selectedPreset}

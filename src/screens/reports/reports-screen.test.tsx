@@ -102,20 +102,22 @@ it("shows an activity row's first start and last stop in local time", async () =
 it.each([
   [
     'a preset',
+    'radio',
     'Last month',
     { type: 'utilisation', from: '2026-12-01T05:00:00.000Z', to: '2027-01-01T05:00:00.000Z' },
   ],
   [
     'a recent report',
+    'button',
     /2 – 3 Jan/,
     { type: 'activity', from: '2027-01-02T05:00:00.000Z', to: '2027-01-04T05:00:00.000Z' },
   ],
-])('opens %s', async (_, buttonName, expectedRequest) => {
+])('opens %s', async (_, role, name, expectedRequest) => {
   const requests = recordRequests('post', '/reports');
   await renderScreen('Reports');
 
   await pressButton('Choose a range');
-  await pressButton(buttonName);
+  await pressByRole(role, name);
 
   await waitFor(() => expect(requests.at(-1)?.body).toMatchObject(expectedRequest));
 });

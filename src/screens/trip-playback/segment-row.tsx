@@ -40,10 +40,12 @@ export function SegmentRow({ trip, segment, offset, onPress }: SegmentRowProps) 
         <Pill
           label={speed}
           tone={tone}
-          accessibilityLabel={t('playback.averageSpeed', { speed })}
+          accessibilityLabel={joinDetails(
+            t('playback.averageSpeed', { speed }),
+            isCurrent && t('playback.currentSegment'),
+          )}
         />
       }
-      aria-selected={isCurrent}
       onPress={onPress}
     />
   );

@@ -62,10 +62,16 @@ function TimeWindowForm({ value, onChange }: TimeWindowProps) {
   return (
     <>
       <ChipRow wrap>
-        <Chip label={t('trips.window.allDay')} selected={!value} onPress={() => onChange(null)} />
+        <Chip
+          role="radio"
+          label={t('trips.window.allDay')}
+          selected={!value}
+          onPress={() => onChange(null)}
+        />
         {PRESETS.map(({ name, ...timeWindow }) => (
           <Chip
             key={name}
+            role="radio"
             label={t(`trips.window.presets.${name}`)}
             selected={isEqual(value, timeWindow)}
             onPress={() => onChange(timeWindow)}

@@ -111,7 +111,7 @@ describe('filters', () => {
   it('changes the day from the week strip', async () => {
     await renderVehicleTrips();
 
-    await pressButton('Wed 6 Jan');
+    await pressByRole('radio', 'Wed 6 Jan');
 
     expect(await screen.findByText('No trips for this date')).toBeOnTheScreen();
   });

@@ -21,8 +21,9 @@ function DayButton({ day, isSelected, onPress }: DayButtonProps) {
   const styles = useStyles();
   return (
     <PressableScale
+      role="radio"
       aria-label={formatDay(day, 'weekdayDayMonth')}
-      aria-selected={isSelected}
+      aria-checked={isSelected}
       onPress={onPress}
       style={[styles.day, isSelected && styles.selectedDay]}
     >

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { mockUsers } from '@dev/mock-api/data/users';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton, pressByRole } from '@test/interactions';
 import { disconnectApi } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 it('filters by role', async () => {
-  await pressButton('Dispatcher');
+  await pressByRole('radio', 'Dispatcher');
 
   await waitFor(() => expect(listEmails()).toEqual(['noor@lakeshore.example']));
 });

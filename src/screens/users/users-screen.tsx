@@ -44,6 +44,7 @@ export function UsersScreen() {
         {[null, ...ROLES].map((value) => (
           <Chip
             key={value ?? 'all'}
+            role="radio"
             label={value ? t(`labels.role.${value}`) : t('users.allRoles')}
             selected={value === role}
             onPress={() => setRole(value)}
