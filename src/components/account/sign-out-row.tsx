@@ -29,6 +29,7 @@ export function SignOutRow() {
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         isDestructive
+        requiresNetwork={false}
         icon="log-out-outline"
         title={t('signOut.title')}
         message={t('signOut.message')}

@@ -62,7 +62,7 @@ export function ArchiveButton({
         icon="archive"
         title={t(`${kind}.archive.title`, { name })}
         message={t(`${kind}.archive.message`)}
-        action={{ label: t(`${kind}.archive.action`), disabled: isOffline, onPress: archiveAsset }}
+        action={{ label: t(`${kind}.archive.action`), onPress: archiveAsset }}
       >
         {warning}
       </ConfirmationSheet>

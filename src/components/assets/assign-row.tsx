@@ -1,6 +1,4 @@
-import { ActivityIndicator } from 'react-native-paper';
-
-import { IconTile, ListRow, type IconName } from '@/components/ui';
+import { IconTile, ListRow, Spinner, type IconName } from '@/components/ui';
 import { usePermission } from '@/context/session';
 import { useIsOffline } from '@/hooks/use-is-offline';
 
@@ -34,7 +32,7 @@ export function AssignRow({ label, subtitle, readOnly, isPending, onPress }: Ass
       titleTone="brand"
       {...subtitleProps}
       left={<IconTile icon="add" />}
-      right={isPending && <ActivityIndicator />}
+      right={isPending && <Spinner />}
       disabled={isOffline || isPending}
       onPress={onPress}
     />

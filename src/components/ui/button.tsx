@@ -11,6 +11,7 @@ import {
   type ButtonVariant,
 } from './button-variants';
 import { Icon, type IconName } from './icon';
+import { Spinner } from './spinner';
 import { usePressFeedback } from './use-press-feedback';
 
 export interface ButtonProps {
@@ -42,6 +43,8 @@ export function Button({
   const { backgroundColor, ...borderStyle } = useButtonVariantStyles()[variant];
   const { animatedStyle, pressHandlers } = usePressFeedback(onPress);
   const contentColor = disabled ? 'iconMuted' : BUTTON_CONTENT_COLORS[variant];
+  const renderSpinner = () => <Spinner color={contentColor} />;
+  const renderIcon = icon && (() => <Icon name={icon} color={contentColor} />);
 
   return (
     <Animated.View style={[style, animatedStyle]}>
@@ -52,8 +55,7 @@ export function Button({
         buttonColor={backgroundColor}
         textColor={colors[contentColor]}
         rippleColor="transparent"
-        icon={icon && (() => <Icon name={icon} color={contentColor} />)}
-        loading={loading}
+        icon={loading ? renderSpinner : renderIcon}
         disabled={disabled}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={[styles.button, borderStyle]}

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsOffline } from '@/hooks/use-is-offline';
 
 import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
@@ -10,6 +11,7 @@ import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Sheet, type SheetControlProps } from './sheet';
 import { Text } from './text';
+import { showToast } from './toast';
 
 interface ConfirmationSheetProps extends SheetControlProps {
   icon: IconName;
@@ -18,8 +20,10 @@ interface ConfirmationSheetProps extends SheetControlProps {
   /** The confirming button. Pressing it does not close the sheet. */
   action: ButtonProps;
   isDestructive?: boolean;
+  /** Set to false if `action` sends no request, to keep it enabled offline. */
+  requiresNetwork?: boolean;
   cancelLabel?: string;
-  /** Why the action failed. */
+  /** Why the action failed. Shown as a toast if the user closed the sheet during the request. */
   error?: string;
   /** Details between the message and the buttons. */
   children?: ReactNode;
@@ -33,11 +37,21 @@ export function ConfirmationSheet({
   message,
   action,
   isDestructive = false,
+  requiresNetwork = true,
   cancelLabel,
   error,
   children,
 }: ConfirmationSheetProps) {
   const { t } = useTranslation();
+  const isBlockedOffline = useIsOffline() && requiresNetwork;
+
+  const showErrorIfClosed = useEffectEvent((errorMessage: string) => {
+    if (!isOpen) showToast(errorMessage, 'error');
+  });
+  useEffect(() => {
+    if (error) showErrorIfClosed(error);
+  }, [error]);
+
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>
       <View style={styles.summary}>
@@ -53,8 +67,15 @@ export function ConfirmationSheet({
       </View>
       {children}
       {error ? <Banner tone="red" message={error} /> : null}
+      {isBlockedOffline && !error && (
+        <Banner icon="cloud-offline-outline" message={t('ui.offline.action')} />
+      )}
       <View style={styles.buttons}>
-        <Button variant={isDestructive ? 'danger' : 'filled'} {...action} />
+        <Button
+          variant={isDestructive ? 'danger' : 'filled'}
+          {...action}
+          disabled={isBlockedOffline || action.disabled}
+        />
         <Button variant="outline" label={cancelLabel ?? t('ui.cancel')} onPress={onClose} />
       </View>
     </Sheet>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { spacing } from '@/constants/theme';
 
 import { Banner } from './banner';
 import type { QueryResult } from './query-state';
+import { Spinner } from './spinner';
 
 /** The paging members are absent when the result is from `useQuery`. */
 export interface PagedQueryResult extends QueryResult<unknown> {
@@ -26,7 +26,7 @@ export async function fetchNextPage(query: PagedQueryResult): Promise<void> {
 export function NextPageStatus({ query }: { query: PagedQueryResult }) {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('ui.loading')} style={styles.footer} />;
+    return <Spinner style={styles.footer} />;
   }
   if (query.isFetchNextPageError) {
     const action = { label: t('ui.retry'), onPress: () => fetchNextPage(query) };

@@ -12,7 +12,7 @@ import { ListRow } from './list-row';
 import { fetchNextPage, NextPageStatus, type PagedQueryResult } from './next-page-status';
 import { QueryState } from './query-state';
 import { SearchField } from './search-field';
-import { SkeletonRow } from './skeleton';
+import { SkeletonRows } from './skeleton';
 
 export interface Option<Value> {
   value: Value;
@@ -107,7 +107,7 @@ export function OptionList<Value extends string | number | null>({
   return (
     <>
       <SearchField placeholder={placeholder} value={text} onChangeText={onChangeText} />
-      <QueryState compact query={query} skeleton={<SkeletonRow />}>
+      <QueryState compact query={query} skeleton={<SkeletonRows />}>
         {() => list}
       </QueryState>
     </>

@@ -9,10 +9,17 @@ import { BackHandler, View } from 'react-native';
 
 import { AppProviders } from '@/app';
 import { fontAssets } from '@/constants/theme';
+import { setNetworkConnected } from '@test/device-events';
 import { pressButton } from '@test/interactions';
 import { createTestServices } from '@test/services';
 
-import { DateRangeSheet, MultiOptionSheet, OptionSheet, useDiscardConfirmation } from '.';
+import {
+  ConfirmationSheet,
+  DateRangeSheet,
+  MultiOptionSheet,
+  OptionSheet,
+  useDiscardConfirmation,
+} from '.';
 
 const OPTIONS = [
   { value: 'van', label: 'Van 07', description: 'BKTR 482' },
@@ -25,7 +32,10 @@ function buildSheetProps() {
 
 async function renderWithProviders(element: ReactElement) {
   await loadAsync(fontAssets);
-  await renderAsync(<AppProviders services={createTestServices()}>{element}</AppProviders>);
+  const services = createTestServices();
+  await renderAsync(element, {
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
 }
 
 describe('option sheets', () => {
@@ -48,6 +58,41 @@ describe('option sheets', () => {
     await pressButton('Apply');
 
     expect(props.onChange.mock.calls).toEqual([[['van', 'truck']]]);
+  });
+});
+
+describe('ConfirmationSheet', () => {
+  const props = {
+    isOpen: true,
+    icon: 'trash',
+    title: 'Delete this?',
+    action: { label: 'Delete', onPress: jest.fn() },
+    onClose: jest.fn(),
+  } as const;
+
+  it('disables its action offline', async () => {
+    await renderWithProviders(<ConfirmationSheet {...props} />);
+
+    await setNetworkConnected(false);
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+    expect(screen.getByText('Offline — reconnect to continue')).toBeVisible();
+  });
+
+  it('keeps an action that sends no request enabled offline', async () => {
+    await renderWithProviders(<ConfirmationSheet {...props} requiresNetwork={false} />);
+
+    await setNetworkConnected(false);
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeEnabled();
+  });
+
+  it('shows an error that arrives after it was closed', async () => {
+    await renderWithProviders(<ConfirmationSheet {...props} isOpen={false} />);
+
+    await screen.rerenderAsync(<ConfirmationSheet {...props} isOpen={false} error="Not deleted" />);
+
+    expect(screen.getByText('Not deleted')).toBeOnTheScreen();
   });
 });
 

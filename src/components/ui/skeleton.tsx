@@ -17,6 +17,7 @@ import { CardGroup } from './card-group';
 const PULSE_DURATION_MS = 800;
 const PULSE_MIN_OPACITY = 0.45;
 const CARD_COUNT = 5;
+const ROW_COUNT = 6;
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -53,8 +54,19 @@ export function SkeletonRow({ tileSize = sizes.tile }: { tileSize?: number }) {
   );
 }
 
+/** In the shape of a list that fills a sheet. */
+export function SkeletonRows() {
+  return (
+    <View>
+      {range(ROW_COUNT).map((index) => (
+        <SkeletonRow key={index} />
+      ))}
+    </View>
+  );
+}
+
 /** In the shape of a `CardGroup`. */
-export function SkeletonGroup({ count = 6 }: { count?: number }) {
+export function SkeletonGroup({ count = ROW_COUNT }: { count?: number }) {
   return (
     <CardGroup>
       {range(count).map((index) => (

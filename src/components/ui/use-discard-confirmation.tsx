@@ -36,6 +36,7 @@ export function useDiscardConfirmation(isDirty: boolean) {
       isOpen={pendingAction !== null}
       onClose={() => setPendingAction(null)}
       isDestructive
+      requiresNetwork={false}
       icon="trash"
       title={t('ui.discard.title')}
       message={t('ui.discard.message')}

@@ -35,7 +35,6 @@ export const commands = {
       offline: 'Offline, last at {{speed}}',
     },
     tooFast: 'Locks only below {{speedLimit}}',
-    offline: 'Offline — reconnect to send commands',
   },
   history: {
     title: 'History',

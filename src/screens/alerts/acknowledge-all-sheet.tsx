@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, ConfirmationSheet, showToast, Text } from '@/components/ui';
 import { useAcknowledgeAlerts, useSelectionSummary } from '@/hooks/use-alerts';
-import { useIsOffline } from '@/hooks/use-is-offline';
 import type { AlertSelection } from '@/types/api';
 import type { AlertFilter } from '@/utils/alert-filter';
 import { formatAlertCount } from '@/utils/alert-text';
@@ -20,7 +19,6 @@ interface AcknowledgeAllSheetProps {
 
 export function AcknowledgeAllSheet({ selection, filter, onClose }: AcknowledgeAllSheetProps) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const labels = useFilterLabels(filter);
   const summary = useSelectionSummary(selection);
   const mutation = useAcknowledgeAlerts();
@@ -55,7 +53,7 @@ export function AcknowledgeAllSheet({ selection, filter, onClose }: AcknowledgeA
             ? t('alerts.acknowledgeAll.label')
             : t('alerts.acknowledgeAll.confirm', { count, countLabel: formatAlertCount(count) }),
         loading: summary.isLoading || mutation.isPending,
-        disabled: isOffline || count === 0,
+        disabled: count === 0,
         onPress: acknowledgeSelection,
       }}
     >

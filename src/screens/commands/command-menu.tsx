@@ -1,9 +1,16 @@
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
-import { Banner, CardGroup, EmptyState, IconTile, ListRow, showToast } from '@/components/ui';
+import {
+  Banner,
+  CardGroup,
+  EmptyState,
+  IconTile,
+  ListRow,
+  Spinner,
+  showToast,
+} from '@/components/ui';
 import { EngineLockedBanner } from '@/components/vehicles/engine-locked-banner';
 import { useCurrentUser, usePermission } from '@/context/session';
 import { useSendCommand } from '@/hooks/use-commands';
@@ -86,7 +93,7 @@ export function CommandMenu({ vehicle }: { vehicle: VehicleRead }) {
             subtitle={t(`commands.types.${type}.description`, { speedLimit })}
             subtitleLineCount={0}
             left={<IconTile icon={icon} tone={tone} />}
-            right={mutation.isPending && mutation.variables === type && <ActivityIndicator />}
+            right={mutation.isPending && mutation.variables === type && <Spinner />}
             disabled={isOffline || mutation.isPending}
             onPress={() => selectCommand(type)}
           />
@@ -110,7 +117,7 @@ export function CommandMenu({ vehicle }: { vehicle: VehicleRead }) {
         vehicle={vehicle}
         // The button also ignores presses while the sheet closes.
         isSending={mutation.isPending || mutation.isSuccess}
-        error={mutation.error}
+        error={isLockSheetOpen ? mutation.error : null}
         onConfirm={() => sendCommand('engine_lock')}
       />
     </>

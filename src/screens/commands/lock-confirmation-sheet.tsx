@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Banner, Card, ConfirmationSheet, ListRow, type SheetControlProps } from '@/components/ui';
 import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useIsOffline } from '@/hooks/use-is-offline';
 import { useLiveVehicle } from '@/hooks/use-live-vehicle';
 import { useNow } from '@/hooks/use-now';
 import type { VehicleRead } from '@/types/api';
@@ -53,25 +52,13 @@ export function LockConfirmationSheet({
 }: LockConfirmationSheetProps) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatters();
-  const isOffline = useIsOffline();
   const vehicle = useLiveVehicle(fetchedVehicle);
   const message = vehicle.operator
     ? t('commands.lock.messageWithOperator', { operatorName: vehicle.operator.name })
     : t('commands.lock.message');
-
-  function renderWarning() {
-    if (isOffline) {
-      return <Banner icon="cloud-offline-outline" message={t('commands.lock.offline')} />;
-    }
-    if (
-      vehicle.position?.status === 'online' &&
-      vehicle.position.speedKmh >= LOCK_SPEED_LIMIT_KMH
-    ) {
-      const speedLimit = formatSpeed(LOCK_SPEED_LIMIT_KMH);
-      return <Banner message={t('commands.lock.tooFast', { speedLimit })} />;
-    }
-    return null;
-  }
+  const speedLimit = formatSpeed(LOCK_SPEED_LIMIT_KMH);
+  const isOverSpeedLimit =
+    vehicle.position?.status === 'online' && vehicle.position.speedKmh >= LOCK_SPEED_LIMIT_KMH;
 
   return (
     <ConfirmationSheet
@@ -85,12 +72,13 @@ export function LockConfirmationSheet({
         label: t('commands.types.engine_lock.name'),
         icon: 'lock-closed',
         loading: isSending,
-        disabled: isOffline,
         onPress: onConfirm,
       }}
     >
       <MotionSummary vehicle={vehicle} />
-      {!error && renderWarning()}
+      {isOverSpeedLimit && !error && (
+        <Banner message={t('commands.lock.tooFast', { speedLimit })} />
+      )}
     </ConfirmationSheet>
   );
 }

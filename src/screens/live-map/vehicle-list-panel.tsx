@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { LinearGradient } from 'expo-linear-gradient';
-import range from 'lodash/range';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +13,7 @@ import {
   EmptyState,
   MapPanel,
   QueryState,
-  SkeletonRow,
+  SkeletonRows,
   Text,
   TextLink,
 } from '@/components/ui';
@@ -35,7 +34,6 @@ export const COLLAPSED_LIST_HEIGHT = 146;
 export const LIST_SNAP_INDEXES = { collapsed: 0, half: 1, expanded: 2 };
 // Not 100%: the library ignores an initial position of 0 and leaves the sheet off the screen.
 const SNAP_POINTS = [COLLAPSED_LIST_HEIGHT, '60%', '99%'];
-const SKELETON_ROW_COUNT = 6;
 const CONNECTION_TONES = { connected: 'green', connecting: 'amber', disconnected: 'grey' } as const;
 
 interface VehicleListPanelProps {
@@ -79,9 +77,7 @@ export function VehicleListPanel({
           <QueryState
             compact
             query={query}
-            skeleton={range(SKELETON_ROW_COUNT).map((index) => (
-              <SkeletonRow key={index} />
-            ))}
+            skeleton={<SkeletonRows />}
             isEmpty={(positions) => positions.length === 0}
             empty={<EmptyFleet />}
           >

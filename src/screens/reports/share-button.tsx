@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconTile, ListRow, Sheet, showToast } from '@/components/ui';
+import { Banner, Button, IconTile, ListRow, Sheet, showToast } from '@/components/ui';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useEmailReport, useExportReport } from '@/hooks/use-reports';
@@ -59,10 +59,11 @@ export function ShareButton({ report, order }: { report: ReportRead; order: Repo
           subtitle={formatDayRange(report)}
           left={<IconTile icon="document-text-outline" />}
         />
+        {isOffline && <Banner icon="cloud-offline-outline" message={t('ui.offline.action')} />}
         <Button
           icon="mail-outline"
           label={t('reports.share.email')}
-          disabled={exportMutation.isPending}
+          disabled={isOffline || exportMutation.isPending}
           onPress={() => setOpenSheet('email')}
         />
         <Button
@@ -70,6 +71,7 @@ export function ShareButton({ report, order }: { report: ReportRead; order: Repo
           icon="share-outline"
           label={t('reports.share.export')}
           loading={exportMutation.isPending}
+          disabled={isOffline}
           onPress={exportFile}
         />
       </Sheet>

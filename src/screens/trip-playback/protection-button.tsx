@@ -41,16 +41,16 @@ export function ProtectionButton({ trip }: { trip: TripRead }) {
   }
 
   function getSheetProps(action: Action) {
+    const error = action === availableAction ? mutation.error : null;
     return {
       isOpen: pendingAction === action,
       onClose: () => setPendingAction(undefined),
       title: t(`protectedTrips.${action}.title`),
       message: t(`protectedTrips.${action}.message`),
-      error: mutation.error ? getErrorMessage(mutation.error) : undefined,
+      error: error ? getErrorMessage(error) : undefined,
       action: {
         label: t(`protectedTrips.${action}.action`),
         loading: mutation.isPending,
-        disabled: isOffline,
         onPress: () => confirmAction(action),
       },
     };
