@@ -32,7 +32,9 @@ export function FormScreen({ submit, error, children, ...screenProps }: FormScre
         bottomOffset={FOOTER_HEIGHT + 2 * spacing.xxl}
         keyboardShouldPersistTaps="handled"
       >
-        <View style={styles.fields}>{children}</View>
+        <View role="form" style={styles.fields}>
+          {children}
+        </View>
       </KeyboardAwareScrollView>
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Banner, Button, FormTextField } from '@/components/ui';
@@ -54,7 +54,7 @@ export function SignInForm() {
   }
 
   return (
-    <>
+    <View role="form" style={styles.form}>
       {hasExpired && !isSubmitted && (
         <Banner icon="time-outline" message={t('errors.unauthorized')} />
       )}
@@ -102,10 +102,11 @@ export function SignInForm() {
         disabled={isSubmitting}
         onPress={() => void submitSso()}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
   submitButton: { marginTop: spacing.sm },
 });
