@@ -5,12 +5,8 @@ import {
   NavigationContainer,
   type InitialState,
 } from '@react-navigation/native';
-import { renderAsync } from '@testing-library/react-native';
-import { loadAsync } from 'expo-font';
 
-import { AppProviders } from '@/app';
 import { isTabOfRole, TABS_BY_ROLE } from '@/constants/tabs';
-import { fontAssets } from '@/constants/theme';
 import { storedDeviceSettings, type DeviceSettings } from '@/context/device-settings';
 import type { AppServices } from '@/context/services';
 import { RootNavigator } from '@/navigation/root-navigator';
@@ -19,6 +15,7 @@ import type { CurrentUserRead, Role } from '@/types/api';
 import type { RootStackParams, ScreenName } from '@/types/navigation';
 import { buildCurrentUser, createMockSession } from '@dev/mock-api/data/sessions';
 
+import { renderWithProviders } from './render-with-providers';
 import { createTestServices } from './services';
 
 interface RenderScreenOptions<Params> {
@@ -66,13 +63,11 @@ export async function renderScreen<Name extends ScreenName | 'SignIn'>(
 
   if (name !== 'SignIn') await storedSession.save(createMockSession(user));
   if (overrides.deviceSettings) await storedDeviceSettings.save(overrides.deviceSettings);
-  await loadAsync(fontAssets);
-  await renderAsync(
-    <AppProviders services={services}>
-      <NavigationContainer ref={navigation} initialState={initialState}>
-        <RootNavigator />
-      </NavigationContainer>
-    </AppProviders>,
+  await renderWithProviders(
+    <NavigationContainer ref={navigation} initialState={initialState}>
+      <RootNavigator />
+    </NavigationContainer>,
+    services,
   );
 
   return { navigation, services, user };

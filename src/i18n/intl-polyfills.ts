@@ -1,5 +1,3 @@
-import { deviceTimeZone } from './device-time-zone';
-
 // Hermes lacks Intl.PluralRules, which i18next uses, and the `longOffset` time zone format, which
 // @date-fns/tz uses. Each polyfill depends on those above it.
 import '@formatjs/intl-getcanonicallocales/polyfill.js';
@@ -9,16 +7,3 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/polyfill.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
-
-// The polyfill defaults to UTC, in which a date picker names the wrong month east of Greenwich.
-const { DateTimeFormat } = Intl;
-if (
-  '__setDefaultTimeZone' in DateTimeFormat &&
-  typeof DateTimeFormat.__setDefaultTimeZone === 'function'
-) {
-  try {
-    DateTimeFormat.__setDefaultTimeZone(deviceTimeZone);
-  } catch {
-    // A zone that is newer than the polyfill's data keeps the default.
-  }
-}

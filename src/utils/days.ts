@@ -1,7 +1,12 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { endOfYear } from 'date-fns/endOfYear';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfYear } from 'date-fns/startOfYear';
 
 import { i18n } from '@/i18n';
 
@@ -17,7 +22,16 @@ export interface DayRange {
   lastDay: Day;
 }
 
-type DayPattern = 'date' | 'dayMonth' | 'dayOfMonth' | 'weekday' | 'weekdayDayMonth' | 'month';
+type DayPattern =
+  | 'date'
+  | 'fullDate'
+  | 'dayMonth'
+  | 'dayOfMonth'
+  | 'weekday'
+  | 'weekdayDayMonth'
+  | 'month'
+  | 'monthYear'
+  | 'year';
 
 export const ISO_DAY_PATTERN = 'yyyy-MM-dd';
 
@@ -27,6 +41,22 @@ export function formatLocalDay(date: Date): Day {
 
 export function shiftDay(day: Day, dayCount: number): Day {
   return formatLocalDay(addDays(parseISO(day), dayCount));
+}
+
+export function shiftMonth(day: Day, monthCount: number): Day {
+  return formatLocalDay(addMonths(parseISO(day), monthCount));
+}
+
+export function getMonthStart(day: Day): Day {
+  return formatLocalDay(startOfMonth(parseISO(day)));
+}
+
+/** The first day of each month in the year of `day`. */
+export function listMonthStarts(day: Day): Day[] {
+  const date = parseISO(day);
+  return eachMonthOfInterval({ start: startOfYear(date), end: endOfYear(date) }).map(
+    formatLocalDay,
+  );
 }
 
 /** Negative when `day` is before `baseDay`. */

@@ -1,10 +1,8 @@
-import { addMonths } from 'date-fns/addMonths';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, DateSheet, SelectField } from '@/components/ui';
-import { formatDay, formatLocalDay, type Day } from '@/utils/days';
+import { formatDay, shiftMonth, type Day } from '@/utils/days';
 
 const TERMS = [
   { name: 'sixMonths', monthCount: 6 },
@@ -38,7 +36,7 @@ export function ExpiryField({ value, termStartDay, error, onChange }: ExpiryFiel
       />
       <ChipRow wrap>
         {TERMS.map(({ name, monthCount }) => {
-          const day = formatLocalDay(addMonths(parseISO(termStartDay), monthCount));
+          const day = shiftMonth(termStartDay, monthCount);
           return (
             <Chip
               key={name}

@@ -1,39 +1,19 @@
-import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { useDateRange } from '@marceloterreiro/flash-calendar';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
-import { countDays, formatLocalDay, type Day, type DayRange } from '@/utils/days';
+import { countDays, type Day, type DayRange } from '@/utils/days';
 
 import { Button } from './button';
+import { Calendar } from './calendar';
 import { Sheet, type SheetControlProps } from './sheet';
 import { Text } from './text';
-
-const CALENDAR_LOCALE = 'en';
-const DATE_SHEET_HEIGHT = 540;
-const DATE_RANGE_SHEET_HEIGHT = 680;
-
-registerTranslation(CALENDAR_LOCALE, en);
 
 interface BaseProps extends SheetControlProps {
   title: string;
   maxDay?: Day;
-}
-
-/** The calendar works on dates in the phone's time zone, so a day converts to local midnight. */
-function parseOptionalDay(day: Day | null | undefined) {
-  return day ? parseISO(day) : undefined;
-}
-
-function getCalendarProps(maxDay?: Day) {
-  return {
-    locale: CALENDAR_LOCALE,
-    startWeekOnMonday: true,
-    validRange: { endDate: parseOptionalDay(maxDay) },
-  };
 }
 
 interface DateSheetProps extends BaseProps {
@@ -42,21 +22,18 @@ interface DateSheetProps extends BaseProps {
 }
 
 export function DateSheet({ value, onChange, maxDay, ...sheetProps }: DateSheetProps) {
-  function selectDate({ date }: { date: Date | undefined }) {
+  function selectDay(day: Day) {
     sheetProps.onClose();
-    if (date) onChange(formatLocalDay(date));
+    onChange(day);
   }
 
   return (
-    <Sheet {...sheetProps} height={DATE_SHEET_HEIGHT}>
-      <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          date={parseOptionalDay(value)}
-          onChange={selectDate}
-          {...getCalendarProps(maxDay)}
-        />
-      </View>
+    <Sheet {...sheetProps}>
+      <Calendar
+        selection={{ startId: value || undefined }}
+        maxDay={maxDay}
+        onDayPress={selectDay}
+      />
     </Sheet>
   );
 }
@@ -76,15 +53,13 @@ function DateRangeForm({
 }: DateRangeSheetProps) {
   const { t } = useTranslation();
   const { formatDayRange } = useFormatters();
-  const [{ startDate, endDate }, setSelection] = useState({
-    startDate: parseOptionalDay(value?.firstDay),
-    endDate: parseOptionalDay(value?.lastDay),
+  const { dateRange: selection, onCalendarDayPress } = useDateRange({
+    startId: value?.firstDay,
+    endId: value?.lastDay,
   });
 
-  const range = startDate && {
-    firstDay: formatLocalDay(startDate),
-    lastDay: formatLocalDay(endDate ?? startDate),
-  };
+  const { startId: firstDay, endId: lastDay } = selection;
+  const range = firstDay ? { firstDay, lastDay: lastDay ?? firstDay } : null;
   const dayCount = range ? countDays(range) : 0;
   const isTooLong = dayCount > maxDayCount;
 
@@ -104,15 +79,7 @@ function DateRangeForm({
       <Text aria-live="polite" color={isTooLong ? 'error' : 'textSecondary'} style={styles.summary}>
         {getSummary()}
       </Text>
-      <View style={styles.calendar}>
-        <Calendar
-          mode="range"
-          startDate={startDate}
-          endDate={endDate}
-          onChange={setSelection}
-          {...getCalendarProps(maxDay)}
-        />
-      </View>
+      <Calendar selection={selection} maxDay={maxDay} onDayPress={onCalendarDayPress} />
       <Button label={t('ui.apply')} disabled={!range || isTooLong} onPress={applyRange} />
     </>
   );
@@ -122,7 +89,7 @@ function DateRangeForm({
 export function DateRangeSheet(props: DateRangeSheetProps) {
   const { isOpen, onClose, title } = props;
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title} height={DATE_RANGE_SHEET_HEIGHT}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       <DateRangeForm {...props} />
     </Sheet>
   );
@@ -130,5 +97,4 @@ export function DateRangeSheet(props: DateRangeSheetProps) {
 
 const styles = StyleSheet.create({
   summary: { marginTop: -spacing.sm },
-  calendar: { flex: 1, marginHorizontal: -spacing.xl },
 });

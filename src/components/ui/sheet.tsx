@@ -16,6 +16,9 @@ import { SheetContent } from './sheet-content';
 import { SheetBackground, SheetHandle } from './sheet-parts';
 import { Text } from './text';
 
+/** A drag moves the sheet only beyond this vertical range, so its content can take horizontal swipes. */
+const DRAG_ACTIVATION_RANGE: [number, number] = [-10, 10];
+
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -108,6 +111,7 @@ export function Sheet({ isOpen, onClose, title, height, children }: SheetProps) 
       snapPoints={snapPoints}
       enableDynamicSizing={!height}
       enableContentPanningGesture={!height}
+      activeOffsetY={DRAG_ACTIVATION_RANGE}
       topInset={insets.top + spacing.sm}
       keyboardBlurBehavior="restore"
       backgroundComponent={SheetBackground}

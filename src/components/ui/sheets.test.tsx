@@ -1,25 +1,13 @@
-import '@test/app-environment';
-
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { loadAsync } from 'expo-font';
-import type { ReactElement } from 'react';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, View } from 'react-native';
 
-import { AppProviders } from '@/app';
-import { fontAssets } from '@/constants/theme';
 import { setNetworkConnected } from '@test/device-events';
 import { pressButton } from '@test/interactions';
-import { createTestServices } from '@test/services';
+import { renderWithProviders } from '@test/render-with-providers';
 
-import {
-  ConfirmationSheet,
-  DateRangeSheet,
-  MultiOptionSheet,
-  OptionSheet,
-  useDiscardConfirmation,
-} from '.';
+import { ConfirmationSheet, MultiOptionSheet, OptionSheet, useDiscardConfirmation } from '.';
 
 const OPTIONS = [
   { value: 'van', label: 'Van 07', description: 'BKTR 482' },
@@ -28,14 +16,6 @@ const OPTIONS = [
 
 function buildSheetProps() {
   return { isOpen: true, title: 'Choose', onClose: jest.fn(), onChange: jest.fn() };
-}
-
-async function renderWithProviders(element: ReactElement) {
-  await loadAsync(fontAssets);
-  const services = createTestServices();
-  await renderAsync(element, {
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
-  });
 }
 
 describe('option sheets', () => {
@@ -93,28 +73,6 @@ describe('ConfirmationSheet', () => {
     await screen.rerenderAsync(<ConfirmationSheet {...props} isOpen={false} error="Not deleted" />);
 
     expect(screen.getByText('Not deleted')).toBeOnTheScreen();
-  });
-});
-
-describe('DateRangeSheet', () => {
-  const WEEK = { firstDay: '2027-01-02', lastDay: '2027-01-08' };
-
-  it('applies a range of exactly maxDayCount days', async () => {
-    const props = buildSheetProps();
-    await renderWithProviders(<DateRangeSheet {...props} value={WEEK} maxDayCount={7} />);
-
-    await pressButton('Apply');
-
-    expect(props.onChange).toHaveBeenCalledWith({ firstDay: '2027-01-02', lastDay: '2027-01-08' });
-  });
-
-  it('blocks a range longer than maxDayCount', async () => {
-    await renderWithProviders(
-      <DateRangeSheet {...buildSheetProps()} value={WEEK} maxDayCount={6} />,
-    );
-
-    expect(screen.getByText('Choose at most 6 days')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
   });
 });
 

@@ -26,8 +26,7 @@ export function createPaperTheme({ isDark, colors, tones }: Palette): MD3Theme {
   return {
     ...(isDark ? MD3DarkTheme : MD3LightTheme),
     mode: 'exact',
-    // The calendar sets its day numbers in `bodySmall`.
-    fonts: { ...paperFonts, bodySmall: paperFonts.bodyMedium },
+    fonts: paperFonts,
     colors: {
       primary: colors.brand,
       onPrimary: onBrand,
@@ -50,8 +49,7 @@ export function createPaperTheme({ isDark, colors, tones }: Palette): MD3Theme {
       surface: colors.surface,
       onSurface: colors.text,
       surfaceVariant: colors.background,
-      // The calendar dims this color for month names; `textSecondary` would fall below 4.5:1.
-      onSurfaceVariant: colors.text,
+      onSurfaceVariant: colors.textSecondary,
       surfaceDisabled: colors.divider,
       onSurfaceDisabled: applyOpacity(colors.text, DISABLED_OPACITY),
       outline: colors.control,

@@ -21,10 +21,13 @@ export const format = {
     time: 'HH:mm',
     timeWithSeconds: 'HH:mm:ss',
     date: 'd MMM yyyy',
+    fullDate: 'EEEE d MMMM yyyy',
     dayMonth: 'd MMM',
     dayOfMonth: 'd',
     weekday: 'EEE',
     weekdayDayMonth: 'EEE d MMM',
     month: 'MMM',
+    monthYear: 'MMMM yyyy',
+    year: 'yyyy',
   },
 } as const;

@@ -30,6 +30,12 @@ export const ui = {
     confirm: 'Discard changes',
     cancel: 'Keep editing',
   },
+  calendar: {
+    previous: { month: 'Previous month', year: 'Previous year' },
+    next: { month: 'Next month', year: 'Next year' },
+    chooseMonth: 'Choose a month',
+    selectedDay: '{{date}}, selected',
+  },
   dateRange: {
     prompt: 'Tap the first day, then the last',
     summary_one: '{{range}} · {{count}} day',

@@ -1,2 +1,0 @@
-/** Read before the polyfill replaces `Intl.DateTimeFormat`. */
-export const deviceTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
