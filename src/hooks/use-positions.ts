@@ -4,16 +4,26 @@ import { useEffect, useMemo } from 'react';
 
 import { getVehicleSnapshot } from '@/services/endpoints/positions';
 import { createPositionBuffer, latestPositionsQuery } from '@/services/position-cache';
+import type { LatestPosition } from '@/types/api';
 
 import { useSocketMessage } from './use-socket';
 
 const REFRESH_INTERVAL_MS = 10_000;
 
-/** Returns every permitted vehicle's position, kept current while the screen is focused. */
-export function useLatestPositions() {
+/**
+ * Keeps every permitted vehicle's position current while the screen is focused. `data` is their
+ * count, so a vehicle that moves renders only the callers of `usePositionSelector`.
+ */
+export function useLiveFleet() {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
-  const query = useQuery({ ...latestPositionsQuery, enabled: isFocused });
+  const query = useQuery({
+    ...latestPositionsQuery,
+    enabled: isFocused,
+    select: (positions) => positions.length,
+    // Omits `dataUpdatedAt`, which each socket update changes.
+    notifyOnChangeProps: ['data', 'error', 'isFetchedAfterMount'],
+  });
   const buffer = useMemo(() => createPositionBuffer(queryClient), [queryClient]);
   const { refetch } = query;
 
@@ -32,6 +42,19 @@ export function useLatestPositions() {
   }, [isFocused, refetch]);
 
   return query;
+}
+
+/** Renders only when the result of `select` changes. Undefined until `useLiveFleet` has loaded. */
+export function usePositionSelector<Selected>(
+  select: (positions: LatestPosition[]) => Selected,
+): Selected | undefined {
+  return useQuery({ ...latestPositionsQuery, enabled: false, select }).data;
+}
+
+export function useVehiclePosition(vehicleId: string | undefined): LatestPosition | undefined {
+  return usePositionSelector((positions) =>
+    positions.find((position) => position.vehicleId === vehicleId),
+  );
 }
 
 export function useVehicleSnapshot(vehicleId: string | undefined) {

@@ -12,17 +12,34 @@ import { listLatestPositions } from './endpoints/positions';
 
 const FLUSH_INTERVAL_MS = 1000;
 
+/**
+ * Keeps a selected list of ids while it is unchanged. Positions keep their identity by vehicle id,
+ * so the default deep comparison by index would only cost time.
+ */
+function shareEqualArray(previous: unknown, next: unknown): unknown {
+  const isEqual =
+    Array.isArray(previous) &&
+    Array.isArray(next) &&
+    previous.length === next.length &&
+    previous.every((item, index) => item === next[index]);
+  return isEqual ? previous : next;
+}
+
 export const latestPositionsQuery = queryOptions({
   queryKey: ['latestPositions'],
   queryFn: async ({ client, queryKey, signal }): Promise<LatestPosition[]> => {
     const fetched = await listLatestPositions(signal);
     return mergeFetchedPositions(client.getQueryData<LatestPosition[]>(queryKey) ?? [], fetched);
   },
-  // The merge keeps identities by vehicle id. The default would compare all items again by index.
-  structuralSharing: false,
+  structuralSharing: shareEqualArray,
   staleTime: 0,
   meta: { resources: ['assets'] },
 });
+
+/** Reads the positions without subscribing to them. */
+export function getCachedPositions(queryClient: QueryClient): LatestPosition[] {
+  return queryClient.getQueryData(latestPositionsQuery.queryKey) ?? [];
+}
 
 interface PositionBuffer {
   addPositions: (positions: LatestPosition[]) => void;

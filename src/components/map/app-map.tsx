@@ -27,7 +27,7 @@ export const UNAVAILABLE_NOTE_HEIGHT = 64;
 const NO_OVERLAYS: never[] = [];
 const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
-interface AppMapProps
+export interface AppMapProps
   extends Partial<MapOverlays>, Pick<MapViewProps, 'ref' | 'onPress' | 'onMarkerPress'> {
   /** The camera moves whenever this is a new object, so memoize it. `null` shows no map yet. */
   target: CameraTarget | null;

@@ -1,13 +1,13 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { memo, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { BackButton, Chip, ChipRow, SearchField } from '@/components/ui';
+import { Chip, ChipRow, SearchField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { VEHICLE_STATUS_TONES, VEHICLE_STATUSES } from '@/constants/vehicle-status';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
-import { useIsTabScreen } from '@/hooks/use-is-tab-screen';
+import { usePositionSelector } from '@/hooks/use-positions';
 import { useTopInset } from '@/hooks/use-top-inset';
 import type { VehicleStatus } from '@/types/api';
 import type { TabParams } from '@/types/navigation';
@@ -28,49 +28,16 @@ interface FleetHeaderProps {
   onSearchSubmit: () => void;
 }
 
-/** Renders with each position update, so its parts are memoized. Pass stable callbacks. */
-export function FleetHeader({ filter, ...searchProps }: FleetHeaderProps) {
-  const paddingTop = useTopInset() + spacing.xs;
-
-  function getCount(status: VehicleStatus | null): number | undefined {
-    if (!filter.isLoaded) return undefined;
-    return status ? (filter.statusCounts[status] ?? 0) : filter.totalCount;
-  }
-
-  return (
-    <View style={[styles.header, { paddingTop }]}>
-      <SearchRow {...searchProps} search={filter.search} onSearchChange={filter.setSearch} />
-      <ChipRow>
-        {[null, ...VEHICLE_STATUSES].map((status) => (
-          <StatusChip
-            key={status ?? 'all'}
-            status={status}
-            count={getCount(status)}
-            isSelected={filter.status === status}
-            onStatusChange={filter.setStatus}
-          />
-        ))}
-      </ChipRow>
-    </View>
-  );
-}
-
-interface SearchRowProps extends Omit<FleetHeaderProps, 'filter'> {
-  search: string;
-  onSearchChange: (search: string) => void;
-}
-
-const SearchRow = memo(function SearchRow({
-  search,
+export function FleetHeader({
+  filter,
   shouldFocusSearch,
-  onSearchChange,
   onSearchFocus,
   onSearchSubmit,
-}: SearchRowProps) {
+}: FleetHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<TabParams, 'LiveMap'>>();
   const isNarrow = useIsNarrowScreen();
-  const isTabScreen = useIsTabScreen();
+  const paddingTop = useTopInset() + spacing.xs;
   const searchRef = useRef<TextInput>(null);
 
   useEffect(() => {
@@ -81,38 +48,39 @@ const SearchRow = memo(function SearchRow({
   }, [shouldFocusSearch, navigation]);
 
   return (
-    <View style={styles.searchRow}>
-      {!isTabScreen && <BackButton variant="floating" />}
+    <View style={[styles.header, { paddingTop }]}>
       <SearchField
         ref={searchRef}
         isFloating
-        value={search}
-        placeholder={t(isNarrow || !isTabScreen ? 'liveMap.shortSearch' : 'liveMap.search')}
-        style={styles.search}
-        onChangeText={onSearchChange}
+        value={filter.search}
+        placeholder={t(isNarrow ? 'liveMap.shortSearch' : 'liveMap.search')}
+        onChangeText={filter.setSearch}
         onFocus={onSearchFocus}
         onSubmitEditing={onSearchSubmit}
       />
+      <ChipRow>
+        {[null, ...VEHICLE_STATUSES].map((status) => (
+          <StatusChip key={status ?? 'all'} status={status} filter={filter} />
+        ))}
+      </ChipRow>
     </View>
   );
-});
+}
 
 interface StatusChipProps {
   /** `null` stands for every status. */
   status: VehicleStatus | null;
-  count: number | undefined;
-  isSelected: boolean;
-  onStatusChange: (status: VehicleStatus | null) => void;
+  filter: FleetFilter;
 }
 
-const StatusChip = memo(function StatusChip({
-  status,
-  count,
-  isSelected,
-  onStatusChange,
-}: StatusChipProps) {
+function StatusChip({ status, filter }: StatusChipProps) {
   const { t } = useTranslation();
+  const count = usePositionSelector(
+    (positions) => filter.filterPositions(positions, status).length,
+  );
   const label = status ? t(`labels.vehicleStatus.${status}`) : t('liveMap.all');
+  const isSelected = filter.status === status;
+
   return (
     <Chip
       role="radio"
@@ -122,10 +90,10 @@ const StatusChip = memo(function StatusChip({
       }
       dotTone={status ? VEHICLE_STATUS_TONES[status] : undefined}
       selected={isSelected}
-      onPress={() => onStatusChange(isSelected ? null : status)}
+      onPress={() => filter.setStatus(isSelected ? null : status)}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {
@@ -134,6 +102,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  search: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
+import { FocusedStatusBar, MapPanel } from '@/components/ui';
 import type { LatestPosition } from '@/types/api';
 import type { MapViewProps } from '@/types/map';
 import { buildGeofence, mockGeofences } from '@dev/mock-api/data/geofences';
@@ -80,13 +81,20 @@ it('leaves a distant vehicle of a large fleet out of the first view', async () =
 });
 
 describe('updates', () => {
-  it('moves the marker and not the camera on a socket position', async () => {
+  it('moves the marker to a socket position', async () => {
+    await renderLiveMap();
+
+    await emitPosition({ lat: 43.66 });
+
+    expect(getMapMarker('vehicle-1')?.coordinate.lat).toBe(43.66);
+  });
+
+  it('keeps the camera when a vehicle moves', async () => {
     await renderLiveMap();
     const { camera } = getMapProps();
 
     await emitPosition({ lat: 43.66 });
 
-    expect(getMapMarker('vehicle-1')?.coordinate.lat).toBe(43.66);
     expect(getMapProps().camera).toBe(camera);
   });
 
@@ -137,6 +145,50 @@ describe('updates', () => {
     await advanceTime(20_000);
 
     expect(requests).toEqual([]);
+  });
+});
+
+describe('rendering on a socket position', () => {
+  it("updates the vehicle's row", async () => {
+    await renderLiveMap();
+
+    await emitPosition({ address: 'Laird Dr, Leaside' });
+
+    expect(screen.getByText('Laird Dr, Leaside')).toBeOnTheScreen();
+  });
+
+  it('updates the count of the new status', async () => {
+    await renderLiveMap();
+
+    await emitPosition({ status: 'parked' });
+
+    expect(screen.getByRole('radio', { name: 'Parked 1' })).toBeOnTheScreen();
+  });
+
+  it('adds a vehicle that now matches the filter to the list', async () => {
+    await renderLiveMap();
+    await pressByRole('radio', 'Idle 1');
+
+    await emitPosition({ status: 'idle' });
+
+    expect(screen.getByText('Van 07')).toBeOnTheScreen();
+  });
+
+  // A component that renders again gives each of its children a new props object.
+  it.each([
+    ['the screen', () => screen.UNSAFE_getByType(FocusedStatusBar)],
+    ['the panel', () => screen.UNSAFE_getByType(MapPanel)],
+    ['the list', () => screen.UNSAFE_getByProps({ keyboardDismissMode: 'on-drag' })],
+    ["another vehicle's row", () => screen.getByText('Truck 12')],
+    ['a chip whose count is unchanged', () => screen.getByText('Idle 1')],
+  ])('skips %s', async (_name, getChild) => {
+    await renderLiveMap();
+    await advanceTime(1000);
+    const previousProps = getChild().props;
+
+    await emitPosition({ lat: 43.66, status: 'parked' });
+
+    expect(Object.is(getChild().props, previousProps)).toBe(true);
   });
 });
 

@@ -1,20 +1,23 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { AppMap, UNAVAILABLE_NOTE_HEIGHT } from '@/components/map/app-map';
+import { UNAVAILABLE_NOTE_HEIGHT } from '@/components/map/app-map';
 import { FocusedStatusBar } from '@/components/ui';
-import { useLatestPositions } from '@/hooks/use-positions';
+import { useLiveFleet } from '@/hooks/use-positions';
 import { useTopInset } from '@/hooks/use-top-inset';
+import { getCachedPositions } from '@/services/position-cache';
+import type { LatestPosition } from '@/types/api';
 import type { MapViewport } from '@/types/map';
 import type { ScreenProps } from '@/types/navigation';
 
 import { FleetHeader, useFleetHeaderHeight } from './fleet-header';
+import { FleetMap } from './fleet-map';
 import { MAP_BUTTONS_PADDING, MapButtons } from './map-buttons';
 import { SnapshotHeader } from './snapshot/snapshot-header';
 import { SnapshotPanel } from './snapshot/snapshot-panel';
 import { useFleetFilter } from './use-fleet-filter';
-import { useFleetMarkers } from './use-fleet-markers';
 import { useFleetCamera, useFollowCamera } from './use-live-camera';
 import { useGeofenceLayer, useTrailPolylines } from './use-live-overlays';
 import { useVehicleSelection } from './use-vehicle-selection';
@@ -25,6 +28,7 @@ const MAX_CLUSTER_ZOOM = 18;
 
 export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
   const { vehicleId, focusSearch = false } = route.params ?? {};
+  const queryClient = useQueryClient();
   const topInset = useTopInset();
   const headerHeight = useFleetHeaderHeight();
   const [viewport, setViewport] = useState<MapViewport>();
@@ -32,12 +36,11 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
   const [listSnapIndex, setListSnapIndex] = useState(LIST_SNAP_INDEXES.collapsed);
   const [snapshotHeight, setSnapshotHeight] = useState(0);
 
-  const positionsQuery = useLatestPositions();
-  const filter = useFleetFilter(positionsQuery.data);
-  const selection = useVehicleSelection(vehicleId, positionsQuery.data);
-  const fleetCamera = useFleetCamera(positionsQuery.data);
+  const fleetQuery = useLiveFleet();
+  const filter = useFleetFilter();
+  const selection = useVehicleSelection(vehicleId);
+  const fleetCamera = useFleetCamera();
   const followCamera = useFollowCamera(selection.position, viewport?.zoom);
-  const fleetMarkers = useFleetMarkers(filter.positions, selection.position, viewport);
   const geofenceLayer = useGeofenceLayer();
   const polylines = useTrailPolylines(selection.query.data?.trail, selection.position);
   const fleetPadding = {
@@ -52,11 +55,8 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
     selection.selectVehicle(id);
   });
 
-  function handleMarkerPress(markerId: string): void {
-    const members = fleetMarkers.clustersByMarkerId.get(markerId)?.getItems();
-    if (!members) {
-      openSnapshot(markerId);
-    } else if (viewport && Math.round(viewport.zoom) < MAX_CLUSTER_ZOOM) {
+  function openCluster(members: LatestPosition[]): void {
+    if (viewport && Math.round(viewport.zoom) < MAX_CLUSTER_ZOOM) {
       fleetCamera.fitCoordinates(members, MAX_CLUSTER_ZOOM);
     } else {
       filter.setVehicleIds(new Set(members.map((member) => member.vehicleId)));
@@ -64,12 +64,10 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
     }
   }
 
-  const fitMatchingVehicles = useLatestCallback(() => {
-    fleetCamera.fitCoordinates(filter.positions);
+  function fitMatchingVehicles(): void {
+    fleetCamera.fitCoordinates(filter.filterPositions(getCachedPositions(queryClient)));
     if (isMapAvailable) setListSnapIndex(LIST_SNAP_INDEXES.collapsed);
-  });
-
-  const expandList = useLatestCallback(() => setListSnapIndex(LIST_SNAP_INDEXES.expanded));
+  }
 
   function handleAvailabilityChange(isAvailable: boolean): void {
     if (isAvailable === isMapAvailable) return;
@@ -80,14 +78,17 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
   return (
     <View style={styles.screen}>
       <FocusedStatusBar />
-      <AppMap
+      <FleetMap
+        filter={filter}
+        selectedPosition={selection.position}
+        viewport={viewport}
         target={followCamera.target ?? fleetCamera.target}
         padding={vehicleId ? { top: topInset, bottom: snapshotHeight } : fleetPadding}
-        markers={fleetMarkers.markers}
         polylines={polylines}
         {...geofenceLayer.overlays}
         onPress={() => Keyboard.dismiss()}
-        onMarkerPress={selection.position ? followCamera.resumeFollowing : handleMarkerPress}
+        onVehiclePress={selection.position ? followCamera.resumeFollowing : openSnapshot}
+        onClusterPress={openCluster}
         onGestureStart={followCamera.stopFollowing}
         onViewportChange={setViewport}
         onAvailabilityChange={handleAvailabilityChange}
@@ -105,14 +106,14 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
           <FleetHeader
             filter={filter}
             shouldFocusSearch={focusSearch}
-            onSearchFocus={expandList}
+            onSearchFocus={() => setListSnapIndex(LIST_SNAP_INDEXES.expanded)}
             onSearchSubmit={fitMatchingVehicles}
           />
           {isMapAvailable && (
             <MapButtons geofenceLayer={geofenceLayer} onFitAll={fitMatchingVehicles} />
           )}
           <VehicleListPanel
-            query={positionsQuery}
+            query={fleetQuery}
             filter={filter}
             snapIndex={listSnapIndex}
             topInset={headerHeight + (isMapAvailable ? 0 : UNAVAILABLE_NOTE_HEIGHT)}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +14,7 @@ interface MapButtonsProps {
   onFitAll: () => void;
 }
 
-export const MapButtons = memo(function MapButtons({ geofenceLayer, onFitAll }: MapButtonsProps) {
+export function MapButtons({ geofenceLayer, onFitAll }: MapButtonsProps) {
   const { t } = useTranslation();
   const { hasGeofences, isVisible, toggleVisibility } = geofenceLayer;
 
@@ -37,7 +36,7 @@ export const MapButtons = memo(function MapButtons({ geofenceLayer, onFitAll }: 
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   column: { alignSelf: 'flex-end', gap: 10, marginTop: 14, marginRight: spacing.lg },

@@ -1,5 +1,4 @@
-import countBy from 'lodash/countBy';
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { LatestPosition, VehicleStatus } from '@/types/api';
@@ -10,27 +9,23 @@ export type FleetFilter = ReturnType<typeof useFleetFilter>;
 // An unchanged position keeps its identity, so only updated vehicles are normalized again.
 const searchTextCache = new WeakMap<LatestPosition, string>();
 
-export function useFleetFilter(positions: LatestPosition[] | undefined) {
+export function useFleetFilter() {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<VehicleStatus | null>(null);
   // The members of a cluster that zooming cannot separate.
   const [vehicleIds, setVehicleIds] = useState<ReadonlySet<string> | null>(null);
   const searchTerm = normalizeSearchText(useDebouncedValue(search));
 
-  const result = useMemo(() => {
-    const searchMatches = (positions ?? []).filter(
-      (position) =>
-        (vehicleIds === null || vehicleIds.has(position.vehicleId)) &&
-        (searchTerm === '' || getSearchText(position).includes(searchTerm)),
-    );
-    const statusCounts: Partial<Record<VehicleStatus, number>> = countBy(searchMatches, 'status');
-    return {
-      statusCounts,
-      isLoaded: positions !== undefined,
-      totalCount: searchMatches.length,
-      positions: status ? searchMatches.filter((match) => match.status === status) : searchMatches,
-    };
-  }, [positions, searchTerm, status, vehicleIds]);
+  const filterPositions = useCallback(
+    (positions: LatestPosition[], requiredStatus = status) =>
+      positions.filter(
+        (position) =>
+          (requiredStatus === null || position.status === requiredStatus) &&
+          (vehicleIds === null || vehicleIds.has(position.vehicleId)) &&
+          (searchTerm === '' || getSearchText(position).includes(searchTerm)),
+      ),
+    [searchTerm, status, vehicleIds],
+  );
 
   function clearFilters(): void {
     setSearch('');
@@ -39,13 +34,13 @@ export function useFleetFilter(positions: LatestPosition[] | undefined) {
   }
 
   return {
-    ...result,
     search,
     setSearch,
     status,
     setStatus,
     vehicleIds,
     setVehicleIds,
+    filterPositions,
     clearFilters,
   };
 }

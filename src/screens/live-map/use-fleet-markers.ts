@@ -23,7 +23,7 @@ interface FleetMarkers {
 
 /** Returns the clustered markers in `viewport`, or only the marker of `selectedPosition`. */
 export function useFleetMarkers(
-  positions: LatestPosition[],
+  positions: LatestPosition[] | undefined,
   selectedPosition: LatestPosition | undefined,
   viewport: MapViewport | undefined,
 ): FleetMarkers {
@@ -35,7 +35,7 @@ export function useFleetMarkers(
       const marker = createVehicleMarker(selectedPosition, tones, { hasHalo: true });
       return { markers: [{ ...marker, isAnimated: true }], clustersByMarkerId };
     }
-    if (!viewport) {
+    if (!positions || !viewport) {
       return { markers: [], clustersByMarkerId };
     }
 

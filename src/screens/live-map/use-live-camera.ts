@@ -2,14 +2,16 @@ import { useMemo, useState } from 'react';
 
 import { getPaddedCamera, type CameraTarget } from '@/components/map/camera';
 import { getFleetTarget, STREET_ZOOM } from '@/components/map/fleet-target';
+import { usePositionSelector } from '@/hooks/use-positions';
 import type { LatestPosition } from '@/types/api';
 import type { Coordinate, MapPadding, MapViewport } from '@/types/map';
 
 const WORLD_TARGET: CameraTarget = { coordinates: [] };
 
 /** The first positions are fitted once. After that only the user moves this target. */
-export function useFleetCamera(positions: LatestPosition[] | undefined) {
+export function useFleetCamera() {
   const [target, setTarget] = useState<CameraTarget | null>(null);
+  const firstPositions = usePositionSelector((positions) => (target ? undefined : positions));
 
   function fitCoordinates(coordinates: Coordinate[], maxZoom = STREET_ZOOM): void {
     if (coordinates.length > 0) setTarget({ coordinates, maxZoom });
@@ -20,9 +22,9 @@ export function useFleetCamera(positions: LatestPosition[] | undefined) {
     setTarget(getPaddedCamera(viewport, padding));
   }
 
-  if (target === null && positions?.length) setTarget(getFleetTarget(positions));
+  if (target === null && firstPositions?.length) setTarget(getFleetTarget(firstPositions));
 
-  return { target: target ?? (positions ? WORLD_TARGET : null), fitCoordinates, saveViewport };
+  return { target: target ?? (firstPositions ? WORLD_TARGET : null), fitCoordinates, saveViewport };
 }
 
 /** Follows each newly selected vehicle until the user moves the map or stops following. */

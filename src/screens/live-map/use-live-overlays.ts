@@ -14,16 +14,17 @@ export function useGeofenceLayer() {
   const { data } = useGeofences();
   const [isVisible, setIsVisible] = useState(true);
   const geofences = useMemo(() => data?.filter(({ active }) => active) ?? [], [data]);
-
-  return useMemo(
-    () => ({
-      overlays: createGeofenceOverlays(isVisible ? geofences : [], tones),
-      hasGeofences: geofences.length > 0,
-      isVisible,
-      toggleVisibility: () => setIsVisible(!isVisible),
-    }),
+  const overlays = useMemo(
+    () => createGeofenceOverlays(isVisible ? geofences : [], tones),
     [isVisible, geofences, tones],
   );
+
+  return {
+    overlays,
+    hasGeofences: geofences.length > 0,
+    isVisible,
+    toggleVisibility: () => setIsVisible(!isVisible),
+  };
 }
 
 /** Extends the fetched `trail` to `position`, which the socket updates between refreshes. */

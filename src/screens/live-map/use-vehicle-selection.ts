@@ -1,30 +1,24 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { useHardwareBack } from '@/hooks/use-hardware-back';
-import { useIsTabScreen } from '@/hooks/use-is-tab-screen';
-import { useVehicleSnapshot } from '@/hooks/use-positions';
-import { hasErrorCode } from '@/utils/api-error';
+import { useVehiclePosition, useVehicleSnapshot } from '@/hooks/use-positions';
 import type { LatestPosition } from '@/types/api';
 import type { TabParams } from '@/types/navigation';
+import { hasErrorCode } from '@/utils/api-error';
 import { selectNewerPosition } from '@/utils/positions';
 
 export type VehicleSelection = ReturnType<typeof useVehicleSelection>;
 
 /** The selection is the `vehicleId` route param, so other screens and links can open a snapshot. */
-export function useVehicleSelection(
-  vehicleId: string | undefined,
-  positions: LatestPosition[] | undefined,
-) {
+export function useVehicleSelection(vehicleId: string | undefined) {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'LiveMap'>>();
-  const isTabScreen = useIsTabScreen();
-  const [isPushedSnapshot] = useState(!isTabScreen && vehicleId !== undefined);
+  const livePosition = useVehiclePosition(vehicleId);
   const query = useVehicleSnapshot(vehicleId);
 
   function clearSelection(): void {
-    if (isPushedSnapshot) navigation.goBack();
-    else navigation.setParams({ vehicleId: undefined });
+    navigation.setParams({ vehicleId: undefined });
   }
 
   useLayoutEffect(() => {
@@ -37,7 +31,6 @@ export function useVehicleSelection(
 
   function findPosition(): LatestPosition | undefined {
     if (!vehicleId || isNotFound) return undefined;
-    const livePosition = positions?.find((position) => position.vehicleId === vehicleId);
     const snapshotPosition = query.data?.vehicle.position;
     return snapshotPosition ? selectNewerPosition(livePosition, snapshotPosition) : livePosition;
   }

@@ -1,12 +1,7 @@
-import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Dot,
@@ -23,12 +18,11 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useOpenScreen } from '@/hooks/use-open-screen';
+import { usePositionSelector } from '@/hooks/use-positions';
 import { useSocketStatus } from '@/hooks/use-socket';
-import type { LatestPosition } from '@/types/api';
 
 import type { FleetFilter } from './use-fleet-filter';
-import { useStatusOrder } from './use-status-order';
-import { VehicleRow } from './vehicle-row';
+import { VehicleList } from './vehicle-list';
 
 export const COLLAPSED_LIST_HEIGHT = 146;
 export const LIST_SNAP_INDEXES = { collapsed: 0, half: 1, expanded: 2 };
@@ -37,7 +31,8 @@ const SNAP_POINTS = [COLLAPSED_LIST_HEIGHT, '60%', '99%'];
 const CONNECTION_TONES = { connected: 'green', connecting: 'amber', disconnected: 'grey' } as const;
 
 interface VehicleListPanelProps {
-  query: UseQueryResult<LatestPosition[]>;
+  /** Its `data` is the number of vehicles. */
+  query: UseQueryResult<number>;
   filter: FleetFilter;
   snapIndex: number;
   topInset: number;
@@ -54,8 +49,12 @@ export function VehicleListPanel({
   onSelect,
 }: VehicleListPanelProps) {
   const { surface } = useAppTheme().colors;
+  const hasMatches = usePositionSelector(
+    (positions) => filter.filterPositions(positions).length > 0,
+  );
+  const isLoaded = query.data !== undefined;
   // The error and empty states do not fit the collapsed panel.
-  const hasMessage = query.data ? filter.positions.length === 0 : query.errorUpdateCount > 0;
+  const hasMessage = isLoaded ? !hasMatches : query.errorUpdateCount > 0;
   const messageSnapIndex = LIST_SNAP_INDEXES[useIsShortScreen() ? 'expanded' : 'half'];
 
   useHardwareBack(snapIndex !== LIST_SNAP_INDEXES.collapsed, () =>
@@ -73,15 +72,21 @@ export function VehicleListPanel({
         onChange={hasMessage ? undefined : onSnapIndexChange}
       >
         <View style={styles.content}>
-          {query.data && <ListTitle filter={filter} />}
+          {isLoaded && <ListTitle filter={filter} />}
           <QueryState
             compact
             query={query}
             skeleton={<SkeletonRows />}
-            isEmpty={(positions) => positions.length === 0}
+            isEmpty={(vehicleCount) => vehicleCount === 0}
             empty={<EmptyFleet />}
           >
-            {() => <VehicleList query={query} filter={filter} onSelect={onSelect} />}
+            {() => (
+              <VehicleList
+                isFetched={query.isFetchedAfterMount}
+                filter={filter}
+                onSelect={onSelect}
+              />
+            )}
           </QueryState>
         </View>
       </MapPanel>
@@ -93,7 +98,7 @@ export function VehicleListPanel({
 function ListTitle({ filter }: { filter: FleetFilter }) {
   const { t } = useTranslation();
   const socketStatus = useSocketStatus();
-  const count = filter.positions.length;
+  const count = usePositionSelector((positions) => filter.filterPositions(positions).length) ?? 0;
   const titleKey = filter.vehicleIds ? 'liveMap.clusterCount' : 'liveMap.vehicleCount';
 
   return (
@@ -110,44 +115,6 @@ function ListTitle({ filter }: { filter: FleetFilter }) {
         </>
       )}
     </View>
-  );
-}
-
-type VehicleListProps = Pick<VehicleListPanelProps, 'query' | 'filter' | 'onSelect'>;
-
-function VehicleList({ query, filter, onSelect }: VehicleListProps) {
-  const { t } = useTranslation();
-  // The list is sorted again on each visit, and once fresh data replaces the offline cache.
-  const orderResetKey = `${useIsFocused()}:${query.isFetchedAfterMount}`;
-  const positions = useStatusOrder(filter.positions, query.data ?? [], orderResetKey);
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.xxxl;
-  const renderScrollComponent = useBottomSheetScrollableCreator();
-  const renderRow = useCallback(
-    ({ item }: { item: LatestPosition }) => <VehicleRow position={item} onSelect={onSelect} />,
-    [onSelect],
-  );
-
-  return (
-    <FlashList
-      data={positions}
-      keyExtractor={({ vehicleId }) => vehicleId}
-      renderItem={renderRow}
-      renderScrollComponent={renderScrollComponent}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      ListEmptyComponent={
-        <EmptyState
-          compact
-          icon="search-outline"
-          title={t('ui.noMatches')}
-          message={t('liveMap.noMatches.message')}
-          action={{ label: t('liveMap.noMatches.action'), onPress: filter.clearFilters }}
-        />
-      }
-    />
   );
 }
 

@@ -6,16 +6,18 @@ import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
 import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { LatestPosition } from '@/types/api';
+import { useVehiclePosition } from '@/hooks/use-positions';
 import { formatLocation } from '@/utils/location';
 
 interface VehicleRowProps {
-  position: LatestPosition;
+  vehicleId: string;
   onSelect: (vehicleId: string) => void;
 }
 
-export const VehicleRow = memo(function VehicleRow({ position, onSelect }: VehicleRowProps) {
+export const VehicleRow = memo(function VehicleRow({ vehicleId, onSelect }: VehicleRowProps) {
   const { getSpeedFigure } = useFormatters();
+  const position = useVehiclePosition(vehicleId);
+  if (!position) return null;
   const speed = getSpeedFigure(position.speedKmh);
 
   return (
@@ -35,7 +37,7 @@ export const VehicleRow = memo(function VehicleRow({ position, onSelect }: Vehic
         )
       }
       style={styles.row}
-      onPress={() => onSelect(position.vehicleId)}
+      onPress={() => onSelect(vehicleId)}
     />
   );
 });

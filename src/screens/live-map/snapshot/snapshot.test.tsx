@@ -26,13 +26,23 @@ async function moveVehicle(lon: number) {
 }
 
 describe('fields', () => {
-  it('shows the position, the time in the status and the current trip', async () => {
-    const times = { ts: '2027-01-08T19:20:00Z', statusSince: '2027-01-08T19:13:00Z' };
-
-    await renderSnapshot({ position: buildLatestPosition(times) });
+  it('shows the age of the fix and the satellite count', async () => {
+    await renderSnapshot({ position: buildLatestPosition({ ts: '2027-01-08T19:20:00Z' }) });
 
     expect(screen.getByText('Updated 2 min ago · 11 satellites')).toBeOnTheScreen();
+  });
+
+  it('shows the duration of the status', async () => {
+    const position = buildLatestPosition({ statusSince: '2027-01-08T19:13:00Z' });
+
+    await renderSnapshot({ position });
+
     expect(screen.getByText('for 9 min')).toBeOnTheScreen();
+  });
+
+  it('shows the current trip', async () => {
+    await renderSnapshot();
+
     expect(screen.getByRole('button', { name: /Current trip/ })).toHaveTextContent(
       /14:08Started5.3\skmDistance14\sminDuration/,
     );
