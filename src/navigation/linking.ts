@@ -1,9 +1,10 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import { isTabOfRole } from '@/constants/tabs';
 import type { CurrentUserRead } from '@/types/api';
 import type { RootStackParams } from '@/types/navigation';
 
+import { areLinkParamsValid } from './link-params';
 import { getStackRoutes, ROUTES, type RouteDefinition } from './routes';
 
 type LinkingConfig = LinkingOptions<RootStackParams>['config'];
@@ -22,9 +23,18 @@ function buildSignedInConfig(user: CurrentUserRead): LinkingConfig {
   };
 }
 
+/** An unknown path, a forbidden screen and a malformed param all open the first screen instead. */
+function resolvePath(path: string, config: LinkingConfig) {
+  const state = getStateFromPath(path, config);
+  const isValid = state && areLinkParamsValid(findFocusedRoute(state)?.params);
+  return isValid ? state : getStateFromPath('', config);
+}
+
 export function buildLinking(user: CurrentUserRead | null): LinkingOptions<RootStackParams> {
+  const config = user ? buildSignedInConfig(user) : { screens: { SignIn: '' } };
   return {
     prefixes: ['roadstead://'],
-    config: user ? buildSignedInConfig(user) : { screens: { SignIn: '' } },
+    config,
+    getStateFromPath: (path) => resolvePath(path, config),
   };
 }

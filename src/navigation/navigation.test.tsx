@@ -91,17 +91,55 @@ it('pops to the tabs to open the map from a pushed screen', async () => {
   expect(navigation.getRootState()?.routes).toHaveLength(1);
 });
 
-it.each<[string, Role, string]>([
-  ['roadstead://alerts/a1', 'manager', 'AlertDetail {"alertId":"a1"}'],
-  ['roadstead://map?focusSearch=true', 'manager', 'LiveMap {"focusSearch":true}'],
-  ['roadstead://users', 'admin', 'Users {}'],
-  ['roadstead://users', 'manager', 'Dashboard {}'],
-  ['roadstead://map', 'inspector', 'Dashboard {}'],
-])('resolves %s for role %s', async (url, role, expectedText) => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
-  await storedSession.save(createMockSession(buildCurrentUser(role)));
+describe('links', () => {
+  const ID = '411b8187-81b4-45bf-ab0c-7e7ba7fd582a';
 
-  await renderAsync(<App services={createTestServices()} />);
+  async function launchApp(url: string, role: Role = 'manager') {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
+    await storedSession.save(createMockSession(buildCurrentUser(role)));
+    await renderAsync(<App services={createTestServices()} />);
+  }
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  it.each<[string, Role, string]>([
+    [`alerts/${ID}`, 'manager', `AlertDetail {"alertId":"${ID}"}`],
+    ['map?focusSearch=true', 'manager', 'LiveMap {"focusSearch":true}'],
+    ['trips?date=2027-01-07', 'manager', 'Trips {"date":"2027-01-07"}'],
+    ['geofence-editor', 'manager', 'GeofenceEditor {}'],
+    ['users', 'admin', 'Users {}'],
+    ['users', 'manager', 'Dashboard {}'],
+    ['map', 'inspector', 'Dashboard {}'],
+  ])('resolves %s for role %s', async (path, role, expectedText) => {
+    await launchApp(`roadstead://${path}`, role);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    'alerts/summary',
+    'trips/protected',
+    'vehicles/..%2Fusers',
+    'devices/%E0%A4%A',
+    'map?vehicleId=',
+    `alerts?vehicleId=${ID}&vehicleId=${ID}`,
+    'trips?date=2027-02-30',
+    'trips?date=0001-01-01',
+    `trips/${ID}?at=noon`,
+    `behavior/${ID}?firstDay=monday`,
+    'operator-form?role=admin',
+    'unknown-screen',
+  ])('opens the dashboard for the malformed path %s', async (path) => {
+    await launchApp(`roadstead://${path}`);
+
+    expect(await screen.findByText('Dashboard {}')).toBeOnTheScreen();
+  });
+
+  it('opens the dashboard for a malformed link while the app runs', async () => {
+    await launchApp('roadstead://reports');
+    await screen.findByText('Reports {}');
+    const [, emitUrl] = jest.mocked(Linking.addEventListener).mock.lastCall ?? [];
+
+    await act(async () => emitUrl?.({ url: 'roadstead://alerts/summary' }));
+
+    expect(await screen.findByText('Dashboard {}')).toBeOnTheScreen();
+  });
 });

@@ -4,7 +4,8 @@ import type { OperatorRole } from './api';
 
 /**
  * The route params of every signed-in screen. They also appear in deep links, so they hold ids and
- * short values, never records. A form without an id creates a record.
+ * short values, never records, and each needs a schema in `navigation/link-params.ts`. A form
+ * without an id creates a record.
  */
 export type ScreenParams = {
   Dashboard: undefined;

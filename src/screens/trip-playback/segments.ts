@@ -58,7 +58,7 @@ function splitAtBandChanges(path: PathPoint[], units: Units): PathPoint[][] {
     MIN_SEGMENT_DURATION_S,
     path[lastIndex].offsetS / MAX_SEGMENT_COUNT,
   );
-  const changesBandAt = (index: number) =>
+  const hasBandChangeAt = (index: number) =>
     getSpeedTone(path[index - 1], path[index], units) !==
     getSpeedTone(path[index], path[index + 1], units);
 
@@ -66,7 +66,7 @@ function splitAtBandChanges(path: PathPoint[], units: Units): PathPoint[][] {
   let startIndex = 0;
   for (let index = 1; index <= lastIndex; index++) {
     const isLongEnough = path[index].offsetS - path[startIndex].offsetS >= minDurationS;
-    if (index === lastIndex || (isLongEnough && changesBandAt(index))) {
+    if (index === lastIndex || (isLongEnough && hasBandChangeAt(index))) {
       slices.push(path.slice(startIndex, index + 1));
       startIndex = index;
     }

@@ -29,7 +29,7 @@ export function usePlayback(trip: TripDetail, initialTime = trip.start): Playbac
   // `trip.durationS` is rounded, so the last fix can lie just after it.
   const durationS = Math.max(trip.durationS, trip.path[trip.path.length - 1].offsetS);
   const [offset] = useState(() =>
-    createObservable(clamp(getOffsetS(trip, initialTime) || 0, 0, durationS)),
+    createObservable(clamp(getOffsetS(trip, initialTime), 0, durationS)),
   );
   const [isPlaying, setIsPlaying] = useState(false);
   const [rate, setRate] = useState(DEFAULT_RATE);

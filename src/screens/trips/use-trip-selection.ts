@@ -1,7 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useState } from 'react';
-import { z } from 'zod';
 
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
@@ -9,8 +8,6 @@ import type { ScreenParams } from '@/types/navigation';
 import type { Day } from '@/utils/days';
 
 import { WHOLE_DAY, type TimeWindow } from './time-window';
-
-const daySchema = z.iso.date();
 
 export type TripSelection = ReturnType<typeof useTripSelection>;
 
@@ -20,7 +17,7 @@ export function useTripSelection({ vehicleId, date }: ScreenParams['Trips'] = {}
   const { getDay, getTimestamp } = useFormatters();
   const [timeWindow, setTimeWindow] = useState<TimeWindow | null>(null);
   const today = getDay(useNow(millisecondsInMinute));
-  const day = daySchema.safeParse(date).data ?? today;
+  const day = date ?? today;
 
   function buildFilter({ start, end }: TimeWindow) {
     return { vehicleId, from: getTimestamp(day, start), to: getTimestamp(day, end) };

@@ -1,3 +1,4 @@
+import { apiClient } from '@/services/api-client';
 import type {
   AcknowledgementResult,
   AlertDetail,
@@ -6,8 +7,6 @@ import type {
   AlertSummary,
   operations,
 } from '@/types/api';
-
-import { apiClient } from '../api-client';
 
 type AlertQuery = operations['list_alerts']['parameters']['query'];
 

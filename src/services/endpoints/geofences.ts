@@ -11,18 +11,14 @@ export async function listGeofences(signal: AbortSignal, cursor?: string): Promi
   return nextCursor ? [...items, ...(await listGeofences(signal, nextCursor))] : items;
 }
 
-function getGeofencePath(geofenceId: string): string {
-  return `/geofences/${encodeURIComponent(geofenceId)}`;
-}
-
 export async function createGeofence(request: GeofenceCreate): Promise<void> {
   await apiClient.post('/geofences', request);
 }
 
 export async function updateGeofence(geofenceId: string, request: GeofenceUpdate): Promise<void> {
-  await apiClient.patch(getGeofencePath(geofenceId), request);
+  await apiClient.patch(`/geofences/${geofenceId}`, request);
 }
 
 export async function deleteGeofence(geofenceId: string): Promise<void> {
-  await apiClient.delete(getGeofencePath(geofenceId));
+  await apiClient.delete(`/geofences/${geofenceId}`);
 }

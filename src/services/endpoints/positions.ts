@@ -10,7 +10,7 @@ export async function getVehicleSnapshot(
   vehicleId: string,
   signal: AbortSignal,
 ): Promise<VehicleSnapshot> {
-  const path = `/vehicles/${encodeURIComponent(vehicleId)}/snapshot`;
+  const path = `/vehicles/${vehicleId}/snapshot`;
   const response = await apiClient.get<VehicleSnapshot>(path, { signal });
   return response.data;
 }
