@@ -8,9 +8,10 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressByRole('button', name);
 }
 
+/** Presses a button of the topmost sheet. */
 export async function pressSheetButton(name: string | RegExp): Promise<void> {
-  const sheet = within(await screen.findByTestId('sheet'));
-  await fireEventAsync.press(await sheet.findByRole('button', { name }));
+  const [sheet] = (await screen.findAllByTestId('sheet')).slice(-1);
+  await fireEventAsync.press(await within(sheet).findByRole('button', { name }));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -1,7 +1,6 @@
 import {
   skipToken,
   useInfiniteQuery,
-  useMutation,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -19,6 +18,7 @@ import type { AlertPage, AlertRead, AlertSelection } from '@/types/api';
 import { buildAlertParams, type AlertFilter } from '@/utils/alert-filter';
 
 import { cursorPaging, selectItems } from './cursor-paging';
+import { useApiMutation } from './use-api-mutation';
 import { useFormatters } from './use-formatters';
 import { useInvalidateResources } from './use-invalidate-resources';
 
@@ -85,7 +85,8 @@ export function useSelectionSummary(selection: AlertSelection | null) {
 export function useAcknowledgeAlert() {
   const queryClient = useQueryClient();
   const invalidateAlerts = useInvalidateResources('alerts');
-  return useMutation({
+  return useApiMutation({
+    action: 'acknowledge',
     mutationFn: acknowledgeAlert,
     onSuccess(alert) {
       queryClient.setQueryData(['alert', alert.id], alert);
@@ -96,7 +97,8 @@ export function useAcknowledgeAlert() {
 
 export function useAcknowledgeAlerts() {
   // Earlier batches stay acknowledged when a later one fails.
-  return useMutation({
+  return useApiMutation({
+    action: 'acknowledge',
     mutationFn: acknowledgeAlerts,
     onSettled: useInvalidateResources('alerts'),
   });

@@ -6,6 +6,7 @@ import { createCommand, listCommands } from '@/services/endpoints/commands';
 import type { CommandRead, CommandType } from '@/types/api';
 
 import { cursorPaging, selectItems } from './cursor-paging';
+import { useApiMutation } from './use-api-mutation';
 import { useInvalidateResources } from './use-invalidate-resources';
 
 /** Shows a command's outcome even while the socket is down. */
@@ -53,7 +54,8 @@ export function useSendCommand(vehicleId: string) {
     };
   }
 
-  return useMutation({
+  return useApiMutation({
+    action: 'sendCommand',
     mutationFn: async (type: CommandType) => {
       const intent = getIntent(type);
       unconfirmedIntentRef.current = intent;

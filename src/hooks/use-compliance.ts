@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import {
   createComplianceItem,
@@ -12,6 +12,7 @@ import {
 import type { ComplianceItemUpdate } from '@/types/api';
 
 import { cursorPaging, selectItems } from './cursor-paging';
+import { useApiMutation } from './use-api-mutation';
 import { useInvalidateResources } from './use-invalidate-resources';
 
 // A status changes with the date, and a tab stays mounted for days. With `enabled` bound to the
@@ -40,21 +41,22 @@ export function useComplianceSummary() {
 }
 
 export function useCreateComplianceItem() {
-  return useMutation({
+  return useApiMutation({
     mutationFn: createComplianceItem,
     onSuccess: useInvalidateResources('assets'),
   });
 }
 
 export function useUpdateComplianceItem(itemId: string) {
-  return useMutation({
+  return useApiMutation({
     mutationFn: (request: ComplianceItemUpdate) => updateComplianceItem(itemId, request),
     onSuccess: useInvalidateResources('assets'),
   });
 }
 
 export function useDeleteComplianceItem() {
-  return useMutation({
+  return useApiMutation({
+    action: 'delete',
     mutationFn: deleteComplianceItem,
     onSuccess: useInvalidateResources('assets'),
   });

@@ -1,4 +1,4 @@
-import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import {
@@ -15,6 +15,7 @@ import type { DeviceRead, DeviceWithToken } from '@/types/api';
 import { createObservable } from '@/utils/observable';
 
 import { buildAssetListQuery } from './asset-list-query';
+import { useApiMutation } from './use-api-mutation';
 import { useInvalidateResources } from './use-invalidate-resources';
 import { useListedItem } from './use-listed-item';
 
@@ -65,7 +66,7 @@ export function useIssuedToken(deviceId: string): string | undefined {
 
 export function useCreateDevice() {
   const invalidateAssets = useInvalidateResources('assets');
-  return useMutation({
+  return useApiMutation({
     mutationFn: createDevice,
     onSuccess: (device) => {
       lastIssuedToken.set(device);
@@ -75,15 +76,15 @@ export function useCreateDevice() {
 }
 
 export function useUpdateDevice() {
-  return useMutation({ mutationFn: updateDevice, onSuccess: useInvalidateResources('assets') });
+  return useApiMutation({ mutationFn: updateDevice, onSuccess: useInvalidateResources('assets') });
 }
 
 export function useRotateIngestToken() {
-  return useMutation({ mutationFn: rotateIngestToken, onSuccess: lastIssuedToken.set });
+  return useApiMutation({ mutationFn: rotateIngestToken, onSuccess: lastIssuedToken.set });
 }
 
 export function useClearDeviceRejections() {
-  return useMutation({
+  return useApiMutation({
     mutationFn: clearDeviceRejections,
     onSuccess: useInvalidateResources('assets'),
   });

@@ -9,6 +9,7 @@ import {
 } from '@/services/endpoints/geofences';
 import type { GeofenceCreate } from '@/types/api';
 
+import { useApiMutation } from './use-api-mutation';
 import { useInvalidateResources } from './use-invalidate-resources';
 
 export function useGeofences({ refetchIntervalMs }: { refetchIntervalMs?: number } = {}) {
@@ -23,7 +24,7 @@ export function useGeofences({ refetchIntervalMs }: { refetchIntervalMs?: number
 
 /** Creates a geofence if `geofenceId` is undefined. */
 export function useSaveGeofence(geofenceId: string | undefined) {
-  return useMutation({
+  return useApiMutation({
     mutationFn: (request: GeofenceCreate) =>
       geofenceId ? updateGeofence(geofenceId, request) : createGeofence(request),
     onSuccess: useInvalidateResources('geofences'),
@@ -40,7 +41,8 @@ export function useSetGeofenceActive() {
 }
 
 export function useDeleteGeofence() {
-  return useMutation({
+  return useApiMutation({
+    action: 'delete',
     mutationFn: deleteGeofence,
     onSuccess: useInvalidateResources('geofences'),
   });

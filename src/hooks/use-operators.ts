@@ -1,10 +1,4 @@
-import {
-  keepPreviousData,
-  skipToken,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-} from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import {
   createOperator,
@@ -18,6 +12,7 @@ import type { OperatorRead } from '@/types/api';
 
 import { buildAssetListQuery } from './asset-list-query';
 import { cursorPaging, selectItems } from './cursor-paging';
+import { useApiMutation } from './use-api-mutation';
 import { useInvalidateResources } from './use-invalidate-resources';
 import { useListedItem } from './use-listed-item';
 
@@ -52,9 +47,15 @@ export function useLinkableUsers(search: string, { enabled = true } = {}) {
 }
 
 export function useCreateOperator() {
-  return useMutation({ mutationFn: createOperator, onSuccess: useInvalidateResources('assets') });
+  return useApiMutation({
+    mutationFn: createOperator,
+    onSuccess: useInvalidateResources('assets'),
+  });
 }
 
 export function useUpdateOperator() {
-  return useMutation({ mutationFn: updateOperator, onSuccess: useInvalidateResources('assets') });
+  return useApiMutation({
+    mutationFn: updateOperator,
+    onSuccess: useInvalidateResources('assets'),
+  });
 }

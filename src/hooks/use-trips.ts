@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
 
 import {
@@ -13,6 +13,7 @@ import {
 import type { TripRead, TripUpdate } from '@/types/api';
 
 import { cursorPaging, selectItems, type Page } from './cursor-paging';
+import { useApiMutation } from './use-api-mutation';
 import { useInvalidateResources } from './use-invalidate-resources';
 
 /** Holds one vehicle's day, so that its timeline needs no second page. */
@@ -76,7 +77,7 @@ export function useTrip(tripId: string) {
 }
 
 export function useUpdateTrip(tripId: string) {
-  return useMutation({
+  return useApiMutation({
     mutationFn: (update: TripUpdate) => updateTrip(tripId, update),
     onSuccess: useInvalidateResources('assets'),
   });

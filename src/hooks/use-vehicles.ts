@@ -1,4 +1,4 @@
-import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import {
   createVehicle,
@@ -13,6 +13,7 @@ import type { PickedPhoto } from '@/services/photo-picker';
 import type { VehicleRead } from '@/types/api';
 
 import { buildAssetListQuery } from './asset-list-query';
+import { useApiMutation } from './use-api-mutation';
 import { useInvalidateResources } from './use-invalidate-resources';
 import { useListedItem } from './use-listed-item';
 
@@ -36,16 +37,16 @@ export function useVehicle(vehicleId: string | undefined, { enabled = true } = {
 }
 
 export function useCreateVehicle() {
-  return useMutation({ mutationFn: createVehicle, onSuccess: useInvalidateResources('assets') });
+  return useApiMutation({ mutationFn: createVehicle, onSuccess: useInvalidateResources('assets') });
 }
 
 export function useUpdateVehicle() {
-  return useMutation({ mutationFn: updateVehicle, onSuccess: useInvalidateResources('assets') });
+  return useApiMutation({ mutationFn: updateVehicle, onSuccess: useInvalidateResources('assets') });
 }
 
 /** A null `photo` removes the vehicle's photo. */
 export function useSetVehiclePhoto() {
-  return useMutation({
+  return useApiMutation({
     mutationFn: ({ id, photo }: { id: string; photo: PickedPhoto | null }) =>
       photo ? uploadVehiclePhoto(id, photo) : deleteVehiclePhoto(id),
     onSuccess: useInvalidateResources('assets'),

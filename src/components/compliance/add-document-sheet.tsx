@@ -19,10 +19,10 @@ import { useCreateComplianceItem } from '@/hooks/use-compliance';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { ComplianceKind } from '@/types/api';
+import { applyServerErrors } from '@/utils/form-errors';
 
 import { createDocumentSchema } from './document-schemas';
 import { ExpiryField } from './expiry-field';
-import { useSaveErrorHandler } from './use-save-error-handler';
 
 interface AddDocumentSheetProps extends SheetControlProps {
   /** Without it, the user chooses the vehicle. */
@@ -45,7 +45,6 @@ function AddDocumentForm({
   });
   const { control } = form;
   const { errors, isSubmitting } = form.formState;
-  const handleSaveError = useSaveErrorHandler(form);
   const vehicleField = useController({ control, name: 'vehicleId' }).field;
   const kindField = useController({ control, name: 'kind' }).field;
   const expiryField = useController({ control, name: 'expiresOn' }).field;
@@ -55,7 +54,7 @@ function AddDocumentForm({
       await mutation.mutateAsync(request, { onSuccess: onClose });
       showToast(t('compliance.add.done', { kind: t(`compliance.kinds.${request.kind}`) }));
     } catch (error) {
-      handleSaveError(error);
+      applyServerErrors(error, form);
     }
   });
 

@@ -10,12 +10,12 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { ComplianceItemRead } from '@/types/api';
 import { formatDay } from '@/utils/days';
+import { applyServerErrors } from '@/utils/form-errors';
 
 import { createRenewalSchema } from './document-schemas';
 import { DocumentStatusPill } from './document-status-pill';
 import { ExpiryField } from './expiry-field';
 import { formatExpiry } from './format-expiry';
-import { useSaveErrorHandler } from './use-save-error-handler';
 
 interface RenewDocumentFormProps {
   item: ComplianceItemRead;
@@ -33,7 +33,6 @@ export function RenewDocumentForm({ item, onDone }: RenewDocumentFormProps) {
     defaultValues: { expiresOn: '' },
   });
   const { errors, isSubmitting } = form.formState;
-  const handleSaveError = useSaveErrorHandler(form);
   const expiryField = useController({ control: form.control, name: 'expiresOn' }).field;
   const kind = t(`compliance.kinds.${item.kind}`);
 
@@ -42,7 +41,7 @@ export function RenewDocumentForm({ item, onDone }: RenewDocumentFormProps) {
       await updateMutation.mutateAsync(request, { onSuccess: onDone });
       showToast(t('compliance.renew.done', { kind, date: formatDay(request.expiresOn) }));
     } catch (error) {
-      handleSaveError(error);
+      applyServerErrors(error, form);
     }
   });
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/use-is-offline';
+import { showToast } from '@/services/toast';
 
 import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
@@ -11,7 +12,6 @@ import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Sheet, type SheetControlProps } from './sheet';
 import { Text } from './text';
-import { showToast } from './toast';
 
 interface ConfirmationSheetProps extends SheetControlProps {
   icon: IconName;

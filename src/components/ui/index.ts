@@ -1,3 +1,5 @@
+export { showToast } from '@/services/toast';
+
 export { buildAdjustableProps } from './adjustable-props';
 export { Avatar } from './avatar';
 export { BackButton } from './back-button';
@@ -44,5 +46,5 @@ export { Switch } from './switch';
 export { Text } from './text';
 export { FormTextField, TextField } from './text-field';
 export { TextLink } from './text-link';
-export { showToast, ToastHost } from './toast';
+export { ToastHost } from './toast';
 export { useDiscardConfirmation } from './use-discard-confirmation';

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { radii, shadows, sizes, spacing, type ColorName } from '@/constants/theme';
@@ -8,14 +8,8 @@ import { useTopInset } from '@/hooks/use-top-inset';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-const VISIBILITY_TIME_MS = { success: 2500, info: 3500, error: 5000 };
 /** Clears the header's button row, so that Back stays reachable while a toast shows. */
 const HEADER_CLEARANCE = sizes.touchTarget + spacing.xl;
-
-export function showToast(message: string, type: keyof typeof VISIBILITY_TIME_MS = 'success') {
-  Toast.show({ type, text1: message, visibilityTime: VISIBILITY_TIME_MS[type] });
-  AccessibilityInfo.announceForAccessibility(message);
-}
 
 interface ToastCardProps {
   icon: IconName;

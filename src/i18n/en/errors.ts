@@ -36,6 +36,14 @@ export const errors = {
   mail_rejected: 'The mail server refused this e-mail. Check the addresses.',
 } as const;
 
+/** For a user who has left the screen or sheet that sent the request. */
+export const actionErrors = {
+  save: "Couldn't save your change. {{reason}}",
+  delete: "Couldn't delete that. {{reason}}",
+  acknowledge: "Couldn't acknowledge. {{reason}}",
+  sendCommand: "Couldn't send your command. {{reason}}",
+} as const;
+
 /** Keyed by `FieldError.code`. A key `<code>_<field>` takes precedence for that field. */
 export const fieldErrors = {
   unknown: "This value isn't valid.",

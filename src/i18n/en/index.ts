@@ -10,7 +10,7 @@ export { compliance } from './compliance';
 export { crash } from './crash';
 export { dashboard } from './dashboard';
 export { devices } from './devices';
-export { errors, fieldErrors } from './errors';
+export { actionErrors, errors, fieldErrors } from './errors';
 export { format } from './format';
 export { geofenceEditor, geofences } from './geofences';
 export { labels } from './labels';
