@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import {
   StyleSheet,
   View,
@@ -11,6 +11,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { radii } from '@/constants/theme';
 import { makeStyles, useAppTheme } from '@/hooks/use-app-theme';
+import { useIsOffline } from '@/hooks/use-is-offline';
 import { buildImageSource } from '@/services/api-client';
 
 const FADE_DURATION_MS = 150;
@@ -40,10 +41,35 @@ function VanSilhouette() {
   );
 }
 
+type PhotoSize = 'list' | 'full';
+
+/** The image cache is keyed by URL alone, so a photo that has loaded once also loads offline. */
+function PhotoLayer({ photoUrl, size }: { photoUrl: string; size: PhotoSize }) {
+  const isOffline = useIsOffline();
+  const [hasFailed, setHasFailed] = useState(false);
+  // `photoUrl` always has a query string, which holds the photo's version.
+  const source = useMemo(() => buildImageSource(`${photoUrl}&size=${size}`), [photoUrl, size]);
+
+  return (
+    <Image
+      // The image does not retry a failed request, so it is remounted when the connection returns.
+      key={String(hasFailed && isOffline)}
+      source={source}
+      recyclingKey={photoUrl}
+      cachePolicy="memory-disk"
+      contentFit="cover"
+      transition={FADE_DURATION_MS}
+      onLoad={() => setHasFailed(false)}
+      onError={() => setHasFailed(true)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 interface VehiclePhotoProps {
   photoUrl: string | null | undefined;
-  /** The resolution to download. */
-  size?: 'list' | 'full';
+  /** `full` is drawn over `list`, which is usually cached and so shows at once, and offline. */
+  size?: PhotoSize;
   width?: DimensionValue;
   height?: DimensionValue;
   radius?: number;
@@ -60,24 +86,11 @@ export function VehiclePhoto({
   style,
 }: VehiclePhotoProps) {
   const styles = useStyles();
-  // `photoUrl` always has a query string, which holds the photo's version.
-  const source = useMemo(
-    () => (photoUrl ? buildImageSource(`${photoUrl}&size=${size}`) : null),
-    [photoUrl, size],
-  );
   return (
     <View aria-hidden style={[styles.frame, { width, height, borderRadius: radius }, style]}>
       <VanSilhouette />
-      {source ? (
-        <Image
-          source={source}
-          recyclingKey={photoUrl}
-          cachePolicy="memory-disk"
-          contentFit="cover"
-          transition={FADE_DURATION_MS}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {photoUrl ? <PhotoLayer photoUrl={photoUrl} size="list" /> : null}
+      {photoUrl && size === 'full' ? <PhotoLayer photoUrl={photoUrl} size="full" /> : null}
     </View>
   );
 }
