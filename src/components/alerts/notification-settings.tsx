@@ -1,19 +1,19 @@
 import xor from 'lodash/xor';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 
 import {
   Banner,
   CardGroup,
+  Footnote,
   IconTile,
   ListRow,
   SectionHeader,
   showToast,
   Switch,
-  Text,
 } from '@/components/ui';
 import { SEVERITIES } from '@/constants/severity';
-import { sizes, spacing } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
 import { useCurrentUser, usePermission } from '@/context/session';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import {
@@ -86,13 +86,7 @@ export function NotificationSettings() {
           }
         />
       </CardGroup>
-      <Text variant="caption" style={styles.note}>
-        {t('notifications.settings.delayNote')}
-      </Text>
+      <Footnote>{t('notifications.settings.delayNote')}</Footnote>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: spacing.xs },
-});

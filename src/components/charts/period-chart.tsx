@@ -60,8 +60,10 @@ export function PeriodChart({
     <View
       {...buildAdjustableProps(selectAdjacentBar)}
       aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={bars.length - 1}
+      aria-valuenow={selectedIndex ?? 0}
       aria-valuetext={tooltipLines?.join(', ') ?? t('chart.prompt')}
-
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderRelease={({ nativeEvent }) => toggleBarAt(nativeEvent.locationX)}

@@ -27,7 +27,7 @@ export function DocumentRow({ item, onPress }: DocumentRowProps) {
       subtitle={joinDetails(item.vehicleName, preventWrapping(formatDay(item.expiresOn)))}
       subtitleLineCount={2}
       left={<IconTile icon={KIND_ICONS[item.kind]} tone={COMPLIANCE_STATUS_TONES[item.status]} />}
-      right={<DocumentStatusPill item={item} />}
+      pill={<DocumentStatusPill item={item} />}
       onPress={onPress && (() => onPress(item))}
     />
   );

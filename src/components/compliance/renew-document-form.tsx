@@ -56,7 +56,7 @@ export function RenewDocumentForm({ item, onDone }: RenewDocumentFormProps) {
         <ListRow
           title={item.vehicleName}
           subtitle={formatExpiry(item)}
-          right={<DocumentStatusPill item={item} />}
+          pill={<DocumentStatusPill item={item} />}
         />
       </Card>
       <ExpiryField

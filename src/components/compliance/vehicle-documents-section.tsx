@@ -52,7 +52,7 @@ function VehicleDocuments({ vehicleId }: { vehicleId: string }) {
                 key={item.id}
                 title={t(`compliance.kinds.${item.kind}`)}
                 subtitle={formatExpiry(item)}
-                right={<DocumentStatusPill item={item} />}
+                pill={<DocumentStatusPill item={item} />}
                 onPress={openRenewalSheet && (() => openRenewalSheet(item))}
               />
             ))}

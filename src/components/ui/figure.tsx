@@ -1,7 +1,8 @@
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE, spacing, type Tone } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { Text } from './text';
 
@@ -11,7 +12,6 @@ const VALUE_VARIANTS = {
   medium: 'figureMedium',
   large: 'figureLarge',
 } as const;
-const NARROW_WINDOW_WIDTH = 360;
 
 interface FigureProps {
   value: string;
@@ -65,7 +65,7 @@ interface FigureRowProps {
 
 export function FigureRow({ figures, style }: FigureRowProps) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width <= NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const dividerStyle = [styles.dividedColumn, isNarrow && styles.narrowColumn];
   // Keeps the columns nearly equal while letting a long value take more room.
   const minWidth = `${75 / figures.length}%` as const;

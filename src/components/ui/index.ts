@@ -16,6 +16,7 @@ export { EmptyState } from './empty-state';
 export { Field } from './field';
 export { Figure, FigureRow } from './figure';
 export { FocusedStatusBar } from './focused-status-bar';
+export { Footnote } from './footnote';
 export { FormScreen } from './form-screen';
 export { FormStatus } from './form-status';
 export { HeaderBackground } from './header-background';

@@ -22,8 +22,10 @@ interface ListRowProps extends AccessibilityProps {
   subtitleLineCount?: number;
   left?: ReactNode;
   right?: ReactNode;
+  /** At the row's end. On a narrow screen it follows the title, leaving the subtitle its full width. */
+  pill?: ReactNode;
   onPress?: () => void;
-  /** Defaults to true for a pressable row without `right`. */
+  /** Defaults to true for a pressable row without `right` or `pill`. */
   hasChevron?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -36,26 +38,32 @@ export function ListRow({
   subtitleLineCount,
   left,
   right,
+  pill,
   onPress,
-  hasChevron = Boolean(onPress) && !right,
+  hasChevron = Boolean(onPress) && !right && !pill,
   disabled,
   style,
   ...accessibilityProps
 }: ListRowProps) {
-  const lineCount = useIsNarrowScreen() ? 2 : 1;
+  const isNarrow = useIsNarrowScreen();
+  const lineCount = isNarrow ? 2 : 1;
   const content = (
     <>
       {left}
       <View style={styles.text}>
-        <Text variant="rowTitle" tone={titleTone} numberOfLines={lineCount}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="rowTitle" tone={titleTone} numberOfLines={lineCount} style={styles.text}>
+            {title}
+          </Text>
+          {isNarrow && pill}
+        </View>
         {subtitle ? (
           <Text variant="secondary" numberOfLines={subtitleLineCount ?? lineCount}>
             {subtitle}
           </Text>
         ) : null}
       </View>
+      {!isNarrow && pill}
       {right}
       {hasChevron && <Icon name="chevron-forward" size={18} color="iconMuted" />}
     </>
@@ -89,4 +97,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

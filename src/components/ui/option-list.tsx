@@ -72,7 +72,6 @@ export function OptionList<Value extends string | number | null>({
           )
         }
         right={<Icon name={selectionIcon} size={24} color={isSelected ? 'brand' : 'iconMuted'} />}
-
         onPress={() => onPress(option)}
       />
     );

@@ -14,6 +14,9 @@ import { makeStyles, useAppTheme } from '@/hooks/use-app-theme';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { buildImageSource } from '@/services/api-client';
 
+export const FULL_PHOTO_ASPECT_RATIO = 2.04;
+export const ROW_PHOTO_WIDTH = 52;
+
 const FADE_DURATION_MS = 150;
 const VAN_BODY_PATH =
   'M16 16h29c2 0 3.4.9 4.4 2.5l4.4 7.5 3.8 1.4c1.5.6 2.4 1.8 2.4 3.4V37a2 2 0 0 1-2 2H14a2 2 0 0 1-2-2V20a4 4 0 0 1 4-4Z';

@@ -7,12 +7,10 @@ import { useVehicles } from '@/hooks/use-vehicles';
 import type { VehicleRead } from '@/types/api';
 import { joinDetails } from '@/utils/text';
 
-import { VehiclePhoto } from './vehicle-photo';
-
-const PHOTO_WIDTH = 52;
+import { ROW_PHOTO_WIDTH, VehiclePhoto } from './vehicle-photo';
 
 function renderPhoto(photoUrl: string | null) {
-  return <VehiclePhoto photoUrl={photoUrl} width={PHOTO_WIDTH} height={sizes.menuTile} />;
+  return <VehiclePhoto photoUrl={photoUrl} width={ROW_PHOTO_WIDTH} height={sizes.menuTile} />;
 }
 
 function buildOption(vehicle: VehicleRead): Option<string | null> {

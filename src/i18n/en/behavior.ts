@@ -29,7 +29,6 @@ export const behavior = {
   empty: {
     title: 'No operators to score yet',
     message: 'A score appears once a vehicle with an assigned operator makes a trip.',
-    action: 'Add an operator',
   },
   trend: {
     title: 'Trend',

@@ -71,7 +71,6 @@ export const reports = {
   },
   empty: {
     noVehicles: 'No vehicles to report on yet',
-    addVehicle: 'Add a vehicle',
     noActivity: 'No activity in this range',
     changeRange: 'Choose another range',
   },

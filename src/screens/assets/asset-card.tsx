@@ -16,7 +16,7 @@ interface AssetCardProps {
   title: string;
   subtitle: string;
   left: ReactNode;
-  right: ReactNode;
+  pill: ReactNode;
   footer: { icon: IconName; text: string; timestamp?: string | null };
   onPress: () => void;
 }

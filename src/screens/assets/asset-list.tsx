@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AssetKind } from '@/components/assets/asset-kind';
+import { useAddAction } from '@/components/assets/use-add-action';
 import {
   EmptyState,
   IconButton,
@@ -17,7 +18,6 @@ import { spacing } from '@/constants/theme';
 import { matchesSearch } from '@/utils/search';
 
 import { FilterSheet, type FilterGroup } from './filter-sheet';
-import { useAddAction } from './use-add-action';
 import type { ListControls } from './use-list-controls';
 
 const FILTER_BUTTON_SIZE = 46;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssetKind } from '@/components/assets/asset-kind';
+import { useAddAction } from '@/components/assets/use-add-action';
 import { RoundButton, Screen, SegmentedControl } from '@/components/ui';
 import { useAssetSummary } from '@/hooks/use-asset-summary';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
@@ -9,7 +10,6 @@ import { joinDetails } from '@/utils/text';
 
 import { DeviceList } from './device-list';
 import { OperatorList } from './operator-list';
-import { useAddAction } from './use-add-action';
 import { VehicleList } from './vehicle-list';
 
 const ASSET_KINDS: AssetKind[] = ['vehicles', 'devices', 'operators'];

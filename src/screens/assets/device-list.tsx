@@ -59,7 +59,7 @@ function DeviceCard({ device }: { device: DeviceRead }) {
       title={device.model}
       subtitle={device.imei}
       left={<IconTile icon="hardware-chip-outline" size={sizes.touchTarget} />}
-      right={<DeviceStatusPill device={device} />}
+      pill={<DeviceStatusPill device={device} />}
       footer={{
         icon: 'car-outline',
         text: vehicle ? joinDetails(vehicle.name, vehicle.plate) : t('assets.unassigned'),

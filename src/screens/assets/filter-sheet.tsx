@@ -62,7 +62,12 @@ export function FilterSheet<Query extends object>({
         </Field>
       ))}
       <View style={styles.buttons}>
-        <Button variant="outline" label={t('ui.clear')} onPress={() => onChange({})} />
+        <Button
+          variant="outline"
+          label={t('ui.clear')}
+          onPress={() => onChange({})}
+          style={styles.clearButton}
+        />
         <Button
           label={t('assets.filters.done')}
           onPress={sheetProps.onClose}
@@ -74,6 +79,7 @@ export function FilterSheet<Query extends object>({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
-  doneButton: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
+  clearButton: { flex: 1 },
+  doneButton: { flex: 2 },
 });

@@ -73,7 +73,7 @@ function OperatorCard({ operator }: { operator: OperatorRead }) {
         preventWrapping(operator.phone ?? ''),
       )}
       left={<Avatar name={operator.name} size={sizes.touchTarget} />}
-      right={<OperatorStatusPill status={operator.status} />}
+      pill={<OperatorStatusPill status={operator.status} />}
       footer={{ icon: 'car-outline', text: vehicleNames || t('assets.unassigned') }}
       onPress={() => openScreen('OperatorProfile', { operatorId: operator.id })}
     />

@@ -76,7 +76,7 @@ function VehicleCard({ listedVehicle }: { listedVehicle: VehicleRead }) {
       title={vehicle.name}
       subtitle={joinDetails(vehicle.plate, vehicle.operator?.name ?? t('assets.unassigned'))}
       left={<VehiclePhoto photoUrl={vehicle.photoUrl} />}
-      right={vehicle.archived ? <ArchivedPill /> : <VehicleStatusPill status={vehicle.status} />}
+      pill={vehicle.archived ? <ArchivedPill /> : <VehicleStatusPill status={vehicle.status} />}
       footer={{
         icon: 'location-outline',
         text: formatVehicleLocation(vehicle),

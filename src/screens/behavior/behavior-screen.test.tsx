@@ -59,7 +59,7 @@ describe('Driver Behavior', () => {
 
     await renderScreen('Behavior');
 
-    expect(await screen.findByRole('button', { name: 'Add an operator' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Add operator' })).toBeOnTheScreen();
   });
 
   it('keeps the scores offline', async () => {

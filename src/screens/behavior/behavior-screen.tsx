@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAddAction } from '@/components/assets/use-add-action';
 import { ScoreCard, ScoreCardSkeleton } from '@/components/behavior/score-card';
 import { ScoreRow } from '@/components/behavior/score-row';
 import {
@@ -13,11 +14,10 @@ import {
   SectionHeader,
   SkeletonGroup,
 } from '@/components/ui';
-import { useCurrentUser, usePermission } from '@/context/session';
+import { useCurrentUser } from '@/context/session';
 import { useBehaviorScores } from '@/hooks/use-behavior';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { FleetScore, ScoreOrder } from '@/types/api';
 import type { DayRange } from '@/utils/days';
 
@@ -44,16 +44,14 @@ function FleetScoreCard({ fleet, range }: { fleet: FleetScore; range: DayRange }
 
 function NoOperators() {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
-  const canEdit = usePermission('edit_assets');
-  const action = { label: t('behavior.empty.action'), onPress: () => openScreen('OperatorForm') };
+  const addAction = useAddAction('operators');
   return (
     <EmptyState
       compact
       icon="people-outline"
       title={t('behavior.empty.title')}
       message={t('behavior.empty.message')}
-      action={canEdit ? action : undefined}
+      action={addAction}
     />
   );
 }

@@ -12,9 +12,9 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
-import { i18n } from '@/i18n';
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { i18n } from '@/i18n';
 import type { Deduction, OperatorBehavior, Penalty } from '@/types/api';
 import { formatMeasurement, formatNumber } from '@/utils/numbers';
 import { joinDetails } from '@/utils/text';

@@ -11,7 +11,6 @@ export function ScoreEventRow({ event: { alert, scoreLoss } }: { event: ScoreEve
     <AlertRow
       alert={alert}
       subtitle={joinDetails(formatDateTime(alert.ts), alert.vehicle.name)}
-
       right={<ScoreLoss loss={scoreLoss} fractionDigits={1} />}
       hasChevron
     />

@@ -10,10 +10,10 @@ import {
   QueryState,
   RoundButton,
   Sheet,
-  SkeletonRow,
+  Skeleton,
   Text,
 } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { radii, sizes, spacing } from '@/constants/theme';
 import { useScoreRules } from '@/hooks/use-behavior';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { ScoreRules } from '@/types/api';
@@ -61,6 +61,25 @@ function RulesExplanation({ rules }: { rules: ScoreRules }) {
   );
 }
 
+function RulesSkeleton() {
+  return (
+    <>
+      <Skeleton />
+      <Skeleton />
+      <Skeleton width="60%" />
+      <DividedRows>
+        {[...EVENT_PENALTIES, 'idle'].map((penalty) => (
+          <View key={penalty} style={styles.skeletonRow}>
+            <Skeleton width="40%" />
+            <Skeleton width="25%" />
+          </View>
+        ))}
+      </DividedRows>
+      <Skeleton width="70%" height={sizes.pill} radius={radii.round} />
+    </>
+  );
+}
+
 export function ScoreRulesButton() {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
@@ -74,7 +93,7 @@ export function ScoreRulesButton() {
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
-        <QueryState compact query={query} hasBanner={false} skeleton={<SkeletonRow />}>
+        <QueryState compact query={query} hasBanner={false} skeleton={<RulesSkeleton />}>
           {(rules) => <RulesExplanation rules={rules} />}
         </QueryState>
       </Sheet>
@@ -83,5 +102,6 @@ export function ScoreRulesButton() {
 }
 
 const styles = StyleSheet.create({
+  skeletonRow: { flexDirection: 'row', justifyContent: 'space-between', paddingVertical: 13 },
   ratings: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

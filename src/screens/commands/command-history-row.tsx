@@ -38,7 +38,7 @@ export function CommandHistoryRow({ command }: { command: CommandRead }) {
         title={t(`commands.types.${type}.name`)}
         subtitle={joinDetails(senderName, formatDateTime(createdAt))}
         subtitleLineCount={2}
-        right={<Pill tone={STATE_TONES[state]} label={t(`commands.states.${state}`)} />}
+        pill={<Pill tone={STATE_TONES[state]} label={t(`commands.states.${state}`)} />}
         style={styles.summary}
       />
       {outcome ? (

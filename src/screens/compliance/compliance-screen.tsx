@@ -19,7 +19,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { ComplianceItemRead, ComplianceStatus } from '@/types/api';
 
-import { StatusCounts } from './status-counts';
+import { StatusCounts, StatusCountsSkeleton } from './status-counts';
 
 const MIN_SEARCHABLE_COUNT = 100;
 
@@ -34,11 +34,13 @@ export function ComplianceScreen() {
 
   const search = useDebouncedValue(searchText.trim());
   const itemsQuery = useComplianceItems({ status, search });
-  const { data: summary, refetch: refetchSummary } = useComplianceSummary();
+  const summaryQuery = useComplianceSummary();
+  const summary = summaryQuery.data;
   const items = itemsQuery.data ?? [];
   const totalCount = summary ? summary.expiredCount + summary.dueSoonCount + summary.validCount : 0;
   const subtitle = summary && t('compliance.documentCount', { count: totalCount });
   const addAction = {
+    icon: 'add' as const,
     label: t('compliance.add.title'),
     disabled: isOffline,
     onPress: () => setIsAddSheetOpen(true),
@@ -96,18 +98,18 @@ export function ComplianceScreen() {
     <Screen
       title={t('compliance.title')}
       subtitle={subtitle}
-      actions={canEdit && <RoundButton icon="add" {...addAction} />}
+      actions={canEdit && <RoundButton {...addAction} />}
     >
       <PagedList
         query={{
           ...itemsQuery,
-          refetch: (options) => Promise.all([itemsQuery.refetch(options), refetchSummary()]),
+          refetch: (options) => Promise.all([itemsQuery.refetch(options), summaryQuery.refetch()]),
         }}
         data={items}
         layout="rows"
         keyExtractor={({ id }) => id}
         renderItem={renderItem}
-        header={filterControls}
+        header={summaryQuery.isPending ? <StatusCountsSkeleton /> : filterControls}
         empty={emptyState}
       />
       {renewalSheet}

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { buildStatusFigures } from '@/components/compliance/status-figures';
-import { Card, Figure, PressableScale } from '@/components/ui';
+import { Card, Figure, PressableScale, Skeleton } from '@/components/ui';
+import { COMPLIANCE_STATUS_TONES } from '@/constants/compliance';
 import { spacing } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
 import type { ComplianceStatus, ComplianceSummary } from '@/types/api';
@@ -37,6 +38,20 @@ export function StatusCounts({ summary, selectedStatus, onChange }: StatusCounts
   );
 }
 
+export function StatusCountsSkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {Object.keys(COMPLIANCE_STATUS_TONES).map((status) => (
+        <Card key={status} style={styles.skeletonCard}>
+          <Skeleton width="40%" height={22} />
+          <Skeleton width="80%" height={12} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
@@ -47,5 +62,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.surface,
   },
+  skeletonCard: { flex: 1, gap: spacing.sm },
   selectedCard: { borderColor: colors.brand },
 }));

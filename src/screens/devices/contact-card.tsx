@@ -25,7 +25,7 @@ export function ContactCard({ device }: { device: DeviceRead }) {
         }
         subtitleLineCount={2}
         left={<IconTile icon="radio-outline" tone={device.online ? 'green' : 'grey'} />}
-        right={<DeviceStatusPill device={device} />}
+        pill={<DeviceStatusPill device={device} />}
       />
     </CardGroup>
   );

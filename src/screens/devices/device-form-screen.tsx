@@ -30,8 +30,8 @@ interface DeviceFormProps {
 
 function DeviceForm({ device, initialVehicleId }: DeviceFormProps) {
   const { t } = useTranslation();
-  const createDevice = useCreateDevice();
-  const updateDevice = useUpdateDevice();
+  const createMutation = useCreateDevice();
+  const updateMutation = useUpdateDevice();
   const form = useForm<DeviceValues>({
     resolver: zodResolver(createDeviceSchema(t)),
     defaultValues: {
@@ -46,8 +46,8 @@ function DeviceForm({ device, initialVehicleId }: DeviceFormProps) {
 
   async function saveAsset({ vehicleId, ...fields }: DeviceValues) {
     const { id, model } = device
-      ? await updateDevice.mutateAsync({ id: device.id, ...fields })
-      : await createDevice.mutateAsync({ vehicleId, ...fields });
+      ? await updateMutation.mutateAsync({ id: device.id, ...fields })
+      : await createMutation.mutateAsync({ vehicleId, ...fields });
     return { name: model, profileAction: StackActions.replace('DeviceProfile', { deviceId: id }) };
   }
 

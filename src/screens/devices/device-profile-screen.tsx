@@ -17,7 +17,7 @@ export function DeviceProfileScreen({ route }: ScreenProps<'DeviceProfile'>) {
   const { deviceId } = route.params;
   const openScreen = useOpenScreen();
   const query = useDevice(deviceId, { isPolling: useIsFocused() });
-  const updateDevice = useUpdateDevice();
+  const updateMutation = useUpdateDevice();
 
   return (
     <AssetProfile
@@ -43,7 +43,7 @@ export function DeviceProfileScreen({ route }: ScreenProps<'DeviceProfile'>) {
             kind="devices"
             name={device.model}
             isArchived={device.archived}
-            setArchived={(archived) => updateDevice.mutateAsync({ id: deviceId, archived })}
+            setArchived={(archived) => updateMutation.mutateAsync({ id: deviceId, archived })}
             warning={<EngineLockWarning vehicleId={device.vehicleId} />}
           />
         </>

@@ -52,7 +52,7 @@ export function RejectionsSection({ device }: { device: DeviceRead }) {
             title={t(`devices.rejections.reasons.${reason}.title`)}
             subtitle={t(`devices.rejections.reasons.${reason}.advice`)}
             subtitleLineCount={0}
-            right={<Pill tone="amber" label={formatNumber(rejectionCounts[reason])} />}
+            pill={<Pill tone="amber" label={formatNumber(rejectionCounts[reason])} />}
           />
         ))}
         {reasons.length === 0 && (

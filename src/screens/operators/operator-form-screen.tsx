@@ -49,8 +49,8 @@ interface OperatorFormProps {
 function OperatorForm({ operator, vehicleId, initialRole }: OperatorFormProps) {
   const { t } = useTranslation();
   const { data: vehicle } = useVehicle(vehicleId);
-  const createOperator = useCreateOperator();
-  const updateOperator = useUpdateOperator();
+  const createMutation = useCreateOperator();
+  const updateMutation = useUpdateOperator();
   const form = useForm<OperatorValues>({
     resolver: zodResolver(createOperatorSchema(t)),
     defaultValues: {
@@ -64,8 +64,8 @@ function OperatorForm({ operator, vehicleId, initialRole }: OperatorFormProps) {
   async function saveAsset(values: OperatorValues) {
     const fields = { ...values, phone: values.phone || null };
     const { id, name } = operator
-      ? await updateOperator.mutateAsync({ id: operator.id, ...fields })
-      : await createOperator.mutateAsync({ vehicleId, ...fields });
+      ? await updateMutation.mutateAsync({ id: operator.id, ...fields })
+      : await createMutation.mutateAsync({ vehicleId, ...fields });
     return { name, profileAction: StackActions.replace('OperatorProfile', { operatorId: id }) };
   }
 

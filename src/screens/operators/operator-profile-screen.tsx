@@ -17,10 +17,10 @@ export function OperatorProfileScreen({ route }: ScreenProps<'OperatorProfile'>)
   const openScreen = useOpenScreen();
   const canViewBehavior = usePermission('view_behavior');
   const query = useOperator(operatorId);
-  const updateOperator = useUpdateOperator();
+  const updateMutation = useUpdateOperator();
 
   function setArchived(archived: boolean) {
-    return updateOperator.mutateAsync({ id: operatorId, status: archived ? 'inactive' : 'active' });
+    return updateMutation.mutateAsync({ id: operatorId, status: archived ? 'inactive' : 'active' });
   }
 
   return (

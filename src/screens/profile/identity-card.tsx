@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, CardGroup, KeyValueRow, Text } from '@/components/ui';
+import { Avatar, CardGroup, Footnote, KeyValueRow, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/context/session';
 import { useOperator } from '@/hooks/use-operators';
@@ -31,9 +31,7 @@ export function IdentityCard() {
         <KeyValueRow label={t('profile.workspace')} value={workspace.name} />
         {phone ? <KeyValueRow label={t('profile.phone')} value={phone} /> : null}
       </CardGroup>
-      <Text variant="caption" style={styles.note}>
-        {t('profile.editNote')}
-      </Text>
+      <Footnote>{t('profile.editNote')}</Footnote>
     </>
   );
 }
@@ -46,5 +44,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   identity: { flex: 1 },
-  note: { paddingHorizontal: spacing.xs },
 });

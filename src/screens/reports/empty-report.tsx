@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAddAction } from '@/components/assets/use-add-action';
 import { EmptyState } from '@/components/ui';
-import { usePermission } from '@/context/session';
-import { useOpenScreen } from '@/hooks/use-open-screen';
 
 interface EmptyReportProps {
   hasVehicles: boolean;
@@ -11,8 +10,7 @@ interface EmptyReportProps {
 
 export function EmptyReport({ hasVehicles, onChangeRange }: EmptyReportProps) {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
-  const canEdit = usePermission('edit_assets');
+  const addAction = useAddAction('vehicles');
 
   if (hasVehicles) {
     const action = { label: t('reports.empty.changeRange'), onPress: onChangeRange };
@@ -20,12 +18,5 @@ export function EmptyReport({ hasVehicles, onChangeRange }: EmptyReportProps) {
       <EmptyState icon="bar-chart-outline" title={t('reports.empty.noActivity')} action={action} />
     );
   }
-  const action = { label: t('reports.empty.addVehicle'), onPress: () => openScreen('VehicleForm') };
-  return (
-    <EmptyState
-      icon="car-outline"
-      title={t('reports.empty.noVehicles')}
-      action={canEdit ? action : undefined}
-    />
-  );
+  return <EmptyState icon="car-outline" title={t('reports.empty.noVehicles')} action={addAction} />;
 }

@@ -1,9 +1,13 @@
-import { parseISO } from 'date-fns/parseISO';
-
-import { getTrailingDayRange, shiftDay, type Day, type DayRange } from '@/utils/days';
+import {
+  getMonthStart,
+  getTrailingDayRange,
+  shiftDay,
+  type Day,
+  type DayRange,
+} from '@/utils/days';
 
 function getMonthToDate(lastDay: Day): DayRange {
-  return getTrailingDayRange(lastDay, parseISO(lastDay).getDate());
+  return { firstDay: getMonthStart(lastDay), lastDay };
 }
 
 export function getDefaultRange(today: Day): DayRange {

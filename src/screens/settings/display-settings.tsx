@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   CardGroup,
+  Footnote,
   IconTile,
   ListRow,
   SectionHeader,
   SegmentedControl,
-  Text,
 } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useDeviceSettings, type DeviceSettings } from '@/context/device-settings';
@@ -63,14 +63,13 @@ export function DisplaySettings() {
           />
         </View>
       </CardGroup>
-      <Text variant="caption" style={styles.note}>
+      <Footnote>
         {t('settings.timeZone', { timeZone: workspace.timezone.replaceAll('_', ' ') })}
-      </Text>
+      </Footnote>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   setting: { paddingBottom: spacing.lg },
-  note: { paddingHorizontal: spacing.xs },
 });

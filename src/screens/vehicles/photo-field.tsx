@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Field, IconButton } from '@/components/ui';
-import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
+import { FULL_PHOTO_ASPECT_RATIO, VehiclePhoto } from '@/components/vehicles/vehicle-photo';
 import { radii, spacing } from '@/constants/theme';
 import { useServices } from '@/context/services';
 import type { PickedPhoto } from '@/services/photo-picker';
-
-import { PHOTO_ASPECT_RATIO } from './status-card';
 
 interface PhotoFieldProps {
   /** A string is the URL of the stored photo. */
@@ -20,7 +18,7 @@ interface PhotoFieldProps {
 export function PhotoField({ value, onChange }: PhotoFieldProps) {
   const { t } = useTranslation();
   const { photoPicker } = useServices();
-  const pickPhoto = useMutation({
+  const pickMutation = useMutation({
     mutationFn: () => photoPicker.pickPhoto(),
     onSuccess: (photo) => {
       if (photo) onChange(photo);
@@ -30,7 +28,7 @@ export function PhotoField({ value, onChange }: PhotoFieldProps) {
   return (
     <Field
       label={t('vehicles.form.photo')}
-      error={pickPhoto.isError ? t('vehicles.form.photoUnreadable') : undefined}
+      error={pickMutation.isError ? t('vehicles.form.photoUnreadable') : undefined}
     >
       {value === null || typeof value === 'string' ? (
         <VehiclePhoto photoUrl={value} size="full" height="auto" style={styles.photo} />
@@ -42,8 +40,8 @@ export function PhotoField({ value, onChange }: PhotoFieldProps) {
           variant="tonal"
           icon="image-outline"
           label={t(value ? 'vehicles.form.changePhoto' : 'vehicles.form.addPhoto')}
-          loading={pickPhoto.isPending}
-          onPress={() => pickPhoto.mutate()}
+          loading={pickMutation.isPending}
+          onPress={() => pickMutation.mutate()}
           style={styles.pickButton}
         />
         {value !== null && (
@@ -60,7 +58,7 @@ export function PhotoField({ value, onChange }: PhotoFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.card },
+  photo: { width: '100%', aspectRatio: FULL_PHOTO_ASPECT_RATIO, borderRadius: radii.card },
   buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
   pickButton: { flex: 1 },
 });

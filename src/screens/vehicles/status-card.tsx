@@ -2,15 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, ListRow } from '@/components/ui';
-import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
+import { FULL_PHOTO_ASPECT_RATIO, VehiclePhoto } from '@/components/vehicles/vehicle-photo';
 import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
 import { spacing } from '@/constants/theme';
 import { useLiveVehicle } from '@/hooks/use-live-vehicle';
 import { useNow } from '@/hooks/use-now';
 import type { VehicleRead } from '@/types/api';
 import { formatFixDetails, formatVehicleLocation } from '@/utils/location';
-
-export const PHOTO_ASPECT_RATIO = 2.04;
 
 export function StatusCard({ storedVehicle }: { storedVehicle: VehicleRead }) {
   const { t } = useTranslation();
@@ -53,7 +51,7 @@ function LocationRow({ vehicle }: { vehicle: VehicleRead }) {
       title={formatVehicleLocation(vehicle)}
       subtitle={describePosition()}
       subtitleLineCount={2}
-      right={<VehicleStatusPill status={vehicle.status} />}
+      pill={<VehicleStatusPill status={vehicle.status} />}
       style={styles.row}
     />
   );
@@ -61,6 +59,6 @@ function LocationRow({ vehicle }: { vehicle: VehicleRead }) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  photo: { aspectRatio: PHOTO_ASPECT_RATIO },
+  photo: { aspectRatio: FULL_PHOTO_ASPECT_RATIO },
   row: { paddingHorizontal: spacing.lg, paddingVertical: 13 },
 });

@@ -47,9 +47,9 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
 
 function VehicleForm({ vehicle }: { vehicle: VehicleRead | undefined }) {
   const { t } = useTranslation();
-  const createVehicle = useCreateVehicle();
-  const updateVehicle = useUpdateVehicle();
-  const setVehiclePhoto = useSetVehiclePhoto();
+  const createMutation = useCreateVehicle();
+  const updateMutation = useUpdateVehicle();
+  const photoMutation = useSetVehiclePhoto();
   // A retry after a failed upload must update the new vehicle, not create a second one.
   const [savedId, setSavedId] = useState(vehicle?.id);
   const form = useForm<VehicleValues>({
@@ -69,13 +69,13 @@ function VehicleForm({ vehicle }: { vehicle: VehicleRead | undefined }) {
 
   async function saveAsset({ photo, ...fields }: VehicleValues) {
     const { id, name } = savedId
-      ? await updateVehicle.mutateAsync({ id: savedId, ...fields })
-      : await createVehicle.mutateAsync(fields);
+      ? await updateMutation.mutateAsync({ id: savedId, ...fields })
+      : await createMutation.mutateAsync(fields);
     setSavedId(id);
 
     if (typeof photo !== 'string' && photo !== form.formState.defaultValues?.photo) {
       try {
-        await setVehiclePhoto.mutateAsync({ id, photo });
+        await photoMutation.mutateAsync({ id, photo });
       } catch (error) {
         setPhotoError(error);
         return null;

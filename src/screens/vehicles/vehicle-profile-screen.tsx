@@ -17,7 +17,7 @@ export function VehicleProfileScreen({ route }: ScreenProps<'VehicleProfile'>) {
   const { vehicleId } = route.params;
   const openScreen = useOpenScreen();
   const query = useVehicle(vehicleId, { enabled: useIsFocused() });
-  const updateVehicle = useUpdateVehicle();
+  const updateMutation = useUpdateVehicle();
 
   return (
     <AssetProfile
@@ -39,7 +39,7 @@ export function VehicleProfileScreen({ route }: ScreenProps<'VehicleProfile'>) {
             kind="vehicles"
             name={vehicle.name}
             isArchived={vehicle.archived}
-            setArchived={(archived) => updateVehicle.mutateAsync({ id: vehicleId, archived })}
+            setArchived={(archived) => updateMutation.mutateAsync({ id: vehicleId, archived })}
             warning={<EngineLockWarning vehicleId={vehicleId} />}
           />
         </>

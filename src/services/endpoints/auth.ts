@@ -1,3 +1,4 @@
+import { apiClient } from '@/services/api-client';
 import type {
   CurrentUserRead,
   LoginRequest,
@@ -7,8 +8,6 @@ import type {
   SsoStartRequest,
   SsoStartResponse,
 } from '@/types/api';
-
-import { apiClient } from '../api-client';
 
 export async function logIn(credentials: LoginRequest): Promise<LoginResponse> {
   const response = await apiClient.post<LoginResponse>('/auth/login', credentials);

@@ -1,6 +1,5 @@
+import { apiClient } from '@/services/api-client';
 import type { CurrentUserRead, MissedAlerts, NotificationPreferencesUpdate } from '@/types/api';
-
-import { apiClient } from '../api-client';
 
 export async function listMissedAlerts(raisedAfter: string | null): Promise<MissedAlerts> {
   const response = await apiClient.get<MissedAlerts>('/notifications/missed-alerts', {

@@ -1,10 +1,9 @@
+import { apiClient } from '@/services/api-client';
 import type { operations, PageUserRead } from '@/types/api';
-
-import { apiClient } from '../api-client';
 
 export type UserQuery = NonNullable<operations['list_users']['parameters']['query']>;
 
-export async function listUsers(params: UserQuery, signal?: AbortSignal): Promise<PageUserRead> {
+export async function listUsers(params: UserQuery, signal: AbortSignal): Promise<PageUserRead> {
   const response = await apiClient.get<PageUserRead>('/users', { params, signal });
   return response.data;
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import type { AssetKind } from '@/components/assets/asset-kind';
 import { usePermission } from '@/context/session';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useOpenScreen } from '@/hooks/use-open-screen';
+
+import type { AssetKind } from './asset-kind';
 
 const FORM_SCREENS = {
   vehicles: 'VehicleForm',
