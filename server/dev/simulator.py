@@ -3,10 +3,11 @@
 import time
 from collections.abc import Sequence
 from contextlib import suppress
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 import httpx2
+from msgspec.structs import replace
 
 from dev.demo.fleet import DemoVehicle
 from dev.driving.motion import Waypoint

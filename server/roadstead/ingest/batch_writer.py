@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from collections import deque
+from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 
 from msgspec import Struct
@@ -17,10 +18,13 @@ logger = logging.getLogger(__name__)
 COLLECTION_INTERVAL_S = 0.005
 MAX_BATCH_REPORT_COUNT = 2000
 
+# None stands for an unknown device.
+Outcome = SubmissionResult | Exception | None
+
 
 class PendingSubmission(Struct, frozen=True):
     submission: Submission
-    future: asyncio.Future[SubmissionResult | None]
+    on_outcome: Callable[[Outcome], None]
 
 
 class BatchWriter:
@@ -33,11 +37,25 @@ class BatchWriter:
 
     async def submit(self, submission: Submission) -> SubmissionResult | None:
         """Return after `submission` is committed. The result is None for an unknown device."""
-        pending = PendingSubmission(submission, asyncio.get_running_loop().create_future())
-        self._queue.append(pending)
+        future: asyncio.Future[Outcome] = asyncio.get_running_loop().create_future()
+
+        def resolve_future(outcome: Outcome) -> None:
+            if not future.cancelled():
+                future.set_result(outcome)
+
+        self.enqueue_submission(submission, resolve_future)
+        outcome = await future
+        if isinstance(outcome, Exception):
+            raise outcome
+        return outcome
+
+    def enqueue_submission(
+        self, submission: Submission, on_outcome: Callable[[Outcome], None]
+    ) -> None:
+        """Call `on_outcome`, which must not raise, once `submission` is committed or has failed."""
+        self._queue.append(PendingSubmission(submission, on_outcome))
         if self._drain_task is None or self._drain_task.done():
             self._drain_task = asyncio.create_task(self._drain_queue())
-        return await pending.future
 
     async def _drain_queue(self) -> None:
         while self._queue:
@@ -63,14 +81,12 @@ class BatchWriter:
             return
         trigger_outbox_processing()
         for pending, result in zip(batch, results, strict=True):
-            if not pending.future.cancelled():
-                pending.future.set_result(result)
+            pending.on_outcome(result)
 
     async def _handle_failure(self, batch: list[PendingSubmission], error: Exception) -> None:
         if isinstance(error, OperationalError) or len(batch) == 1:
             for pending in batch:
-                if not pending.future.cancelled():
-                    pending.future.set_exception(error)
+                pending.on_outcome(error)
             return
         # The database is up, so the data caused the error. Only its own submission may fail.
         logger.warning("batch of %d submissions failed; retrying each half", len(batch))

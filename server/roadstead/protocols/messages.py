@@ -1,9 +1,10 @@
 """What trackers send, independent of the wire format."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import datetime
 from enum import Enum, auto
+
+from msgspec import Struct
 
 from roadstead.enums import AlertKind
 
@@ -20,8 +21,7 @@ class DecodeError(Exception):
     """A message arrived intact but its content does not match the protocol."""
 
 
-@dataclass(slots=True)
-class Report:
+class Report(Struct):
     """One observation of a tracker, as sent. A field is None if the message lacks it."""
 
     recorded_at: datetime | None = None
@@ -35,8 +35,7 @@ class Report:
     has_fix: bool = True
 
 
-@dataclass(frozen=True, slots=True)
-class CommandReply:
+class CommandReply(Struct, frozen=True):
     text: str
     correlation_id: int | None = None
 
@@ -47,8 +46,7 @@ class ReplyOutcome(Enum):
     DEFERRED = auto()
 
 
-@dataclass(slots=True)
-class Message:
+class Message(Struct):
     """The content of one TCP frame. Keep-alives and unknown frame types set no field."""
 
     login_imei: str | None = None

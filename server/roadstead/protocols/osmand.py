@@ -2,11 +2,11 @@
 
 import re
 from collections.abc import Mapping
-from dataclasses import replace
 from datetime import UTC, datetime
 from urllib.parse import parse_qsl
 
 import msgspec
+from msgspec.structs import replace
 
 from roadstead.enums import AlertKind, SpeedUnit
 from roadstead.protocols.messages import DecodeError, Report

@@ -68,7 +68,7 @@ def test_backlog_larger_than_the_buffer_is_acknowledged_in_full(connection):
 
 def test_full_buffer_pauses_reading():
     transport = Mock()
-    stream = TrackerStream(on_connect=Mock())
+    stream = TrackerStream(TELTONIKA_CODEC, on_connect=Mock())
     stream.connection_made(transport)
 
     stream.data_received(bytes(16_384))

@@ -1,8 +1,8 @@
-from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
+from msgspec.structs import replace
 
 from roadstead.ingest.normalization import ReportNormalizer
 from roadstead.ingest.report_state import ReportState

@@ -5,10 +5,10 @@ from roadstead.clock import get_current_time
 from roadstead.commands.delivery import claim_next_command, release_claim
 from roadstead.commands.results import confirm_unanswered_lock, record_reply
 from roadstead.enums import CommandType
+from roadstead.ingest.submission import Submission, SubmissionResult
 from roadstead.ingest.tcp.queries import retry_during_outage, run_transaction
 from roadstead.ingest.tcp.stream import TrackerStream
 from roadstead.protocols.messages import CommandReply, Message
-from roadstead.protocols.tcp_codecs import TcpCodec
 
 # A tracker uploads records right after its login, and would read a command as the acknowledgement.
 LOGIN_COMMAND_DELAY = timedelta(seconds=2)
@@ -22,20 +22,23 @@ LOCK_RETRANSMISSION_TIMEOUT = timedelta(seconds=5)
 class CommandChannel:
     """Sends the commands of one connection, one at a time, and records the replies."""
 
-    def __init__(self, device_id: UUID, codec: TcpCodec, stream: TrackerStream) -> None:
+    def __init__(self, device_id: UUID, stream: TrackerStream) -> None:
         self.has_queued_commands = False
         self._device_id = device_id
-        self._codec = codec
+        self._codec = stream.codec
         self._stream = stream
         self._logged_in_at = get_current_time()
         self._last_report_at: datetime | None = None
         self._reply_deadline: datetime | None = None
         self._engine_locked = False
 
+    def handle_commit(self, submission: Submission, result: SubmissionResult) -> None:
+        self.has_queued_commands |= result.has_queued_commands
+        if any(submission.reports):
+            self._last_report_at = submission.received_at
+
     async def handle_message(self, message: Message) -> None:
-        """Update the channel's state from `message`, whose reports are already committed."""
-        if message.reports:
-            self._last_report_at = self._stream.last_received_at
+        """Record the reply or lock state in `message`, whose reports are already committed."""
         if message.command_reply:
             await self._record_reply(message.command_reply)
         if message.engine_locked is not None:
@@ -45,9 +48,10 @@ class CommandChannel:
                 )
             self._engine_locked = message.engine_locked
 
+    def can_send_command(self) -> bool:
+        return self.has_queued_commands and self._is_ready()
+
     async def send_next_command(self) -> None:
-        if not self.has_queued_commands or not self._is_ready():
-            return
         self.has_queued_commands = False
         command = await run_transaction(
             claim_next_command, self._device_id, allow_lock=self._has_recent_report()

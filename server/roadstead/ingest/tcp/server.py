@@ -31,7 +31,7 @@ class TrackerServer:
     async def add_listener(
         self, codec: TcpCodec, host: str, port: int, tls_context: SSLContext | None
     ) -> asyncio.Server:
-        create_stream = partial(TrackerStream, on_connect=partial(self._accept_stream, codec))
+        create_stream = partial(TrackerStream, codec, on_connect=self._accept_stream)
         listener = await asyncio.get_running_loop().create_server(
             create_stream, host, port, ssl=tls_context, backlog=LISTEN_BACKLOG
         )
@@ -56,8 +56,8 @@ class TrackerServer:
         if self._tasks_by_connection:
             await asyncio.wait(self._tasks_by_connection.values(), timeout=SHUTDOWN_TIMEOUT_S)
 
-    def _accept_stream(self, codec: TcpCodec, stream: TrackerStream) -> None:
-        connection = TrackerConnection(stream, codec, self._batch_writer)
+    def _accept_stream(self, stream: TrackerStream) -> None:
+        connection = TrackerConnection(stream, self._batch_writer)
         task = asyncio.create_task(self._serve_connection(connection))
         self._tasks_by_connection[connection] = task
 
@@ -74,7 +74,7 @@ class TrackerServer:
     def _close_timed_out_connections(self) -> None:
         now = get_current_time()
         for connection in self._tasks_by_connection:
-            if connection.deadline <= now:
+            if connection.stream.deadline <= now:
                 connection.stream.close()
 
     async def _notify_queued_commands(self) -> None:

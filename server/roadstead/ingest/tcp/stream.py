@@ -1,4 +1,4 @@
-"""A socket with a bounded receive buffer.
+"""A socket that carries the frames of one protocol, with a bounded receive buffer.
 
 Unlike `asyncio.StreamReader`, it shows whether unread data is waiting, which must be known before
 an engine lock is sent.
@@ -12,20 +12,28 @@ from datetime import timedelta
 from typing import cast
 
 from roadstead.clock import get_current_time
-from roadstead.protocols.messages import MAX_FRAME_LENGTH
+from roadstead.protocols.messages import MAX_FRAME_LENGTH, FramingError
+from roadstead.protocols.tcp_codecs import TcpCodec
 
 MAX_BUFFER_SIZE = 4 * MAX_FRAME_LENGTH
+LOGIN_TIMEOUT = timedelta(seconds=30)
+# A parked Teltonika tracker reports once an hour by default.
+IDLE_TIMEOUT = timedelta(hours=2)
 
 
 class TrackerStream(asyncio.Protocol):
     _transport: asyncio.Transport
 
-    def __init__(self, on_connect: Callable[["TrackerStream"], None]) -> None:
+    def __init__(self, codec: TcpCodec, on_connect: Callable[["TrackerStream"], None]) -> None:
+        self.codec = codec
         self.buffer = bytearray()
         self.last_received_at = get_current_time()
         self.is_open = True
+        # The gateway closes the stream unless a valid frame arrives before this time.
+        self.deadline = get_current_time() + LOGIN_TIMEOUT
+        # Called for new data and for the end of the connection.
+        self.on_activity: Callable[[], None] = lambda: None
         self._on_connect = on_connect
-        self._activity = asyncio.Event()
 
     def connection_made(self, transport: asyncio.BaseTransport) -> None:
         # uvloop's transports implement asyncio.Transport without inheriting from it.
@@ -38,7 +46,7 @@ class TrackerStream(asyncio.Protocol):
         self.last_received_at = get_current_time()
         if len(self.buffer) >= MAX_BUFFER_SIZE:
             self._transport.pause_reading()
-        self.notify_activity()
+        self.on_activity()
 
     def pause_writing(self) -> None:
         """The tracker has stopped reading its acknowledgements."""
@@ -47,17 +55,30 @@ class TrackerStream(asyncio.Protocol):
 
     def connection_lost(self, exc: Exception | None) -> None:
         self.is_open = False
-        self.notify_activity()
+        self.on_activity()
 
-    async def wait_for_activity(self) -> None:
-        """Wait for new data, the end of the connection or a call of `notify_activity`."""
+    def resume_reading(self) -> None:
         if self.is_open and len(self.buffer) < MAX_BUFFER_SIZE:
             self._transport.resume_reading()
-        await self._activity.wait()
-        self._activity.clear()
 
-    def notify_activity(self) -> None:
-        self._activity.set()
+    def pop_frames(self, max_frame_count: int) -> list[bytes]:
+        frames: list[bytes] = []
+        try:
+            while self.buffer and len(frames) < max_frame_count:
+                frame = self.codec.pop_frame(self.buffer)
+                if frame is None:
+                    break
+                frames.append(frame)
+        except FramingError:
+            # The frames before the invalid bytes are stored first.
+            if not frames:
+                raise
+        return frames
+
+    def acknowledge_frames(self, frames: list[bytes]) -> None:
+        now = get_current_time()
+        self.deadline = now + IDLE_TIMEOUT
+        self.write(b"".join([self.codec.encode_acknowledgement(frame, now) for frame in frames]))
 
     def write(self, data: bytes) -> None:
         if data and self.is_open:
@@ -66,7 +87,9 @@ class TrackerStream(asyncio.Protocol):
     def close(self) -> None:
         self.is_open = False
         self._transport.close()
-        self.notify_activity()
+        self.on_activity()
+        # Breaks a reference cycle, because the gateway rarely runs a full garbage collection.
+        self.on_activity = lambda: None
 
     def limit_retransmission(self, timeout: timedelta) -> None:
         """Drop the connection if written data stays undelivered for `timeout`.

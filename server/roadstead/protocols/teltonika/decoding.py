@@ -3,6 +3,7 @@
 import struct
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
+from typing import NamedTuple
 
 from roadstead.enums import AlertKind
 from roadstead.protocols.messages import CommandReply, DecodeError, Message, Report
@@ -32,26 +33,29 @@ VALUE_SIZES = (1, 2, 4, 8)
 # Some firmware appends an undocumented group of 16-byte values to every record.
 VENDOR_VALUE_SIZES = (*VALUE_SIZES, 16)
 
-# Timestamp, longitude, latitude, heading, satellites and speed. Priority and altitude are skipped.
-RECORD_HEADER = struct.Struct(">Qxii2xHBH")
 DEGREE_SCALE = 10_000_000
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+MILLISECOND = timedelta(milliseconds=1)
+# The codec id and the record count precede the records.
+FIRST_RECORD_OFFSET = 2
+REPLY_TEXT_OFFSET = len(REPLY_PREFIX) + 4
 
 
-class ByteReader:
-    def __init__(self, data: bytes) -> None:
-        self._data = data
-        self.offset = 0
+class RecordLayout(NamedTuple):
+    # Timestamp, longitude, latitude, heading, satellites, speed and event IO id. Priority, altitude
+    # and the total IO count are skipped.
+    header: struct.Struct
+    # IO ids, counts and lengths have the same width.
+    integer: struct.Struct
+    one_byte_io: struct.Struct
 
-    def read_bytes(self, size: int) -> bytes:
-        start = self.offset
-        self.offset += size
-        if self.offset > len(self._data):
-            raise DecodeError(f"{size} bytes at offset {start} exceed length {len(self._data)}")
-        return self._data[start : self.offset]
 
-    def read_integer(self, size: int) -> int:
-        return int.from_bytes(self.read_bytes(size))
+LAYOUTS_BY_CODEC = {
+    CODEC_8: RecordLayout(struct.Struct(">Qxii2xHBHBx"), struct.Struct(">B"), struct.Struct(">BB")),
+    CODEC_8_EXTENDED: RecordLayout(
+        struct.Struct(">Qxii2xHBHH2x"), struct.Struct(">H"), struct.Struct(">HB")
+    ),
+}
 
 
 def decode_frame(frame: bytes) -> Message:
@@ -68,9 +72,7 @@ def decode_frame(frame: bytes) -> Message:
     if data[0] in UNSUPPORTED_RECORD_CODECS:
         raise DecodeError(f"codec id {data[0]:#04x} is not supported")
     if data.startswith(REPLY_PREFIX):
-        reader = ByteReader(data.removeprefix(REPLY_PREFIX))
-        text = reader.read_bytes(reader.read_integer(4))
-        return Message(command_reply=CommandReply(text.decode("ascii", errors="replace")))
+        return Message(command_reply=_decode_reply(data))
     return Message()
 
 
@@ -80,22 +82,38 @@ def _decode_imei(digits: bytes) -> str:
     return digits.decode()
 
 
+def _decode_reply(data: bytes) -> CommandReply:
+    text_end = REPLY_TEXT_OFFSET + int.from_bytes(data[len(REPLY_PREFIX) : REPLY_TEXT_OFFSET])
+    if text_end > len(data):
+        raise DecodeError(f"reply text ends at offset {text_end}, beyond {len(data)} data bytes")
+    return CommandReply(data[REPLY_TEXT_OFFSET:text_end].decode("ascii", errors="replace"))
+
+
 def _decode_records(data: bytes, value_sizes: Sequence[int]) -> list[Report]:
-    reader = ByteReader(data)
-    codec_id, record_count = reader.read_bytes(2)
-    reports = [_read_record(reader, codec_id, value_sizes) for _ in range(record_count)]
-    if reader.read_integer(1) != record_count or reader.offset != len(data):
+    reports = []
+    offset = FIRST_RECORD_OFFSET
+    try:
+        record_count = data[1]
+        for _ in range(record_count):
+            report, offset = _read_record(data, offset, value_sizes)
+            reports.append(report)
+    except (IndexError, struct.error) as error:
+        raise DecodeError(f"record at offset {offset} exceeds {len(data)} data bytes") from error
+    if offset != len(data) - 1 or data[offset] != record_count:
         raise DecodeError(f"{record_count} records do not fill {len(data)} data bytes")
     return reports
 
 
-def _read_record(reader: ByteReader, codec_id: int, value_sizes: Sequence[int]) -> Report:
-    header = RECORD_HEADER.unpack(reader.read_bytes(RECORD_HEADER.size))
-    timestamp_ms, scaled_longitude, scaled_latitude, heading, satellite_count, speed_kmh = header
-    event_io_id, io_values = _read_io_block(reader, codec_id, value_sizes)
-    latitude = scaled_latitude / DEGREE_SCALE
-    longitude = scaled_longitude / DEGREE_SCALE
-    return Report(
+def _read_record(data: bytes, offset: int, value_sizes: Sequence[int]) -> tuple[Report, int]:
+    """Return the record at `offset`, and the offset that follows it."""
+    header = LAYOUTS_BY_CODEC[data[0]].header
+    timestamp_ms, longitude, latitude, heading, satellite_count, speed_kmh, event_io_id = (
+        header.unpack_from(data, offset)
+    )
+    io_values, offset = _read_io_groups(data, offset + header.size, value_sizes)
+    latitude /= DEGREE_SCALE
+    longitude /= DEGREE_SCALE
+    report = Report(
         recorded_at=_decode_timestamp(timestamp_ms),
         latitude=latitude,
         longitude=longitude,
@@ -112,33 +130,37 @@ def _read_record(reader: ByteReader, codec_id: int, value_sizes: Sequence[int]) 
             and io_values.get(IO_GNSS_STATUS) not in GNSS_STATUSES_WITHOUT_FIX
         ),
     )
+    return report, offset
 
 
-def _read_io_block(
-    reader: ByteReader, codec_id: int, value_sizes: Sequence[int]
-) -> tuple[int, dict[int, int]]:
-    """Return the event IO id and the one-byte values by IO id.
+def _read_io_groups(
+    data: bytes, offset: int, value_sizes: Sequence[int]
+) -> tuple[dict[int, int], int]:
+    """Return the one-byte values by IO id, and the offset that follows the last group.
 
     Wider values are skipped: some device families reuse the same ids for them with other meanings.
     """
-    id_size = 2 if codec_id == CODEC_8_EXTENDED else 1
-    event_io_id = reader.read_integer(id_size)
-    reader.read_bytes(id_size)  # The total IO count repeats the group counts.
+    _, integer, one_byte_io = LAYOUTS_BY_CODEC[data[0]]
+    integer_size = integer.size
     io_values: dict[int, int] = {}
     for value_size in value_sizes:
-        group = reader.read_bytes(reader.read_integer(id_size) * (id_size + value_size))
+        [io_count] = integer.unpack_from(data, offset)
+        group_start = offset + integer_size
+        offset = group_start + io_count * (integer_size + value_size)
         if value_size == 1:
-            io_values = dict(struct.iter_unpack(">HB" if id_size == 2 else ">BB", group))
-    if codec_id == CODEC_8_EXTENDED:
-        for _ in range(reader.read_integer(2)):
-            reader.read_bytes(id_size)
-            reader.read_bytes(reader.read_integer(2))
-    return event_io_id, io_values
+            io_values = dict(one_byte_io.iter_unpack(data[group_start:offset]))
+    if data[0] == CODEC_8_EXTENDED:
+        [io_count] = integer.unpack_from(data, offset)
+        offset += integer_size
+        for _ in range(io_count):
+            [value_size] = integer.unpack_from(data, offset + integer_size)
+            offset += 2 * integer_size + value_size
+    return io_values, offset
 
 
 def _decode_timestamp(timestamp_ms: int) -> datetime:
     try:
-        return UNIX_EPOCH + timedelta(milliseconds=timestamp_ms)
+        return UNIX_EPOCH + timestamp_ms * MILLISECOND
     except OverflowError:
         # Validation rejects this record as a future one and keeps the rest of its frame.
         return datetime.max.replace(tzinfo=UTC)
