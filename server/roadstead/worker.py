@@ -1,11 +1,11 @@
 """Entry point of `celery --app roadstead.worker worker` and `... beat`."""
 
-import gc
 import logging
 
 from celery.schedules import crontab
 from celery.signals import beat_init, setup_logging, worker_init
 
+from roadstead.garbage_collection import configure_garbage_collector
 from roadstead.logs import configure_logging
 from roadstead.task_queue import celery_app
 
@@ -53,6 +53,5 @@ def log_beat_start(**_: object) -> None:
 
 
 @worker_init.connect
-def freeze_imported_objects(**_: object) -> None:
-    """Exclude the imported modules from the full collections that large outbox passes trigger."""
-    gc.freeze()
+def configure_worker(**_: object) -> None:
+    configure_garbage_collector()
