@@ -13,6 +13,7 @@ from roadstead.garbage_collection import configure_garbage_collector
 from roadstead.ingest.tcp.server import TrackerServer
 from roadstead.logs import configure_logging
 from roadstead.protocols.tcp_codecs import GT06_CODEC, TELTONIKA_CODEC
+from roadstead.tracking.uptime import ProcessKind, track_uptime
 
 logger = logging.getLogger("roadstead.gateway")
 
@@ -53,8 +54,9 @@ async def run_gateway(settings: Settings) -> None:
     monitor_task = asyncio.create_task(server.monitor_connections())
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, monitor_task.cancel)
-    with suppress(asyncio.CancelledError):
-        await monitor_task
+    async with track_uptime(ProcessKind.GATEWAY):
+        with suppress(asyncio.CancelledError):
+            await monitor_task
     await server.shut_down()
 
 

@@ -7,8 +7,11 @@ from pydantic import ValidationError
 from roadstead.auth.dependencies import bearer_scheme, get_bearer_token
 from roadstead.ingest import service
 from roadstead.ingest.schemas import IngestRequest, IngestResponse
+from roadstead.tracking.uptime import ProcessKind, track_uptime
 
-router = APIRouter(prefix="/ingest", tags=["ingest"])
+router = APIRouter(
+    prefix="/ingest", tags=["ingest"], lifespan=lambda _: track_uptime(ProcessKind.API)
+)
 
 
 class PositionsRoute(APIRoute):

@@ -1,15 +1,11 @@
-from datetime import timedelta
-
 from roadstead.database import open_session
 from roadstead.task_queue import TASK_EXPIRY_S, celery_app
 from roadstead.tracking.service import process_outbox
 from roadstead.tracking.timers import run_timers
-from roadstead.tracking.uptime import extend_uptime, get_uptime
+from roadstead.tracking.uptime import ProcessKind, list_available_protocols, send_heartbeat
 
 # Shorter than TASK_EXPIRY_S, because ingest queues this task many times a second.
 OUTBOX_TASK_EXPIRY_S = 5
-# After an outage of the server, every tracker looks offline until it has reconnected.
-RECONNECT_GRACE_PERIOD = timedelta(minutes=5)
 
 
 @celery_app.task(expires=OUTBOX_TASK_EXPIRY_S)
@@ -23,5 +19,5 @@ def process_outbox_task() -> None:
 @celery_app.task(expires=TASK_EXPIRY_S)
 def run_timers_task() -> None:
     with open_session() as session:
-        run_timers(session, raises_offline_alerts=get_uptime() >= RECONNECT_GRACE_PERIOD)
-    extend_uptime()
+        run_timers(session, list_available_protocols())
+    send_heartbeat(ProcessKind.WORKER)

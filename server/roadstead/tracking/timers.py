@@ -11,6 +11,7 @@ from sqlalchemy import Interval, exists, func, literal, or_, select, update
 from sqlalchemy.orm import Session
 
 from roadstead.clock import get_current_time
+from roadstead.enums import DeviceProtocol
 from roadstead.models import Device, OutboxEntry, VehicleState
 from roadstead.rules.offline import build_offline_alert
 from roadstead.tracking.alert_store import store_alerts
@@ -28,12 +29,14 @@ VEHICLES_WITHOUT_BACKLOG_QUERY = (
 )
 
 
-def run_timers(session: Session, *, raises_offline_alerts: bool = True) -> None:
+def run_timers(
+    session: Session, available_protocols: Sequence[DeviceProtocol] = tuple(DeviceProtocol)
+) -> None:
+    """Only devices that use one of `available_protocols` raise offline alerts."""
     _close_overdue_trips(session)
     session.commit()
-    if raises_offline_alerts:
-        _raise_offline_alerts(session)
-        session.commit()
+    _raise_offline_alerts(session, available_protocols)
+    session.commit()
     publish_vehicles(session, update_offline_statuses(session))
     session.commit()
 
@@ -50,14 +53,14 @@ def _close_overdue_trips(session: Session) -> None:
     close_trips(session, lock_vehicles(session, session.scalars(query)))
 
 
-def _raise_offline_alerts(session: Session) -> None:
+def _raise_offline_alerts(session: Session, protocols: Sequence[DeviceProtocol]) -> None:
     now = get_current_time()
     last_seen_at = func.greatest(Device.last_seen_at, VehicleState.last_received_at)
     timeout = VehicleState.offline_timeout_s * literal(timedelta(seconds=1), Interval)
     query = (
         VEHICLES_WITHOUT_BACKLOG_QUERY.add_columns(extract_timestamp(last_seen_at))
         .join(Device, Device.vehicle_id == VehicleState.vehicle_id)
-        .where(last_seen_at + timeout <= now)
+        .where(Device.protocol.in_(protocols), last_seen_at + timeout <= now)
         .where(
             or_(
                 VehicleState.offline_alerted_at.is_(None),
