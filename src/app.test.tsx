@@ -1,10 +1,9 @@
-import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { QUERY_CACHE_KEY } from '@/services/query-cache';
 import { storedSession } from '@/services/session-store';
 import { buildCurrentUser, createMockSession } from '@dev/mock-api/data/sessions';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { advanceTime } from '@test/clock';
 import { pullToRefresh, setAppState, setNetworkConnected } from '@test/device-events';
 import {
@@ -14,11 +13,10 @@ import {
   getOpenSockets,
 } from '@test/fake-web-socket';
 import { pressButton, signOut } from '@test/interactions';
-import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
+import { disconnectApi, failRequests, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
+import { renderWithProviders } from '@test/render-with-providers';
 import { createTestServices } from '@test/services';
-
-import { AppProviders } from './app';
 
 const OFFLINE_BANNER = /Offline — data from/;
 const CACHE_WRITE_INTERVAL_MS = 10_000;
@@ -44,11 +42,7 @@ beforeEach(() => {
 
 describe('session', () => {
   it('returns to Sign in and removes the token after a 401', async () => {
-    mockServer.use(
-      http.get('/dashboard', ({ response }) =>
-        response.untyped(buildErrorResponse(401, 'unauthorized')),
-      ),
-    );
+    failRequests('get', '/dashboard', { status: 401, code: 'unauthorized' });
 
     await renderScreen('Dashboard');
 
@@ -230,11 +224,7 @@ it('reports a render error and offers a restart', async () => {
     throw error;
   }
 
-  await renderAsync(
-    <AppProviders services={services}>
-      <FailingScreen />
-    </AppProviders>,
-  );
+  await renderWithProviders(<FailingScreen />, services);
 
   expect(await screen.findByRole('button', { name: 'Restart' })).toBeOnTheScreen();
   expect(services.crashReporter.reportError).toHaveBeenCalledWith(error);

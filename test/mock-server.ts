@@ -1,8 +1,9 @@
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/native';
 
+import type { FieldError } from '@/types/api';
 import { handlers } from '@dev/mock-api';
-import { MOCK_API_BASE_URL } from '@dev/mock-api/http';
+import { buildErrorResponse, MOCK_API_BASE_URL } from '@dev/mock-api/http';
 import { resetMockStores } from '@dev/mock-api/store';
 
 export const mockServer = setupServer(...handlers);
@@ -19,6 +20,23 @@ afterAll(() => mockServer.close());
 /** Fails every request with a network error until `mockServer.resetHandlers()`. */
 export function disconnectApi(): void {
   mockServer.use(http.all('*', () => HttpResponse.error()));
+}
+
+interface FailureOptions {
+  status?: number;
+  code?: string;
+  fieldErrors?: Omit<FieldError, 'message'>[];
+  /** Fails only the first matching request. */
+  once?: boolean;
+}
+
+export function failRequests(
+  method: keyof typeof http,
+  path: string,
+  { status = 500, code = 'internal_error', fieldErrors, once }: FailureOptions = {},
+): void {
+  const buildResponse = () => buildErrorResponse(status, code, fieldErrors);
+  mockServer.use(http[method](MOCK_API_BASE_URL + path, buildResponse, { once }));
 }
 
 interface RecordedRequest {

@@ -15,8 +15,8 @@ import {
 import { endSession, storedSession } from '@/services/session-store';
 import { buildAlert, mockAlerts } from '@dev/mock-api/data/alerts';
 import { buildCurrentUser, createMockSession } from '@dev/mock-api/data/sessions';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
-import { disconnectApi, mockServer } from './mock-server';
+
+import { disconnectApi, failRequests, mockServer } from './mock-server';
 import { createTestServices } from './services';
 
 const NOTIFICATION = {
@@ -165,11 +165,7 @@ describe('background check', () => {
 
   it('unregisters itself when the session is revoked', async () => {
     ExpoTaskManager.isTaskRegisteredAsync.mockResolvedValueOnce(true);
-    mockServer.use(
-      http.get('/notifications/missed-alerts', ({ response }) =>
-        response.untyped(buildErrorResponse(401, 'unauthorized')),
-      ),
-    );
+    failRequests('get', '/notifications/missed-alerts', { status: 401, code: 'unauthorized' });
 
     await runBackgroundTask(MISSED_ALERT_TASK);
 

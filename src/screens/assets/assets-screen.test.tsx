@@ -3,11 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mockDevices } from '@dev/mock-api/data/devices';
 import { mockOperators } from '@dev/mock-api/data/operators';
 import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/data/vehicles';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { http } from '@dev/mock-api/http';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { emitSocketMessage } from '@test/fake-web-socket';
 import { fillField, pressButton, pressByRole } from '@test/interactions';
-import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
+import { disconnectApi, failRequests, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 const SEARCH_LABEL = 'Search name or plate';
@@ -150,11 +150,7 @@ it('omits the add button for a dispatcher', async () => {
 });
 
 it('retries a failed load', async () => {
-  mockServer.use(
-    http.get('/vehicles', ({ response }) => response.untyped(buildErrorResponse(500, 'unknown')), {
-      once: true,
-    }),
-  );
+  failRequests('get', '/vehicles', { once: true });
   await renderScreen('Assets');
 
   await pressButton('Retry');
@@ -168,9 +164,12 @@ describe('offline', () => {
     await disconnectNetwork();
   });
 
-  it('keeps the list under a banner and disables adding', () => {
+  it('keeps the list under a banner', () => {
     expect(screen.getByText('Offline — data from 14:22')).toBeOnTheScreen();
     expect(screen.getByText('Van 07')).toBeOnTheScreen();
+  });
+
+  it('disables adding', () => {
     expect(screen.getByRole('button', { name: 'Add vehicle' })).toBeDisabled();
   });
 
@@ -181,11 +180,15 @@ describe('offline', () => {
     expect(screen.getByText('Truck 12')).toBeOnTheScreen();
   });
 
-  it('opens a read-only profile from the cached list', async () => {
+  it('opens a profile from the cached list', async () => {
     await pressButton(/Van 07/);
 
     expect(await screen.findByText('IMEI 350000000000071')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Edit vehicle' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Archive vehicle' })).toBeDisabled();
+  });
+
+  it.each(['Edit vehicle', 'Archive vehicle'])('disables "%s" on a profile', async (name) => {
+    await pressButton(/Van 07/);
+
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
   });
 });

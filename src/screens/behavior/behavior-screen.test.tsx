@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildBehaviorScore, mockScores } from '@dev/mock-api/data/behavior';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { pressButton, pressByRole } from '@test/interactions';
-import { recordRequests } from '@test/mock-server';
+import { failRequests, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 describe('Driver Behavior', () => {
@@ -62,6 +62,16 @@ describe('Driver Behavior', () => {
     expect(await screen.findByRole('button', { name: 'Add operator' })).toBeOnTheScreen();
   });
 
+  it('disables adding the first operator offline', async () => {
+    mockScores.value = [];
+    await renderScreen('Behavior');
+    await screen.findByText('No operators to score yet');
+
+    await setNetworkConnected(false);
+
+    expect(screen.getByRole('button', { name: 'Add operator' })).toBeDisabled();
+  });
+
   it('keeps the scores offline', async () => {
     await renderScreen('Behavior');
     await screen.findByText('Lena Kovac');
@@ -76,6 +86,18 @@ describe('Driver Behavior', () => {
     await renderScreen('Behavior');
 
     await pressButton('How scores work');
+
+    expect(await screen.findByText('16 points each')).toBeOnTheScreen();
+  });
+
+  it('retries a failed load of the scoring rules', async () => {
+    failRequests('get', '/behavior/rules');
+    await renderScreen('Behavior');
+    await pressButton('How scores work');
+    await screen.findByText("Couldn't load this");
+    mockServer.resetHandlers();
+
+    await pressButton('Retry');
 
     expect(await screen.findByText('16 points each')).toBeOnTheScreen();
   });
@@ -124,9 +146,9 @@ describe("an operator's score", () => {
     );
   });
 
-  it('falls back to 7 days when a link has a malformed range', async () => {
+  it('falls back to 7 days when a link has a reversed range', async () => {
     await renderScreen('OperatorBehavior', {
-      params: { ...params, firstDay: 'x', lastDay: '2027-01-08' },
+      params: { ...params, firstDay: '2027-01-05', lastDay: '2027-01-01' },
     });
     await screen.findByText('Dev Raman');
 

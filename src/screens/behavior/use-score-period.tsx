@@ -11,8 +11,9 @@ const PRESET_DAY_COUNTS = [DEFAULT_SCORE_DAY_COUNT, 30];
 /** A number is that many days up to today, so the range moves on at midnight. */
 type Period = number | DayRange;
 
-/** The days can come from a link. `countDays` is NaN for a malformed one, which fails the check. */
-function getInitialPeriod({ firstDay = '', lastDay = '' }: Partial<DayRange>, today: Day): Period {
+/** The days can come from a link, so the range may be incomplete, reversed or too long. */
+function getInitialPeriod({ firstDay, lastDay }: Partial<DayRange>, today: Day): Period {
+  if (!firstDay || !lastDay) return DEFAULT_SCORE_DAY_COUNT;
   const dayCount = countDays({ firstDay, lastDay });
   if (lastDay === today && PRESET_DAY_COUNTS.includes(dayCount)) return dayCount;
   const isValid = dayCount >= 1 && dayCount <= MAX_RANGE_DAY_COUNT;

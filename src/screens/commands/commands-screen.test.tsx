@@ -4,11 +4,10 @@ import { notificationAsync } from 'expo-haptics';
 import type { CommandRead, DeviceSummary, Role } from '@/types/api';
 import { buildCommand, mockCommands } from '@dev/mock-api/data/commands';
 import { buildLatestPosition, mockVehicles } from '@dev/mock-api/data/vehicles';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
 import { emitSocketMessage } from '@test/fake-web-socket';
 import { pressButton, pressSheetButton } from '@test/interactions';
-import { mockServer, recordRequests } from '@test/mock-server';
+import { failRequests, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
@@ -29,11 +28,7 @@ function updateTruckDevice(fields: Partial<DeviceSummary>) {
 }
 
 function failNextCommand(status: number, code: string) {
-  mockServer.use(
-    http.post('/commands', ({ response }) => response.untyped(buildErrorResponse(status, code)), {
-      once: true,
-    }),
-  );
+  failRequests('post', '/commands', { status, code, once: true });
 }
 
 beforeEach(() => {

@@ -2,10 +2,9 @@ import { screen, waitForElementToBeRemoved } from '@testing-library/react-native
 import range from 'lodash/range';
 
 import { buildComplianceItem, mockComplianceItems } from '@dev/mock-api/data/compliance';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { fillField, pressButton, pressByRole, pressSheetButton } from '@test/interactions';
-import { mockServer } from '@test/mock-server';
+import { failRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 async function fillNewDocument() {
@@ -78,11 +77,7 @@ describe('editing', () => {
 
   it('explains a duplicate', async () => {
     const fieldErrors = [{ field: 'kind', code: 'duplicate' }];
-    mockServer.use(
-      http.post('/compliance', ({ response }) =>
-        response.untyped(buildErrorResponse(422, 'validation_error', fieldErrors)),
-      ),
-    );
+    failRequests('post', '/compliance', { status: 422, code: 'validation_error', fieldErrors });
     await renderScreen('Compliance');
     await fillNewDocument();
 

@@ -2,10 +2,10 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import type { ReportRead } from '@/types/api';
 import { buildReport, buildReportRow, REPORT_RECIPIENTS } from '@dev/mock-api/data/reports';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
 import { pressButton, pressByRole } from '@test/interactions';
-import { mockServer, recordRequests } from '@test/mock-server';
+import { failRequests, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 function mockReport(overrides: Partial<ReportRead>) {
@@ -147,11 +147,10 @@ it("e-mails the report in the screen's unit and order", async () => {
 });
 
 it('keeps the recipients when sending fails', async () => {
-  mockServer.use(
-    http.post('/reports/{report_id}/share', ({ response }) =>
-      response.untyped(buildErrorResponse(502, 'mail_delivery_failed')),
-    ),
-  );
+  failRequests('post', '/reports/report-utilisation/share', {
+    status: 502,
+    code: 'mail_delivery_failed',
+  });
   await renderScreen('Reports');
 
   await emailReport();

@@ -4,10 +4,10 @@ import { delay } from 'msw';
 import { storedDeviceSettings } from '@/context/device-settings';
 import accounts from '@dev/accounts.json';
 import { buildCurrentUser } from '@dev/mock-api/data/sessions';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { http } from '@dev/mock-api/http';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { fillField, pressButton, pressByRole } from '@test/interactions';
-import { disconnectApi, mockServer, recordRequests } from '@test/mock-server';
+import { disconnectApi, failRequests, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 async function submitPasswords(current: string, newPassword: string, confirmation = newPassword) {
@@ -74,16 +74,22 @@ describe('Settings', () => {
 describe('Change password', () => {
   beforeEach(() => renderScreen('ChangePassword', { canGoBack: true }));
 
-  it('sends the passwords as typed and closes the form', async () => {
+  it('sends the passwords as typed', async () => {
     const requests = recordRequests('post', '/auth/password');
 
     await submitPasswords(accounts.password, ' battery staple ');
 
-    await waitFor(() => expect(screen.queryByLabelText('New password')).not.toBeOnTheScreen());
+    await screen.findByText('Password changed');
     expect(requests[0].body).toEqual({
       currentPassword: accounts.password,
       newPassword: ' battery staple ',
     });
+  });
+
+  it('closes after a change', async () => {
+    await submitPasswords(accounts.password, 'battery staple');
+
+    await waitFor(() => expect(screen.queryByLabelText('New password')).not.toBeOnTheScreen());
   });
 
   it.each([
@@ -99,11 +105,7 @@ describe('Change password', () => {
   });
 
   it('explains the rate limit', async () => {
-    mockServer.use(
-      http.post('/auth/password', ({ response }) =>
-        response.untyped(buildErrorResponse(429, 'too_many_attempts')),
-      ),
-    );
+    failRequests('post', '/auth/password', { status: 429, code: 'too_many_attempts' });
 
     await submitPasswords(accounts.password, 'battery staple');
 

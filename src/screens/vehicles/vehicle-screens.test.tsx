@@ -2,17 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import type { Role } from '@/types/api';
 import { mockVehicles } from '@dev/mock-api/data/vehicles';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { pullToRefresh } from '@test/device-events';
 import { fillField, pressButton, pressByRole, pressSheetButton } from '@test/interactions';
-import { mockServer, recordRequests } from '@test/mock-server';
+import { failRequests, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 const PHOTO = { uri: 'file:///cache/photo.jpeg', name: 'photo.jpeg', type: 'image/jpeg' };
-
-function buildDuplicatePlateResponse() {
-  return buildErrorResponse(422, 'validation_error', [{ field: 'plate', code: 'duplicate' }]);
-}
+const DUPLICATE_PLATE_FAILURE = {
+  status: 422,
+  code: 'validation_error',
+  fieldErrors: [{ field: 'plate', code: 'duplicate' }],
+};
 
 describe('profile', () => {
   function renderProfile(vehicleId = 'vehicle-1', role: Role = 'manager') {
@@ -123,11 +123,7 @@ describe('profile', () => {
 
   it('says why a vehicle cannot be restored', async () => {
     mockVehicles.value[2].archived = true;
-    mockServer.use(
-      http.patch('/vehicles/{vehicle_id}', ({ response }) =>
-        response.untyped(buildDuplicatePlateResponse()),
-      ),
-    );
+    failRequests('patch', '/vehicles/vehicle-3', DUPLICATE_PLATE_FAILURE);
     await renderProfile('vehicle-3');
 
     await pressButton('Restore vehicle');
@@ -173,9 +169,7 @@ describe('form', () => {
   });
 
   it('shows a duplicate plate beside its field and keeps the input', async () => {
-    mockServer.use(
-      http.post('/vehicles', ({ response }) => response.untyped(buildDuplicatePlateResponse())),
-    );
+    failRequests('post', '/vehicles', DUPLICATE_PLATE_FAILURE);
     await renderFilledForm();
 
     await pressButton('Save vehicle');
@@ -193,13 +187,11 @@ describe('form', () => {
   });
 
   it('retries a refused photo without creating a second vehicle', async () => {
-    mockServer.use(
-      http.put(
-        '/vehicles/{vehicle_id}/photo',
-        ({ response }) => response.untyped(buildErrorResponse(413, 'body_too_large')),
-        { once: true },
-      ),
-    );
+    failRequests('put', '/vehicles/vehicle-4/photo', {
+      status: 413,
+      code: 'body_too_large',
+      once: true,
+    });
     const uploads = recordRequests('put', '/vehicles/vehicle-4/photo');
     await renderFilledForm();
     await addPhoto();
