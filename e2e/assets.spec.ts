@@ -37,7 +37,7 @@ test.describe('in an empty workspace', () => {
     await pressButton(page, 'Save vehicle');
 
     await pressButton(page, 'Assign a tracker');
-    await page.getByRole('radio', { name: 'Add a new device' }).click();
+    await page.getByRole('button', { name: 'Add a new device' }).click();
     await page.getByRole('textbox', { name: 'IMEI' }).fill('86 123456 789012 3');
     await page.getByRole('textbox', { name: 'Model' }).fill('Bench tracker');
     await pressButton(page, 'Save device');

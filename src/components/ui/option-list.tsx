@@ -30,6 +30,8 @@ export interface OptionSearch {
   text: string;
   onChangeText: (text: string) => void;
   query: PagedQueryResult;
+  /** A row above the results that creates a new option. */
+  addAction?: { label: string; onPress: () => void };
 }
 
 interface OptionListProps<Value> {
@@ -38,6 +40,9 @@ interface OptionListProps<Value> {
   role: 'radio' | 'checkbox';
   onPress: (option: Option<Value>) => void;
   search?: OptionSearch;
+  disabled?: boolean;
+  /** Lets a searchable list scroll through this much of its parent's bottom padding. */
+  bottomOverlap?: number;
 }
 
 const SELECTION_ICONS = {
@@ -51,6 +56,8 @@ export function OptionList<Value extends string | number | null>({
   role,
   onPress,
   search,
+  disabled,
+  bottomOverlap = 0,
 }: OptionListProps<Value>) {
   const { t } = useTranslation();
 
@@ -72,6 +79,7 @@ export function OptionList<Value extends string | number | null>({
           )
         }
         right={<Icon name={selectionIcon} size={24} color={isSelected ? 'brand' : 'iconMuted'} />}
+        disabled={disabled}
         onPress={() => onPress(option)}
       />
     );
@@ -81,13 +89,26 @@ export function OptionList<Value extends string | number | null>({
     return <DividedRows>{options.map(renderOption)}</DividedRows>;
   }
 
-  const { placeholder, text, onChangeText, query } = search;
+  const { placeholder, text, onChangeText, query, addAction } = search;
+  const addRow = addAction && (
+    <>
+      <ListRow
+        title={addAction.label}
+        titleTone="brand"
+        left={<IconTile icon="add" size={sizes.menuTile} />}
+        disabled={disabled}
+        onPress={addAction.onPress}
+      />
+      <RowDivider />
+    </>
+  );
   const list = (
     <FlashList
       data={options}
       keyExtractor={(option) => String(option.value)}
       renderItem={({ item }) => renderOption(item)}
       ItemSeparatorComponent={RowDivider}
+      ListHeaderComponent={addRow}
       ListEmptyComponent={
         <EmptyState
           compact
@@ -100,6 +121,8 @@ export function OptionList<Value extends string | number | null>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
+      style={{ marginBottom: -bottomOverlap }}
+      contentContainerStyle={{ paddingBottom: bottomOverlap }}
     />
   );
 

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsOffline } from '@/hooks/use-is-offline';
 
 import { Button } from './button';
 import { OptionList, type Option, type OptionSearch } from './option-list';
 import { Sheet, type SheetControlProps } from './sheet';
+import { useSheetBottomPadding } from './sheet-content';
 
 const SEARCHABLE_SHEET_HEIGHT = '90%';
 
@@ -19,6 +21,8 @@ interface BaseProps<Value> extends SheetControlProps {
 interface OptionSheetProps<Value> extends BaseProps<Value> {
   /** Adds a search field and virtualizes the list. */
   search?: OptionSearch;
+  /** Set if `onChange` sends a request, to disable the options offline. */
+  requiresNetwork?: boolean;
   value: Value | undefined;
   onChange: (value: Value, option: Option<Value>) => void;
 }
@@ -27,10 +31,14 @@ interface OptionSheetProps<Value> extends BaseProps<Value> {
 export function OptionSheet<Value extends string | number | null>({
   options,
   search,
+  requiresNetwork = false,
   value,
   onChange,
   ...sheetProps
 }: OptionSheetProps<Value>) {
+  const isOffline = useIsOffline();
+  const bottomPadding = useSheetBottomPadding();
+
   function selectOption(option: Option<Value>) {
     sheetProps.onClose();
     onChange(option.value, option);
@@ -43,6 +51,8 @@ export function OptionSheet<Value extends string | number | null>({
         options={options}
         search={search}
         selectedValues={[value]}
+        disabled={requiresNetwork && isOffline}
+        bottomOverlap={bottomPadding}
         onPress={selectOption}
       />
     </Sheet>

@@ -11,10 +11,13 @@ interface SheetContentProps {
   isScrollable?: boolean;
 }
 
+export function useSheetBottomPadding(): number {
+  return Math.max(useSafeAreaInsets().bottom, spacing.xl);
+}
+
 /** The body of a sheet: 20 pt gutter, 12 pt gap, clear of the home bar. */
 export function SheetContent({ children, isScrollable = true }: SheetContentProps) {
-  const insets = useSafeAreaInsets();
-  const contentStyle = [styles.content, { paddingBottom: Math.max(insets.bottom, spacing.xl) }];
+  const contentStyle = [styles.content, { paddingBottom: useSheetBottomPadding() }];
   if (!isScrollable) {
     return <View style={[styles.fixed, contentStyle]}>{children}</View>;
   }

@@ -9,7 +9,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
 /** Clears the header's button row, so that Back stays reachable while a toast shows. */
-const HEADER_CLEARANCE = sizes.touchTarget + spacing.xl;
+const HEADER_CLEARANCE = sizes.touchTarget + spacing.xxxl;
 
 interface ToastCardProps {
   icon: IconName;

@@ -28,6 +28,8 @@ interface VehiclePickerSheetProps extends SheetControlProps {
   onChange: (vehicle: VehicleRead | null) => void;
   /** Adds a first option that stands for no particular vehicle. */
   noneLabel?: string;
+  /** Set if `onChange` sends a request. */
+  requiresNetwork?: boolean;
 }
 
 /** Searches and pages on the server, so its cost does not depend on the size of the fleet. */
@@ -37,6 +39,7 @@ export function VehiclePickerSheet({
   vehicleId,
   onChange,
   noneLabel,
+  requiresNetwork,
 }: VehiclePickerSheetProps) {
   const { t } = useTranslation();
   const { search, searchInput, closeSheet } = useSheetSearch(onClose);
@@ -54,6 +57,7 @@ export function VehiclePickerSheet({
       onClose={closeSheet}
       title={t('vehiclePicker.title')}
       options={options}
+      requiresNetwork={requiresNetwork}
       value={vehicleId ?? null}
       onChange={(selectedId) => onChange(vehicles.find(({ id }) => id === selectedId) ?? null)}
       search={{

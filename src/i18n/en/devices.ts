@@ -142,13 +142,13 @@ export const devices = {
     addNew: 'Add a new device',
     move: {
       title: 'Move this tracker to {{vehicle}}?',
-      message:
-        "It's in {{previousVehicle}} now. {{previousVehicle}} keeps its history but stops being tracked.",
+      message: "It's in {{previousVehicle}} now, which keeps its history but stops being tracked.",
       confirm: 'Move tracker',
     },
     replace: {
       title: 'Replace the tracker of {{vehicle}}?',
-      message: 'The {{previousModel}} in {{vehicle}} is unassigned, and any current trip ends.',
+      message:
+        'The {{previousModel}} in {{vehicle}} will be unassigned, and any current trip ends.',
       confirm: 'Replace tracker',
     },
     unassign: {

@@ -61,5 +61,5 @@ export const vehicles = {
     restore: 'Restore vehicle',
     restored: '{{name}} restored',
   },
-  lockedWarning: 'The engine of {{name}} is locked. Unlock it first: that needs its tracker.',
+  lockedWarning: 'The engine of {{name}} is locked. Unlock it while it still has its tracker.',
 } as const;

@@ -77,7 +77,7 @@ describe('profile', () => {
     await pressByRole('radio', /Truck 12/);
 
     expect(
-      await screen.findByText(/^It's in Van 07 now.*in Truck 12 is unassigned/),
+      await screen.findByText(/^It's in Van 07 now.*in Truck 12 will be unassigned/),
     ).toBeOnTheScreen();
   });
 

@@ -54,6 +54,7 @@ export function VehicleSection({ device }: { device: DeviceRead }) {
         onClose={() => setIsPickerOpen(false)}
         vehicleId={device.vehicleId}
         noneLabel={t('devices.noVehicle')}
+        requiresNetwork
         onChange={changeVehicle}
       />
       {confirmationSheet}

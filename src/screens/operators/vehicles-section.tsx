@@ -127,6 +127,7 @@ export function VehiclesSection({ operator }: { operator: OperatorRead }) {
         isOpen={openSheet === 'picker'}
         onClose={() => setOpenSheet(null)}
         vehicleId={null}
+        requiresNetwork
         onChange={selectVehicle}
       />
       {unassignment && renderConfirmation(unassignment)}

@@ -104,6 +104,7 @@ export function AssignmentSection({ vehicle }: { vehicle: VehicleRead }) {
               title={t(`vehicles.${slot}`)}
               subtitle={nameBySlot[slot] ?? t('assets.unassigned')}
               left={<IconTile icon={SLOT_ICONS[slot]} />}
+              disabled={isOffline}
               onPress={() => setOpenSheet(slot)}
             />
           ))}

@@ -7,8 +7,6 @@ import { useSheetSearch } from '@/hooks/use-sheet-search';
 import type { DeviceRead } from '@/types/api';
 import { joinDetails } from '@/utils/text';
 
-const NEW_DEVICE = 'new';
-
 interface DevicePickerSheetProps extends SheetControlProps {
   deviceId: string | null;
   onChange: (device: DeviceRead | null) => void;
@@ -37,15 +35,12 @@ export function DevicePickerSheet({
     tone: vehicle ? 'grey' : 'green',
   }));
   if (!search) {
-    options.unshift(
-      { value: NEW_DEVICE, label: t('devices.assignment.addNew'), icon: 'add' },
-      { value: null, label: t('vehicles.assignment.none.device'), icon: 'remove', tone: 'grey' },
-    );
-  }
-
-  function selectOption(value: string | null) {
-    if (value === NEW_DEVICE) onAdd();
-    else onChange(devices.find(({ id }) => id === value) ?? null);
+    options.unshift({
+      value: null,
+      label: t('vehicles.assignment.none.device'),
+      icon: 'remove',
+      tone: 'grey',
+    });
   }
 
   return (
@@ -55,8 +50,14 @@ export function DevicePickerSheet({
       title={t('vehicles.device')}
       options={options}
       value={deviceId}
-      onChange={selectOption}
-      search={{ placeholder: t('devices.search'), ...searchInput, query }}
+      requiresNetwork
+      onChange={(value) => onChange(devices.find(({ id }) => id === value) ?? null)}
+      search={{
+        placeholder: t('devices.search'),
+        ...searchInput,
+        query,
+        addAction: { label: t('devices.assignment.addNew'), onPress: onAdd },
+      }}
     />
   );
 }

@@ -8,8 +8,6 @@ import { useSheetSearch } from '@/hooks/use-sheet-search';
 import type { OperatorRead } from '@/types/api';
 import { joinDetails } from '@/utils/text';
 
-const NEW_OPERATOR = 'new';
-
 interface OperatorPickerSheetProps extends SheetControlProps {
   slot: OperatorSlot;
   operatorId: string | null;
@@ -37,15 +35,16 @@ export function OperatorPickerSheet({
     left: <Avatar name={name} size={sizes.menuTile} />,
   }));
   if (!search) {
-    options.unshift(
-      { value: NEW_OPERATOR, label: t('operators.addNew'), icon: 'add' },
-      { value: null, label: t(`vehicles.assignment.none.${slot}`), icon: 'remove', tone: 'grey' },
-    );
+    options.unshift({
+      value: null,
+      label: t(`vehicles.assignment.none.${slot}`),
+      icon: 'remove',
+      tone: 'grey',
+    });
   }
 
   function selectOption(value: string | null) {
-    if (value === NEW_OPERATOR) onAdd();
-    else if (value !== operatorId) onChange(operators.find(({ id }) => id === value) ?? null);
+    if (value !== operatorId) onChange(operators.find(({ id }) => id === value) ?? null);
   }
 
   return (
@@ -55,8 +54,14 @@ export function OperatorPickerSheet({
       title={t(`vehicles.${slot}`)}
       options={options}
       value={operatorId}
+      requiresNetwork
       onChange={selectOption}
-      search={{ placeholder: t('operators.search'), ...searchInput, query }}
+      search={{
+        placeholder: t('operators.search'),
+        ...searchInput,
+        query,
+        addAction: { label: t('operators.addNew'), onPress: onAdd },
+      }}
     />
   );
 }

@@ -35,7 +35,7 @@ export function ShortcutRow({ vehicle }: { vehicle: VehicleRead }) {
       {shortcuts.map(({ key, screen, icon }) => (
         <Card
           key={key}
-          style={[styles.shortcut, { flexBasis: hasTwoColumns ? '40%' : 0 }]}
+          style={[styles.shortcut, hasTwoColumns && styles.wideShortcut]}
           onPress={() => openScreen(screen, { vehicleId: vehicle.id })}
         >
           <Icon name={icon} size={22} color="brand" />
@@ -51,10 +51,17 @@ export function ShortcutRow({ vehicle }: { vehicle: VehicleRead }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   shortcut: {
+    flexBasis: 0,
     flexGrow: 1,
     alignItems: 'center',
     gap: 5,
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
+  },
+  wideShortcut: {
+    flexBasis: '40%',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.sm,
   },
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Role } from '@/types/api';
 import { mockVehicles } from '@dev/mock-api/data/vehicles';
-import { pullToRefresh } from '@test/device-events';
+import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { fillField, pressButton, pressByRole, pressSheetButton } from '@test/interactions';
 import { failRequests, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
@@ -71,6 +71,30 @@ describe('profile', () => {
     await pressByRole('radio', /Lena Kovac/);
 
     expect(await screen.findByRole('button', { name: 'Call Lena Kovac' })).toBeOnTheScreen();
+  });
+
+  it('disables an open picker offline', async () => {
+    await renderProfile('vehicle-3');
+    await pressButton('Assign an operator');
+    await screen.findByRole('radio', { name: /Lena Kovac/ });
+
+    await setNetworkConnected(false);
+
+    expect(screen.getByRole('radio', { name: /Lena Kovac/ })).toBeDisabled();
+  });
+
+  it('offers to add a device when a search has no matches', async () => {
+    const { navigation } = await renderProfile('vehicle-3');
+    await pressButton('Assign a tracker');
+    await fillField('Search IMEI or model', '999');
+    await screen.findByText('No matches');
+
+    await pressButton('Add a new device');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'DeviceForm',
+      params: { vehicleId: 'vehicle-3' },
+    });
   });
 
   it('assigns an unassigned device without asking', async () => {
