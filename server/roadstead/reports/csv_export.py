@@ -1,29 +1,30 @@
-"""Writes a report's rows as CSV, rounded as the app shows them."""
+"""Writes a report's rows as CSV."""
 
 import csv
-import math
 import re
-from datetime import date, datetime
+from codecs import BOM_UTF8
+from functools import cache
 from http import HTTPStatus
-from io import StringIO
-from zoneinfo import ZoneInfo
+from io import BytesIO, StringIO
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from roadstead.enums import DistanceUnit, ReportType
+from roadstead.aggregation import configure_aggregation
+from roadstead.enums import ReportType
 from roadstead.errors import ApiError
 from roadstead.models import DailyTotal, Report
-from roadstead.reports.rows import iterate_all_rows
-from roadstead.reports.schemas import ReportExport, ReportRow
+from roadstead.reports.csv_columns import build_figure_columns
+from roadstead.reports.schemas import ReportExport
+from roadstead.reports.table import build_ordering, build_table
 from roadstead.reports.totals import match_daily_totals
-from roadstead.units import KM_PER_UNIT, SPEED_UNIT_LABELS
 
 # About 13 MB, which mail servers still accept as an attachment.
 MAX_ACTIVITY_ROW_COUNT = 200_000
+ROW_BATCH_SIZE = 2000
 
 # A spreadsheet whose list separator is ";" starts a new cell there. U+FFxx are full-width forms.
-FORMULA_START = re.compile(r"(^|;)(?=[\s\"]*[=+\-@\uff1d\uff0b\uff0d\uff20])")
+FORMULA_START = re.compile(r"(?:^|(?<=;))(?=[\s\"]*[=+\-@\uff1d\uff0b\uff0d\uff20])")
 
 
 def get_file_name(report: Report) -> str:
@@ -31,23 +32,27 @@ def get_file_name(report: Report) -> str:
 
 
 def build_csv(session: Session, report: Report, options: ReportExport) -> bytes:
-    unit = options.distance_unit or report.workspace.distance_unit
-    output = StringIO()
-    writer = csv.writer(output)
-    rows = iterate_all_rows(session, report, options)
-    shared_headers = ["Trips", f"Distance ({unit})", "Driving (h:mm)", "Idle (h:mm)"]
-    if report.type is ReportType.UTILISATION:
-        writer.writerow(["Vehicle", "Plate", "Utilisation (%)", "Days used", *shared_headers])
-        writer.writerows(_format_utilisation_row(row, unit) for row in rows)
-    else:
+    configure_aggregation(session)
+    if report.type is ReportType.ACTIVITY:
         _check_activity_size(session, report)
-        zone = ZoneInfo(report.workspace.timezone)
-        headers = ["Vehicle", "Plate", "Date", f"First start ({zone})", f"Last stop ({zone})"]
-        headers += [*shared_headers, f"Top speed ({SPEED_UNIT_LABELS[unit]})", "Alerts"]
-        writer.writerow(headers)
-        writer.writerows(_format_activity_row(row, unit, zone) for row in rows)
+    table = build_table(report)
+    unit = options.distance_unit or report.workspace.distance_unit
+    columns = build_figure_columns(report, table, unit)
+    session.execute(select(func.set_config("timezone", report.workspace.timezone, True)))
+    result = session.connection().execute(
+        select(
+            table.c.vehicle_name, table.c.plate, func.concat_ws(",", *columns.values())
+        ).order_by(*build_ordering(report, table, options))
+    )
+
+    output = BytesIO()
     # Without the byte order mark, Excel reads the file in a legacy encoding.
-    return output.getvalue().encode("utf-8-sig")
+    output.write(BOM_UTF8 + f"{_format_text_cells('Vehicle', 'Plate', *columns)}\r\n".encode())
+    format_vehicle = cache(_format_text_cells)
+    for rows in result.partitions(ROW_BATCH_SIZE):
+        lines = [f"{format_vehicle(name, plate)},{figures}\r\n" for name, plate, figures in rows]
+        output.write("".join(lines).encode())
+    return output.getvalue()
 
 
 def _check_activity_size(session: Session, report: Report) -> None:
@@ -58,56 +63,8 @@ def _check_activity_size(session: Session, report: Report) -> None:
         raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "report_too_large", message)
 
 
-def _format_utilisation_row(row: ReportRow, unit: DistanceUnit) -> list[object]:
-    return [
-        _escape_formulas(row.vehicle_name),
-        _escape_formulas(row.plate),
-        _format_number(row.utilisation_percent or 0, fraction_digits=1),
-        row.used_day_count,
-        *_format_shared_cells(row, unit),
-    ]
-
-
-def _format_activity_row(row: ReportRow, unit: DistanceUnit, zone: ZoneInfo) -> list[object]:
-    return [
-        _escape_formulas(row.vehicle_name),
-        _escape_formulas(row.plate),
-        row.day,
-        _format_time(row.first_start_at, row.day, zone),
-        _format_time(row.last_stop_at, row.day, zone),
-        *_format_shared_cells(row, unit),
-        _format_number(row.max_speed_kmh / KM_PER_UNIT[unit], fraction_digits=0),
-        row.alert_count,
-    ]
-
-
-def _format_shared_cells(row: ReportRow, unit: DistanceUnit) -> list[object]:
-    return [
-        row.trip_count,
-        _format_number(row.distance_km / KM_PER_UNIT[unit], fraction_digits=1),
-        _format_duration(row.driving_s),
-        _format_duration(row.idle_s),
-    ]
-
-
-def _escape_formulas(text: str) -> str:
-    return FORMULA_START.sub(r"\1'", text)
-
-
-def _format_number(value: float, fraction_digits: int) -> str:
-    """Round halves up, as JavaScript's `Math.round` does in the app."""
-    scale = 10**fraction_digits
-    return f"{math.floor(value * scale + 0.5) / scale:.{fraction_digits}f}"
-
-
-def _format_duration(duration_s: float) -> str:
-    hours, minutes = divmod(int(duration_s // 60), 60)
-    return f"{hours}:{minutes:02}"
-
-
-def _format_time(instant: datetime | None, day: date | None, zone: ZoneInfo) -> str:
-    if instant is None:
-        return ""
-    local_time = instant.astimezone(zone)
-    # The part of a trip that runs until midnight ends on the following date.
-    return f"{local_time.hour:02}:{local_time.minute:02}" if local_time.date() == day else "24:00"
+def _format_text_cells(*texts: str) -> str:
+    """Return part of a line, in which each text is quoted as needed and cannot start a formula."""
+    output = StringIO()
+    csv.writer(output).writerow(FORMULA_START.sub("'", text) for text in texts)
+    return output.getvalue().removesuffix("\r\n")

@@ -1,74 +1,49 @@
-"""A report's table: one row per vehicle (utilisation), or per vehicle and day (activity)."""
+"""One page of a report's table."""
 
-from collections.abc import Iterator
-from typing import Any
+from collections.abc import Sequence
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, null, select, tuple_
+from sqlalchemy import Row, select, true, tuple_
 from sqlalchemy.orm import Session
 
-from roadstead.aggregation import (
-    ALERT_COUNT,
-    DISTANCE_KM,
-    DRIVING_S,
-    IDLE_S,
-    TRIP_COUNT,
-    configure_aggregation,
-)
+from roadstead.aggregation import configure_aggregation
+from roadstead.auth.scopes import Condition
 from roadstead.enums import ReportType
-from roadstead.errors import InvalidFieldError
 from roadstead.models import DailyTotal, Report, Vehicle
 from roadstead.offset_pagination import get_next_cursor, get_offset
 from roadstead.pagination import Page
 from roadstead.reports import totals
-from roadstead.reports.schemas import ReportColumn, ReportOrder, ReportRow, ReportRowQuery
+from roadstead.reports.schemas import ReportColumn, ReportRow, ReportRowQuery
+from roadstead.reports.table import build_ordering, build_table
 
-EXPORT_BATCH_SIZE = 2000
-
-# `trip_count` is on a trip's first day only, but every day that it spans has a `first_start_at`.
-USED_DAY_COUNT = (
-    func.count(DailyTotal.day.distinct())
-    .filter(DailyTotal.first_start_at.is_not(None))
-    .label("used_day_count")
-)
-FIRST_START_AT = func.min(DailyTotal.first_start_at).label("first_start_at")
-LAST_STOP_AT = func.max(DailyTotal.last_stop_at).label("last_stop_at")
-MAX_SPEED_KMH = func.coalesce(func.max(DailyTotal.max_speed_kmh), 0).label("max_speed_kmh")
-ROW_COLUMNS = (
-    Vehicle.name.label("vehicle_name"),
-    Vehicle.plate,
-    USED_DAY_COUNT,
-    FIRST_START_AT,
-    LAST_STOP_AT,
-    MAX_SPEED_KMH,
-    *totals.MEASURES,
-)
-
-# Selects `vehicle_id` and `day`, which is null in a utilisation report.
-KeyStatement = Select[Any, Any]
+# `vehicle_id` and `day`, which is null in a utilisation report.
+RowKey = Row[UUID, date | None]
 
 
 def list_rows(session: Session, report: Report, query: ReportRowQuery) -> Page[ReportRow]:
     configure_aggregation(session)
     # Sorting aggregates one column over the whole range; the others only for the page's rows.
-    statement = _select_row_keys(report, query)
-    if query.sort is ReportColumn.VEHICLE:
-        statement = statement.where(Vehicle.id.in_(_list_first_vehicle_ids(session, report, query)))
-    keys = session.execute(statement.offset(get_offset(query)).limit(query.limit + 1)).all()
-    page_keys = keys[: query.limit]
-    statement = statement.where(Vehicle.id.in_({vehicle_id for vehicle_id, _ in page_keys}))
-    if report.type is ReportType.ACTIVITY:
-        statement = statement.where(tuple_(DailyTotal.vehicle_id, DailyTotal.day).in_(page_keys))
+    keys = _fetch_row_keys(session, report, query)
     return Page(
-        items=list(_fetch_rows(session, report, statement)),
+        items=_fetch_rows(session, report, query, keys[: query.limit]),
         next_cursor=get_next_cursor(query, len(keys)),
     )
 
 
-def iterate_all_rows(session: Session, report: Report, order: ReportOrder) -> Iterator[ReportRow]:
-    configure_aggregation(session)
-    statement = _select_row_keys(report, order).execution_options(yield_per=EXPORT_BATCH_SIZE)
-    return _fetch_rows(session, report, statement)
+def _fetch_row_keys(session: Session, report: Report, query: ReportRowQuery) -> Sequence[RowKey]:
+    if query.sort is ReportColumn.VEHICLE:
+        table = build_table(report, vehicle_ids=_list_first_vehicle_ids(session, report, query))
+    elif query.sort is ReportColumn.DAY:
+        table = build_table(report, _match_first_days(session, report, query))
+    else:
+        table = build_table(report)
+    return session.execute(
+        select(table.c.vehicle_id, table.c.day)
+        .order_by(*build_ordering(report, table, query))
+        .offset(get_offset(query))
+        .limit(query.limit + 1)
+    ).all()
 
 
 def _list_first_vehicle_ids(session: Session, report: Report, query: ReportRowQuery) -> list[UUID]:
@@ -84,61 +59,27 @@ def _list_first_vehicle_ids(session: Session, report: Report, query: ReportRowQu
     return list(session.scalars(statement))
 
 
-def _fetch_rows(session: Session, report: Report, statement: KeyStatement) -> Iterator[ReportRow]:
-    elapsed_s = totals.get_elapsed_s(report)
-    has_utilisation = report.type is ReportType.UTILISATION
-    result = session.connection().execute(statement.add_columns(*ROW_COLUMNS))
-    field_names = list(result.keys())
-    for values in result:
-        row = dict(zip(field_names, values, strict=True))
-        percent = None
-        if has_utilisation:
-            percent = totals.get_utilisation_percent(row["driving_s"] + row["idle_s"], elapsed_s)
-        yield ReportRow(**row, utilisation_percent=percent)
-
-
-def _select_row_keys(report: Report, order: ReportOrder) -> KeyStatement:
-    sort_key = _get_sort_key(report, order.sort)
-    ordering = sort_key.desc() if order.descending else sort_key.asc()
-    if order.sort in (ReportColumn.FIRST_START, ReportColumn.LAST_STOP):
-        ordering = ordering.nulls_last()
-    vehicles = select(Vehicle.id.label("vehicle_id")).order_by(ordering, Vehicle.name, Vehicle.id)
-    join_condition = (DailyTotal.vehicle_id == Vehicle.id) & totals.match_daily_totals(report)
-    if report.type is ReportType.UTILISATION:
-        return (
-            vehicles.add_columns(null().label("day"))
-            .outerjoin_from(Vehicle, DailyTotal, join_condition)
-            .where(totals.match_vehicles(report))
-            .group_by(Vehicle.id)
-        )
-    return (
-        vehicles.add_columns(DailyTotal.day)
-        .join_from(Vehicle, DailyTotal, join_condition)
-        .group_by(DailyTotal.day, Vehicle.id)
-        .order_by(DailyTotal.day)
+def _match_first_days(session: Session, report: Report, query: ReportRowQuery) -> Condition:
+    """Match the days up to that of the row which follows the page."""
+    boundary_day = session.scalar(
+        select(DailyTotal.day)
+        .where(totals.match_daily_totals(report))
+        .group_by(DailyTotal.day, DailyTotal.vehicle_id)
+        .order_by(DailyTotal.day.desc() if query.descending else DailyTotal.day)
+        .offset(get_offset(query) + query.limit)
+        .limit(1)
     )
+    if boundary_day is None:
+        return true()
+    return DailyTotal.day >= boundary_day if query.descending else DailyTotal.day <= boundary_day
 
 
-def _get_sort_key(report: Report, column: ReportColumn) -> ColumnElement[Any]:
-    sort_keys: dict[ReportColumn, ColumnElement[Any]] = {
-        ReportColumn.VEHICLE: Vehicle.name.expression,
-        ReportColumn.TRIPS: TRIP_COUNT,
-        ReportColumn.DISTANCE: DISTANCE_KM,
-        ReportColumn.DRIVING: DRIVING_S,
-        ReportColumn.IDLE: IDLE_S,
-    }
-    if report.type is ReportType.UTILISATION:
-        sort_keys[ReportColumn.UTILISATION] = DRIVING_S + IDLE_S
-        sort_keys[ReportColumn.DAYS_USED] = USED_DAY_COUNT
-    else:
-        zone = report.workspace.timezone
-        sort_keys[ReportColumn.DAY] = DailyTotal.day.expression
-        # By time of day: the instants themselves would only repeat the order of the days.
-        sort_keys[ReportColumn.FIRST_START] = func.timezone(zone, FIRST_START_AT) - DailyTotal.day
-        sort_keys[ReportColumn.LAST_STOP] = func.timezone(zone, LAST_STOP_AT) - DailyTotal.day
-        sort_keys[ReportColumn.TOP_SPEED] = MAX_SPEED_KMH
-        sort_keys[ReportColumn.ALERTS] = ALERT_COUNT
-    if column not in sort_keys:
-        message = f"sort={column} is not a column of the {report.type} report"
-        raise InvalidFieldError("sort", "unknown_column", message)
-    return sort_keys[column]
+def _fetch_rows(
+    session: Session, report: Report, query: ReportRowQuery, keys: Sequence[RowKey]
+) -> list[ReportRow]:
+    conditions = []
+    if report.type is ReportType.ACTIVITY:
+        conditions.append(tuple_(DailyTotal.vehicle_id, DailyTotal.day).in_(keys))
+    table = build_table(report, *conditions, vehicle_ids={vehicle_id for vehicle_id, _ in keys})
+    rows = session.execute(select(table).order_by(*build_ordering(report, table, query)))
+    return [ReportRow(**row) for row in rows.mappings()]

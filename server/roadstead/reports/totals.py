@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import ColumnElement, Double, exists, func, select
 from sqlalchemy.orm import Session
 
 from roadstead.aggregation import ALERT_COUNT, DISTANCE_KM, DRIVING_S, IDLE_S, TRIP_COUNT
@@ -13,6 +13,8 @@ from roadstead.models import DailyTotal, Report, Vehicle
 from roadstead.reports.schemas import ReportMeasures, ReportPeriod, ReportTotals
 
 MEASURES = (TRIP_COUNT, DISTANCE_KM, DRIVING_S, IDLE_S, ALERT_COUNT)
+
+Seconds = float | ColumnElement[float] | ColumnElement[int]
 
 
 def get_day_range(report: Report) -> DayRange:
@@ -43,9 +45,10 @@ def get_elapsed_s(report: Report) -> float:
     return max((min(end, get_current_time()) - start).total_seconds(), 0)
 
 
-def get_utilisation_percent(engine_on_s: float, available_s: float) -> float:
+def build_utilisation_percent(engine_on_s: Seconds, available_s: Seconds) -> ColumnElement[float]:
+    percent = 100 * engine_on_s / func.nullif(available_s, 0, type_=Double)
     # A tracker whose clock runs ahead can report more time than has elapsed.
-    return min(100 * engine_on_s / available_s, 100) if available_s else 0
+    return func.least(func.coalesce(percent, 0), 100, type_=Double)
 
 
 def list_chart_periods(session: Session, report: Report) -> list[ReportPeriod]:
@@ -66,17 +69,18 @@ def list_chart_periods(session: Session, report: Report) -> list[ReportPeriod]:
 
 def get_totals(session: Session, report: Report, periods: Sequence[ReportPeriod]) -> ReportTotals:
     measures = _sum_measures(periods)
-    vehicle_count = session.scalars(
-        select(func.count()).select_from(Vehicle).where(match_vehicles(report))
-    ).one()
     elapsed_s = get_elapsed_s(report)
+    engine_on_s = measures.driving_s + measures.idle_s
+    vehicle_count, utilisation_percent = session.execute(
+        select(func.count(), build_utilisation_percent(engine_on_s, func.count() * elapsed_s))
+        .select_from(Vehicle)
+        .where(match_vehicles(report))
+    ).one()
     return ReportTotals(
         **dict(measures),
         vehicle_count=vehicle_count,
         elapsed_s=elapsed_s,
-        utilisation_percent=get_utilisation_percent(
-            measures.driving_s + measures.idle_s, elapsed_s * vehicle_count
-        ),
+        utilisation_percent=utilisation_percent,
     )
 
 

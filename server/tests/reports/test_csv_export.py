@@ -46,6 +46,42 @@ def test_activity_csv_uses_local_times_and_the_requested_unit(download_lines):
 
 
 @pytest.mark.parametrize(
+    ("totals", "header", "expected"),
+    [
+        ({"distance_km": 0}, "Distance (km)", "0.0"),
+        ({"distance_km": 0.25}, "Distance (km)", "0.3"),
+        ({"max_speed_kmh": 96.5}, "Top speed (km/h)", "97"),
+        ({"driving_s": 59.9}, "Driving (h:mm)", "0:00"),
+        ({"driving_s": 90_000}, "Driving (h:mm)", "25:00"),
+        ({"first_start_at": None}, "First start (Europe/Berlin)", ""),
+    ],
+)
+def test_figure_is_formatted_as_in_the_app(
+    download_lines, create_daily_total, vehicle, totals, header, expected
+):
+    create_daily_total(vehicle, **totals)
+
+    [row] = csv.DictReader(download_lines("activity"))
+
+    assert row[header] == expected
+
+
+def test_unused_vehicle_has_zero_figures(download_lines, create_vehicle):
+    create_vehicle(plate="BKTR 482")
+
+    assert download_lines("utilisation")[1:] == ["Van 07,BKTR 482,0.0,0,0,0.0,0:00,0:00"]
+
+
+def test_rows_are_sorted_by_value_not_by_text(download_lines, create_daily_total, create_vehicle):
+    for distance_km in (9, 100, 20):
+        create_daily_total(create_vehicle(), distance_km=distance_km)
+
+    rows = csv.DictReader(download_lines("activity", sort="distance", descending=True))
+
+    assert [row["Distance (km)"] for row in rows] == ["100.0", "20.0", "9.0"]
+
+
+@pytest.mark.parametrize(
     ("name", "expected"),
     [
         ("=1+1", "'=1+1"),

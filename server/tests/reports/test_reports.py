@@ -21,6 +21,17 @@ def test_utilisation_is_engine_time_over_elapsed_time(
     assert report["totals"]["utilisationPercent"] == 12.5
 
 
+@pytest.mark.parametrize(("day", "expected"), [("2027-04-01", 100), ("2027-04-02", 0)])
+def test_engine_time_ahead_of_the_clock_keeps_utilisation_in_range(
+    create_report, create_daily_total, vehicle, day, expected
+):
+    create_daily_total(vehicle, day, driving_s=50_000)
+
+    report = create_report(start=f"{day}T00:00+02:00", end=f"{day}T23:00+02:00")
+
+    assert list_values([*report["rows"], report["totals"]], "utilisationPercent") == [expected] * 2
+
+
 @pytest.mark.parametrize(
     ("start", "end", "expected_hours"),
     [
@@ -124,6 +135,25 @@ def test_pages_hold_each_activity_row_once(
 
     assert list_values(first_page["items"] + last_page["items"], "distanceKm") == [1, 2, 3, 4]
     assert last_page["nextCursor"] is None
+
+
+@pytest.mark.parametrize(
+    ("descending", "expected"),
+    [(False, ["2027-01-05", "2027-01-06"]), (True, ["2027-01-08", "2027-01-07"])],
+)
+def test_pages_by_day_count_a_shared_vehicle_once(
+    client, create_report, create_daily_total, create_operator, vehicle, descending, expected
+):
+    for day in ("2027-01-05", "2027-01-06", "2027-01-07", "2027-01-08"):
+        create_daily_total(vehicle, day)
+        create_daily_total(vehicle, day, operator_id=create_operator().id)
+    report = create_report("activity", start="2027-01-05T00:00+01:00")
+    path = f"/reports/{report['id']}/rows?sort=day&descending={descending}&limit=1"
+
+    first_page = client.get(path).json()
+    second_page = client.get(f"{path}&cursor={first_page['nextCursor']}").json()
+
+    assert list_values(first_page["items"] + second_page["items"], "day") == expected
 
 
 @pytest.mark.parametrize(("descending", "expected_name"), [(False, "C"), (True, "D")])
