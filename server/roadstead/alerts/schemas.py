@@ -64,7 +64,9 @@ class AlertDetail(AlertRead):
 
 
 class AlertPage(Page[AlertRead]):
-    latest_raised_at: datetime | None = Field(description="Null if the workspace has no alerts.")
+    latest_raised_at: datetime | None = Field(
+        description="Of all alerts that the user may see, ignoring the filters. Null if none."
+    )
 
 
 class AcknowledgementResult(ApiModel):

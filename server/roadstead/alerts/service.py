@@ -23,7 +23,8 @@ SELECT_ALERTS = select(Alert).options(selectinload(Alert.vehicle))
 # Reads only indexed columns, which allows an index-only scan.
 SELECT_SORT_KEYS = select(Alert).options(load_only(Alert.recorded_at))
 SORT_KEY = (Alert.recorded_at, Alert.id)
-SORT_WINDOW = timedelta(days=14)
+SORT_WINDOW = timedelta(days=7)
+RECENTLY_RAISED_WINDOW = timedelta(days=1)
 
 
 def build_alert_conditions(user: User, alert_filter: AlertFilter) -> list[Condition]:
@@ -39,12 +40,23 @@ def build_alert_conditions(user: User, alert_filter: AlertFilter) -> list[Condit
 
 def list_alerts(session: Session, user: User, query: AlertQuery) -> AlertPage:
     # Read before the page, so that it covers no alert that commits between the two statements.
-    latest_raised_at = session.scalar(
-        select(func.max(Alert.raised_at)).where(Alert.workspace_id == user.workspace_id)
-    )
+    latest_raised_at = _find_latest_raised_at(session, user)
     alerts, next_cursor = _fetch_sort_keys(session, user, query)
     items = find_alerts(session, [alert.id for alert in alerts])[::-1]
     return AlertPage(items=items, next_cursor=next_cursor, latest_raised_at=latest_raised_at)
+
+
+def _find_latest_raised_at(session: Session, user: User) -> datetime | None:
+    """Try the end of ix_alerts_raised_time before reading every alert of an assignment."""
+    scope = build_alert_scope(user)
+    recently_raised_at = session.scalar(
+        select(Alert.raised_at)
+        .where(scope, Alert.workspace_id == user.workspace_id)
+        .where(Alert.raised_at > get_current_time() - RECENTLY_RAISED_WINDOW)
+        .order_by(Alert.raised_at.desc())
+        .limit(1)
+    )
+    return recently_raised_at or session.scalar(select(func.max(Alert.raised_at)).where(scope))
 
 
 def _fetch_sort_keys(
@@ -56,7 +68,11 @@ def _fetch_sort_keys(
 
     # No index orders the alerts of several vehicles, so try to avoid sorting their whole history.
     if user.role is Role.CUSTODIAN:
-        window = statement.where(Alert.recorded_at > literal(_get_page_end(query)) - SORT_WINDOW)
+        window = statement.where(
+            Alert.recorded_at > literal(_get_page_end(query)) - SORT_WINDOW,
+            # For a large share of the fleet, the workspace's indexes fill a page soonest.
+            Alert.workspace_id == user.workspace_id,
+        )
         alerts, next_cursor = fetch_page(session, window, query, sort_key=SORT_KEY, descending=True)
         if next_cursor:
             return alerts, next_cursor

@@ -1,4 +1,6 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
+
+import pytest
 
 from roadstead.enums import Severity
 from tests.clock import NOW
@@ -54,22 +56,34 @@ def test_operator_lists_own_alerts_only(
     assert fetch_item_values(create_client(user), "/alerts", "id") == [str(own_alert.id)]
 
 
+@pytest.mark.parametrize("ages_days", [[1, 2, 3, 100], [1, 20, 30, 100]])
 def test_custodian_pages_past_sort_window(
-    create_client, create_user, create_operator, create_vehicle, create_alert
+    create_client, create_user, create_operator, create_vehicle, create_alert, ages_days
 ):
     user = create_user("custodian")
     vehicle = create_vehicle(custodian_id=create_operator(user_id=user.id).id)
-    for age_days in (1, 2, 3, 100):
+    for age_days in ages_days:
         create_alert(vehicle, recorded_at=NOW - timedelta(days=age_days), value=age_days)
     client = create_client(user)
 
     first_page = client.get("/alerts?limit=2").json()
+    last_values = fetch_item_values(client, "/alerts", "value", cursor=first_page["nextCursor"])
 
-    assert [item["value"] for item in first_page["items"]] == [1, 2]
-    assert fetch_item_values(client, "/alerts", "value", cursor=first_page["nextCursor"]) == [
-        3,
-        100,
-    ]
+    assert [item["value"] for item in first_page["items"]] + last_values == ages_days
+
+
+@pytest.mark.parametrize("role", ["operator", "custodian"])
+@pytest.mark.parametrize("raised_at", ["2027-01-08T11:00:00Z", "2026-11-01T11:00:00Z"])
+def test_latest_raised_at_ignores_alerts_outside_the_scope(
+    create_client, create_user, create_operator, create_vehicle, create_alert, role, raised_at
+):
+    user = create_user(role)
+    operator = create_operator(user_id=user.id)
+    vehicle = create_vehicle(custodian_id=operator.id)
+    create_alert(vehicle, operator_id=operator.id, raised_at=datetime.fromisoformat(raised_at))
+    create_alert(create_vehicle(), raised_at=NOW)
+
+    assert create_client(user).get("/alerts").json()["latestRaisedAt"] == raised_at
 
 
 def test_summary_counts_unacknowledged_alerts_of_filter(client, vehicle, create_alert):
