@@ -48,7 +48,11 @@ def build_alert_scope(user: User) -> Condition:
 
 
 def build_daily_total_scope(user: User) -> Condition:
-    return _build_history_scope(DailyTotal, user)
+    scope = _build_history_scope(DailyTotal, user)
+    if user.role is Role.CUSTODIAN:
+        # Implied by the vehicles, but it is the first column of ix_daily_totals_workspace_day.
+        return scope & (DailyTotal.workspace_id == user.workspace_id)
+    return scope
 
 
 def _build_history_scope(model: type[Trip | Alert | DailyTotal], user: User) -> Condition:

@@ -34,6 +34,13 @@ class Alert(Base):
             "recorded_at",
             postgresql_where=text("acknowledged_at IS NULL"),
         ),
+        Index(
+            "ix_alerts_vehicle_unacknowledged",
+            "vehicle_id",
+            "recorded_at",
+            postgresql_include=["id", "raised_at", "severity"],
+            postgresql_where=text("acknowledged_at IS NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]
