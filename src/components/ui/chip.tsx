@@ -91,7 +91,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  floating: { borderColor: colors.surface, boxShadow: shadows.card },
+  floating: { borderColor: colors.surface, boxShadow: shadows.floatingChip },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { maxWidth: 200 },
   wrappingRow: {

@@ -19,11 +19,15 @@ export const sizes = {
   control: 52,
 } as const;
 
+/** Separates a dark surface from the dark map, where a shadow does not show. */
+const OUTLINE = '0 0 0 1px rgba(255, 255, 255, 0.14)';
+
 /** Values for the `boxShadow` style, which renders the same on iOS and Android. */
 export const shadows = {
   card: '0 2px 8px rgba(16, 24, 32, 0.07)',
-  floating: '0 3px 12px rgba(16, 24, 32, 0.16)',
-  sheet: '0 -4px 20px rgba(16, 24, 32, 0.14)',
+  floating: `0 3px 12px rgba(16, 24, 32, 0.16), ${OUTLINE}`,
+  floatingChip: `0 2px 8px rgba(16, 24, 32, 0.07), ${OUTLINE}`,
+  sheet: `0 -4px 20px rgba(16, 24, 32, 0.14), ${OUTLINE}`,
 } as const;
 
 export const DISABLED_OPACITY = 0.4;
