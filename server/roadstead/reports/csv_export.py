@@ -1,11 +1,10 @@
 """Writes a report's rows as CSV."""
 
-import csv
 import re
 from codecs import BOM_UTF8
 from functools import cache
 from http import HTTPStatus
-from io import BytesIO, StringIO
+from io import BytesIO
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
@@ -24,7 +23,8 @@ MAX_ACTIVITY_ROW_COUNT = 200_000
 ROW_BATCH_SIZE = 2000
 
 # A spreadsheet whose list separator is ";" starts a new cell there. U+FFxx are full-width forms.
-FORMULA_START = re.compile(r"(?:^|(?<=;))(?=[\s\"]*[=+\-@\uff1d\uff0b\uff0d\uff20])")
+FORMULA_START = re.compile(r"(?<![^;])(?=[\s\"]*[=+\-@\uff1d\uff0b\uff0d\uff20])")
+CHARACTER_TO_QUOTE = re.compile(r'[",\r\n]')
 
 
 def get_file_name(report: Report) -> str:
@@ -45,12 +45,14 @@ def build_csv(session: Session, report: Report, options: ReportExport) -> bytes:
         ).order_by(*build_ordering(report, table, options))
     )
 
+    # Only text needs escaping, and it repeats. `csv.writer` would scan every cell of every row.
+    escape = cache(_escape_text_cell)
+    header = ",".join(escape(title) for title in ("Vehicle", "Plate", *columns))
     output = BytesIO()
     # Without the byte order mark, Excel reads the file in a legacy encoding.
-    output.write(BOM_UTF8 + f"{_format_text_cells('Vehicle', 'Plate', *columns)}\r\n".encode())
-    format_vehicle = cache(_format_text_cells)
+    output.write(BOM_UTF8 + f"{header}\r\n".encode())
     for rows in result.partitions(ROW_BATCH_SIZE):
-        lines = [f"{format_vehicle(name, plate)},{figures}\r\n" for name, plate, figures in rows]
+        lines = [f"{escape(name)},{escape(plate)},{figures}\r\n" for name, plate, figures in rows]
         output.write("".join(lines).encode())
     return output.getvalue()
 
@@ -63,8 +65,9 @@ def _check_activity_size(session: Session, report: Report) -> None:
         raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "report_too_large", message)
 
 
-def _format_text_cells(*texts: str) -> str:
-    """Return part of a line, in which each text is quoted as needed and cannot start a formula."""
-    output = StringIO()
-    csv.writer(output).writerow(FORMULA_START.sub("'", text) for text in texts)
-    return output.getvalue().removesuffix("\r\n")
+def _escape_text_cell(text: str) -> str:
+    """Keep `text` from starting a formula, and quote it as in RFC 4180."""
+    cell = FORMULA_START.sub("'", text)
+    if CHARACTER_TO_QUOTE.search(cell):
+        return '"' + cell.replace('"', '""') + '"'
+    return cell

@@ -55,7 +55,8 @@ def _list_first_vehicle_ids(session: Session, report: Report, query: ReportRowQu
         .limit(get_offset(query) + query.limit + 1)
     )
     if report.type is ReportType.ACTIVITY:
-        statement = statement.where(totals.match_vehicles_with_history(report))
+        # IS TRUE keeps EXISTS an index lookup per vehicle. A join would read the whole range.
+        statement = statement.where(totals.match_vehicles_with_history(report).is_(True))
     return list(session.scalars(statement))
 
 

@@ -90,6 +90,8 @@ def test_rows_are_sorted_by_value_not_by_text(download_lines, create_daily_total
         ("@SUM(A1)", "'@SUM(A1)"),
         ("Van;=1+1", "Van;'=1+1"),
         ('Van "7", long-wheelbase', 'Van "7", long-wheelbase'),
+        ("Van,=1+1", "Van,=1+1"),
+        ('"=1+1"', '\'"=1+1"'),
         ("Фургон 東京", "Фургон 東京"),
     ],
 )
