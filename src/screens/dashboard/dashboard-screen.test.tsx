@@ -2,20 +2,11 @@ import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native
 
 import { buildAlert, mockAlerts } from '@dev/mock-api/data/alerts';
 import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/data/vehicles';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';
 import { emitSocketMessage } from '@test/fake-web-socket';
 import { pressButton, pressByRole } from '@test/interactions';
-import { mockServer } from '@test/mock-server';
+import { failRequests, mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
-
-function failDashboardRequests() {
-  mockServer.use(
-    http.get('/dashboard', ({ response }) =>
-      response.untyped(buildErrorResponse(403, 'forbidden')),
-    ),
-  );
-}
 
 it('counts online and idle vehicles as active', async () => {
   await renderScreen('Dashboard');
@@ -42,6 +33,12 @@ it.each([
   await renderScreen('Dashboard', { role });
 
   expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+it.each(['670', '1.3k'])("labels a bar of the inspector's week with %s", async (expectedLabel) => {
+  await renderScreen('Dashboard', { role: 'inspector' });
+
+  expect(await screen.findByText(expectedLabel)).toBeVisible();
 });
 
 it('shows an alert from the socket without a refresh', async () => {
@@ -101,12 +98,24 @@ it('opens the map from the search button', async () => {
   expect(navigation.getCurrentRoute()?.name).toBe('LiveMap');
 });
 
-it('invites a manager to add the first vehicle', async () => {
+it('opens playback of a recent protected trip for an inspector', async () => {
+  const { navigation } = await renderScreen('Dashboard', { role: 'inspector' });
+
+  await pressButton(/Insurance claim/);
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'TripPlayback',
+    params: { tripId: 'trip-2' },
+  });
+});
+
+it('replaces the figures of an empty workspace with an invitation to add a vehicle', async () => {
   mockVehicles.value = [];
 
   await renderScreen('Dashboard');
 
   expect(await screen.findByText('No vehicles yet — add one in Assets')).toBeVisible();
+  expect(screen.queryByText(/Active vehicles|Distance today/)).toBeNull();
 });
 
 it('reloads on pull-to-refresh', async () => {
@@ -120,7 +129,7 @@ it('reloads on pull-to-refresh', async () => {
 });
 
 it('loads the content on Retry after a failure', async () => {
-  failDashboardRequests();
+  failRequests('get', '/dashboard');
   await renderScreen('Dashboard');
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
   mockServer.resetHandlers();
@@ -133,7 +142,7 @@ it('loads the content on Retry after a failure', async () => {
 it('keeps the content when a refresh fails', async () => {
   await renderScreen('Dashboard');
   await screen.findByText('2 of 3');
-  failDashboardRequests();
+  failRequests('get', '/dashboard');
 
   await pullToRefresh();
 

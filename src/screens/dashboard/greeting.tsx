@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Text } from '@/components/ui';
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/context/session';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useNow } from '@/hooks/use-now';
 import { getFirstName, joinDetails } from '@/utils/text';
 
@@ -20,12 +21,13 @@ function getDayPeriod(hour: number) {
 export function Greeting() {
   const { t } = useTranslation();
   const { name, role, workspace } = useCurrentUser();
+  const isNarrow = useIsNarrowScreen();
   // The greeting addresses the user, so it follows the phone's time zone and not the workspace's.
   const hour = new Date(useNow(millisecondsInMinute)).getHours();
 
   return (
     <View style={styles.row}>
-      <Avatar name={name} size={48} variant="header" />
+      {!isNarrow && <Avatar name={name} size={48} variant="header" />}
       <View style={styles.text}>
         <Text role="heading" variant="input" color="onHeaderSecondary" {...TEXT_PROPS}>
           {t(`dashboard.greeting.${getDayPeriod(hour)}`)}{' '}

@@ -14,7 +14,7 @@ import { formatNumber } from '@/utils/numbers';
 import type { WidgetProps } from './widget-props';
 
 function StatusProportions({ counts }: { counts: StatusCounts }) {
-  const { colors, tones } = useAppTheme();
+  const { tones } = useAppTheme();
   const statuses = VEHICLE_STATUSES.filter((status) => counts[status] > 0);
   return (
     <View style={styles.bar}>
@@ -27,9 +27,6 @@ function StatusProportions({ counts }: { counts: StatusCounts }) {
           ]}
         />
       ))}
-      {statuses.length === 0 && (
-        <View style={[styles.segment, { backgroundColor: colors.divider }]} />
-      )}
     </View>
   );
 }
@@ -57,7 +54,7 @@ function StatusLegend({ counts }: { counts: StatusCounts }) {
 export function ActiveVehiclesWidget({ dashboard }: WidgetProps) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  if (!dashboard.fleet) return null;
+  if (!dashboard.fleet?.vehicles.length) return null;
   const counts = dashboard.fleet.statusCounts;
   const total = formatNumber(sum(Object.values(counts)));
 
@@ -90,7 +87,7 @@ const styles = StyleSheet.create({
     marginTop: -2,
   },
   bar: { flexDirection: 'row', gap: 3, marginTop: spacing.sm, marginBottom: 10 },
-  segment: { flex: 1, minWidth: spacing.sm, height: spacing.sm, borderRadius: radii.round },
+  segment: { minWidth: spacing.sm, height: spacing.sm, borderRadius: radii.round },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CardGroup, ListRow } from '@/components/ui';
+import { NoAssignmentCard } from '@/components/vehicles/no-assignment-card';
 import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
 import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
 import { useLiveVehicle } from '@/hooks/use-live-vehicle';
@@ -8,7 +9,6 @@ import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { VehicleRead } from '@/types/api';
 import { formatVehicleLocation } from '@/utils/location';
 
-import { NoAssignmentCard } from '@/components/vehicles/no-assignment-card';
 import { VehiclesHeader } from './vehicles-widget';
 import type { WidgetProps } from './widget-props';
 
@@ -21,7 +21,7 @@ function LiveVehicleRow({ vehicle }: { vehicle: VehicleRead }) {
       subtitle={formatVehicleLocation(liveVehicle)}
       subtitleLineCount={2}
       left={<VehiclePhoto photoUrl={vehicle.photoUrl} />}
-      right={<VehicleStatusPill status={liveVehicle.status} />}
+      pill={<VehicleStatusPill status={liveVehicle.status} />}
       onPress={() => openScreen('LiveMap', { vehicleId: vehicle.id })}
     />
   );

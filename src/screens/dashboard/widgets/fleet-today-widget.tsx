@@ -3,16 +3,40 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SEVERITY_APPEARANCE } from '@/components/alerts/alert-presentation';
-import { Pill } from '@/components/ui';
+import { Icon, Pill, Text } from '@/components/ui';
 import { SEVERITIES } from '@/constants/severity';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useOpenScreen } from '@/hooks/use-open-screen';
-import type { SeverityCounts } from '@/types/api';
+import type { Severity, SeverityCounts } from '@/types/api';
 import { formatNumber } from '@/utils/numbers';
 
 import { DistanceTodayCard } from './distance-today-card';
 import { MetricCard, MetricRow } from './metric-card';
 import type { WidgetProps } from './widget-props';
+
+function SeverityCount({ severity, count }: { severity: Severity; count: number }) {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  const { icon, tone } = SEVERITY_APPEARANCE[severity];
+  const label = formatNumber(count);
+  const accessibilityLabel = t('dashboard.alertsToday.severityCount', {
+    severity: t(`labels.severity.${severity}`),
+    alertCount: count,
+  });
+
+  // Three pills do not fit on one line of a narrow card.
+  return isNarrow ? (
+    <View style={styles.narrowCount}>
+      <Icon name={icon} tone={tone} size={13} />
+      <Text variant="pill" tone={tone} accessibilityLabel={accessibilityLabel}>
+        {label}
+      </Text>
+    </View>
+  ) : (
+    <Pill icon={icon} tone={tone} label={label} accessibilityLabel={accessibilityLabel} />
+  );
+}
 
 function AlertsTodayCard({ counts }: { counts: SeverityCounts }) {
   const { t } = useTranslation();
@@ -23,17 +47,9 @@ function AlertsTodayCard({ counts }: { counts: SeverityCounts }) {
       value={formatNumber(sum(Object.values(counts)))}
       onPress={() => openScreen('Alerts')}
     >
-      <View style={styles.pills}>
+      <View style={styles.counts}>
         {SEVERITIES.map((severity) => (
-          <Pill
-            key={severity}
-            {...SEVERITY_APPEARANCE[severity]}
-            label={formatNumber(counts[severity])}
-            accessibilityLabel={t('dashboard.alertsToday.severityCount', {
-              severity: t(`labels.severity.${severity}`),
-              alertCount: counts[severity],
-            })}
-          />
+          <SeverityCount key={severity} severity={severity} count={counts[severity]} />
         ))}
       </View>
     </MetricCard>
@@ -41,6 +57,7 @@ function AlertsTodayCard({ counts }: { counts: SeverityCounts }) {
 }
 
 export function FleetTodayWidget({ dashboard }: WidgetProps) {
+  if (!dashboard.fleet?.vehicles.length) return null;
   return (
     <MetricRow>
       {dashboard.alerts && <AlertsTodayCard counts={dashboard.alerts.todayCounts} />}
@@ -50,5 +67,6 @@ export function FleetTodayWidget({ dashboard }: WidgetProps) {
 }
 
 const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  narrowCount: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

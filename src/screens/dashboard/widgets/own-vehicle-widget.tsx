@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Card, ListRow } from '@/components/ui';
+import { NoAssignmentCard } from '@/components/vehicles/no-assignment-card';
 import { VehiclePhoto } from '@/components/vehicles/vehicle-photo';
 import { VehicleStatusPill } from '@/components/vehicles/vehicle-status-pill';
 import { spacing } from '@/constants/theme';
@@ -10,7 +11,6 @@ import type { VehicleRead } from '@/types/api';
 import { formatVehicleLocation } from '@/utils/location';
 import { joinDetails } from '@/utils/text';
 
-import { NoAssignmentCard } from '@/components/vehicles/no-assignment-card';
 import type { WidgetProps } from './widget-props';
 
 function OwnVehicleCard({ vehicle }: { vehicle: VehicleRead }) {
@@ -22,7 +22,7 @@ function OwnVehicleCard({ vehicle }: { vehicle: VehicleRead }) {
       <ListRow
         title={joinDetails(vehicle.name, vehicle.plate)}
         subtitle={formatVehicleLocation(liveVehicle)}
-        right={<VehicleStatusPill status={liveVehicle.status} />}
+        pill={<VehicleStatusPill status={liveVehicle.status} />}
         style={styles.row}
       />
     </Card>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { RouteOutline } from '@/components/trips/route-outline';
 import { formatTripSubtitle, formatTripTitle } from '@/components/trips/trip-text';
 import {
-  Card,
   CardGroup,
   EmptyState,
   ListRow,
@@ -16,7 +15,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import { useProtectedTrips } from '@/hooks/use-trips';
 
-const TRIP_COUNT = 3;
+const MAX_ROW_COUNT = 3;
 
 export function ProtectedTripsWidget() {
   const { t } = useTranslation();
@@ -39,22 +38,22 @@ export function ProtectedTripsWidget() {
         compact
         hasBanner={false}
         query={query}
-        skeleton={<SkeletonGroup count={TRIP_COUNT} />}
+        skeleton={<SkeletonGroup count={MAX_ROW_COUNT} />}
         isEmpty={(trips) => trips.length === 0}
         empty={
-          <Card>
+          <CardGroup>
             <EmptyState
               compact
               icon="shield-checkmark-outline"
               title={t('protectedTrips.empty.title')}
               message={t('protectedTrips.empty.message')}
             />
-          </Card>
+          </CardGroup>
         }
       >
         {(trips) => (
           <CardGroup>
-            {trips.slice(0, TRIP_COUNT).map((trip) => (
+            {trips.slice(0, MAX_ROW_COUNT).map((trip) => (
               <ListRow
                 key={trip.id}
                 title={trip.protection?.reason ?? formatTripTitle(trip, formatters)}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { CardGroup, IconTile, ListRow } from '@/components/ui';
-import { useUnacknowledgedAlertCount } from '@/hooks/use-unacknowledged-alert-count';
 import { useOpenScreen } from '@/hooks/use-open-screen';
+import { useUnacknowledgedAlertCount } from '@/hooks/use-unacknowledged-alert-count';
 import { formatAlertCount } from '@/utils/alert-text';
 
 export function UnacknowledgedAlertsWidget() {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useAddAction } from '@/components/assets/use-add-action';
 import { Card, EmptyState, SectionHeader } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { usePermission } from '@/context/session';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 
 import { VehicleCard } from './vehicle-card';
@@ -11,19 +11,14 @@ import type { WidgetProps } from './widget-props';
 
 function NoVehiclesCard() {
   const { t } = useTranslation();
-  const openScreen = useOpenScreen();
-  const canEditAssets = usePermission('edit_assets');
-  const addAction = {
-    label: t('dashboard.vehicles.add'),
-    onPress: () => openScreen('VehicleForm'),
-  };
+  const addAction = useAddAction('vehicles');
   return (
     <Card>
       <EmptyState
         compact
         icon="car-outline"
-        title={t(canEditAssets ? 'dashboard.vehicles.empty' : 'dashboard.vehicles.emptyReadOnly')}
-        action={canEditAssets ? addAction : undefined}
+        title={t(addAction ? 'dashboard.vehicles.empty' : 'dashboard.vehicles.emptyReadOnly')}
+        action={addAction}
       />
     </Card>
   );

@@ -5,14 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Figure, Text } from '@/components/ui';
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { i18n } from '@/i18n';
 import { formatDay } from '@/utils/days';
+import { formatNumber } from '@/utils/numbers';
 
 import { DAY_BAR_GAP, DayBars } from './day-bars';
 import type { WidgetProps } from './widget-props';
 
+/** "950", "3.6k" or "48k": a bar is four characters wide on a small phone. */
+function formatBarValue(value: number): string {
+  const thousands = Math.round(value) / 1000;
+  if (thousands < 1) return formatNumber(value);
+  return i18n.t('dashboard.thousands', { value: formatNumber(thousands, thousands < 10 ? 1 : 0) });
+}
+
 export function WeeklyDistanceWidget({ dashboard: { days } }: WidgetProps) {
   const { t } = useTranslation();
-  const { getDistanceFigure } = useFormatters();
+  const { convertFromKm, getDistanceFigure } = useFormatters();
   const distancesKm = days.map((day) => day.distanceKm);
   const tripCount = sum(days.map((day) => day.tripCount));
 
@@ -31,7 +40,7 @@ export function WeeklyDistanceWidget({ dashboard: { days } }: WidgetProps) {
               {formatDay(day, 'weekday')}
             </Text>
             <Text variant="pill" numberOfLines={1} adjustsFontSizeToFit>
-              {getDistanceFigure(distanceKm).value}
+              {formatBarValue(convertFromKm(distanceKm))}
             </Text>
           </View>
         ))}
