@@ -5,6 +5,7 @@ import { useEffect, useMemo } from 'react';
 import { getVehicleSnapshot } from '@/services/endpoints/positions';
 import { createPositionBuffer, latestPositionsQuery } from '@/services/position-cache';
 import type { LatestPosition } from '@/types/api';
+import { hasErrorCode } from '@/utils/api-error';
 
 import { useSocketMessage } from './use-socket';
 
@@ -62,7 +63,7 @@ export function useVehicleSnapshot(vehicleId: string | undefined) {
     queryKey: ['vehicleSnapshot', vehicleId],
     queryFn: vehicleId ? ({ signal }) => getVehicleSnapshot(vehicleId, signal) : skipToken,
     enabled: useIsFocused(),
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: ({ state }) => !hasErrorCode(state.error, 'not_found') && REFRESH_INTERVAL_MS,
     meta: { resources: ['assets', 'commands'] },
   });
 }

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { Banner } from '@/components/ui';
-import { sizes, spacing } from '@/constants/theme';
 import { useServices } from '@/context/services';
 import { makeStyles } from '@/hooks/use-app-theme';
-import { useTopInset } from '@/hooks/use-top-inset';
 import type {
   MapCamera,
   MapOverlays,
@@ -18,6 +15,7 @@ import type {
 } from '@/types/map';
 
 import type { CameraTarget } from './camera';
+import { MapPlaceholder } from './map-placeholder';
 import { useMapLoadStatus } from './use-map-load-status';
 import { useTargetCamera } from './use-target-camera';
 
@@ -60,7 +58,6 @@ export function AppMap({
   const { camera, releaseTarget } = useTargetCamera(target, size, padding);
   const { isUnavailable, ...loadStatus } = useMapLoadStatus(camera !== null);
   const [idleCamera, setIdleCamera] = useState<MapCamera>();
-  const backButtonBottom = useTopInset() + sizes.control;
   // A stable handler keeps unchanged markers from rendering again.
   const handleMarkerPress = useLatestCallback((markerId: string) => onMarkerPress?.(markerId));
 
@@ -112,14 +109,12 @@ export function AppMap({
         )}
       </View>
       {isUnavailable && (
-        <View style={[styles.land, { paddingTop: Math.max(padding.top, backButtonBottom) }]}>
-          <Banner
-            icon="map-outline"
-            message={t('map.unavailable')}
-            action={{ label: t('map.reload'), onPress: loadStatus.retryLoad }}
-            style={styles.banner}
-          />
-        </View>
+        <MapPlaceholder
+          headerHeight={padding.top}
+          icon="map-outline"
+          message={t('map.unavailable')}
+          action={{ label: t('map.reload'), onPress: loadStatus.retryLoad }}
+        />
       )}
     </View>
   );
@@ -143,5 +138,4 @@ function useMapSize(): { size: MapSize; handleLayout: (event: LayoutChangeEvent)
 
 const useStyles = makeStyles(({ mapColors }) => ({
   land: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: mapColors.land },
-  banner: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
 }));

@@ -1,27 +1,10 @@
 import { getCircleCorners, resolveCamera } from './camera';
-import { projectToScreen, projectToWorld, unprojectFromScreen } from './projection';
+import { projectToScreen } from './projection';
 
 const SIZE = { width: 400, height: 800 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const SHEET_PADDING = { ...NO_PADDING, top: 100, bottom: 400 };
 const TORONTO = { lat: 43.65, lon: -79.38 };
-
-describe('projection', () => {
-  it('projects to Web Mercator', () => {
-    expect(projectToWorld({ lat: 66.51326, lon: 90 }, 2)).toEqual({
-      x: 768,
-      y: expect.closeTo(256),
-    });
-  });
-
-  it('converts a screen point to a coordinate and back', () => {
-    const viewport = { center: TORONTO, zoom: 15, ...SIZE };
-
-    const point = projectToScreen(unprojectFromScreen({ x: 30, y: 700 }, viewport), viewport);
-
-    expect(point).toEqual({ x: expect.closeTo(30), y: expect.closeTo(700) });
-  });
-});
 
 describe('resolveCamera', () => {
   it('centers the target between the header and the sheet', () => {

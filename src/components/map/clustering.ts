@@ -7,7 +7,7 @@ import { offsetCoordinate, unprojectFromScreen } from './projection';
 
 /** A few items are grouped only where they would overlap; many need room between clusters. */
 const MAX_SPARSE_ITEM_COUNT = 50;
-const SPARSE_CLUSTER_RADIUS = 32;
+const SPARSE_CLUSTER_RADIUS = 36;
 const DENSE_CLUSTER_RADIUS = 60;
 const TILE_EXTENT = 256;
 /** Items this far outside the viewport are kept, so that a short pan reveals no empty edge. */
@@ -15,9 +15,11 @@ const VIEWPORT_MARGIN = 80;
 const WORLD_BOUNDS: GeoJSON.BBox = [-180, -90, 180, 90];
 
 export interface Cluster<Item> {
-  coordinate: Coordinate;
   count: number;
-  /** The member with the lowest index. It identifies the cluster from one update to the next. */
+  /**
+   * The member with the lowest index. It identifies the cluster from one update to the next, and
+   * locates it: unlike centroids, two first items are never closer than the cluster radius.
+   */
   firstItem: Item;
   getItems: () => Item[];
 }
@@ -109,8 +111,7 @@ function clusterCells<Item extends Coordinate>(
 
   // A stable order matters: the native map removes and recreates a reordered marker.
   const features = sortBy(index.getClusters(WORLD_BOUNDS, zoomLevel), 'properties.cellIndex');
-  return features.map(({ geometry, properties }) => ({
-    coordinate: { lat: geometry.coordinates[1], lon: geometry.coordinates[0] },
+  return features.map(({ properties }) => ({
     count: properties.itemCount,
     firstItem: cells[properties.cellIndex][0],
     getItems: () =>

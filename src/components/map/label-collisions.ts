@@ -1,31 +1,44 @@
-import type { MapMarker, MapViewport, ScreenPoint } from '@/types/map';
+import type { MapMarker, MapSize, MapViewport, ScreenPoint } from '@/types/map';
 
+import { getLabelOffset, MAX_LABEL_WIDTH } from './marker-label-view';
 import { projectToScreen } from './projection';
 
-const LABEL_CENTER_OFFSET = 30;
-/** Minimum distances from a label's center, for a label of typical width. */
-const ICON_CLEARANCE = { x: 44, y: 22 };
-const LABEL_CLEARANCE = { x: 62, y: 20 };
+const ICON_SIZE = { width: 34, height: 34 };
+const LABEL_HEIGHT = 20;
+const LABEL_PADDING = 16;
+const AVERAGE_CHARACTER_WIDTH = 6;
+
+/** `x` and `y` are its center. */
+type Rectangle = ScreenPoint & MapSize;
 
 /** Removes each label that another marker's icon or an earlier label would cover. */
 export function removeCollidingLabels(markers: MapMarker[], viewport: MapViewport): MapMarker[] {
   const iconCenters = markers.map(({ coordinate }) => projectToScreen(coordinate, viewport));
-  const labelCenters: ScreenPoint[] = [];
+  const occupiedBounds: Rectangle[] = iconCenters.map((center) => ({ ...center, ...ICON_SIZE }));
 
   return markers.map((marker, index) => {
     if (marker.label === undefined) return marker;
-    const center = { x: iconCenters[index].x, y: iconCenters[index].y + LABEL_CENTER_OFFSET };
-    const isCovered =
-      hasNeighbor(center, iconCenters, ICON_CLEARANCE) ||
-      hasNeighbor(center, labelCenters, LABEL_CLEARANCE);
-    if (isCovered) return { ...marker, label: undefined };
-    labelCenters.push(center);
+    const labelBounds = {
+      x: iconCenters[index].x,
+      y: iconCenters[index].y + getLabelOffset(marker.icon) + LABEL_HEIGHT / 2,
+      width: estimateLabelWidth(marker.label),
+      height: LABEL_HEIGHT,
+    };
+    if (occupiedBounds.some((bounds) => areOverlapping(bounds, labelBounds))) {
+      return { ...marker, label: undefined };
+    }
+    occupiedBounds.push(labelBounds);
     return marker;
   });
 }
 
-function hasNeighbor(center: ScreenPoint, points: ScreenPoint[], clearance: ScreenPoint): boolean {
-  return points.some(
-    ({ x, y }) => Math.abs(x - center.x) < clearance.x && Math.abs(y - center.y) < clearance.y,
+function estimateLabelWidth(label: string): number {
+  return Math.min(label.length * AVERAGE_CHARACTER_WIDTH + LABEL_PADDING, MAX_LABEL_WIDTH);
+}
+
+function areOverlapping(first: Rectangle, second: Rectangle): boolean {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2
   );
 }

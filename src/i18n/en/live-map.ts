@@ -44,7 +44,7 @@ export const snapshot = {
   degrees: '{{heading}}°',
   today: 'Today',
   missingValue: '–',
-  noTracker: 'No tracker yet. Assign one to see this vehicle on the map.',
+  noTracker: "No tracker yet, so this vehicle isn't on the map.",
   noPosition: "No position yet. The tracker hasn't reported one.",
   notFound: {
     title: "This vehicle isn't available",

@@ -6,13 +6,12 @@ import type { LatestPosition } from '@/types/api';
 import type { MapViewProps } from '@/types/map';
 import { buildGeofence, mockGeofences } from '@dev/mock-api/data/geofences';
 import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/data/vehicles';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { advanceTime } from '@test/clock';
 import { setAppState, setNetworkConnected } from '@test/device-events';
 import { getMapMarker, getMapProps } from '@test/fake-map-view';
 import { emitSocketMessage } from '@test/fake-web-socket';
 import { fillField, pressButton, pressByRole } from '@test/interactions';
-import { mockServer, recordRequests } from '@test/mock-server';
+import { failRequests, mockServer, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 async function renderLiveMap(options?: Parameters<typeof renderScreen<'LiveMap'>>[1]) {
@@ -50,6 +49,17 @@ describe('markers', () => {
     await renderLiveMap();
 
     expect(getMarkerLabels()).toEqual([undefined, 'South']);
+  });
+
+  it('omits a long label that would overlap an earlier one', async () => {
+    setFleet(
+      { name: 'Refrigerated van 1', lon: -79.4 },
+      { name: 'Refrigerated van 2', lon: -79.392 },
+    );
+
+    await renderLiveMap();
+
+    expect(getMarkerLabels()).toEqual(['Refrigerated van 1', undefined]);
   });
 
   it('zooms in on a pressed cluster', async () => {
@@ -287,12 +297,16 @@ describe('states', () => {
     expect(screen.getByText('No vehicles yet — add one in Assets')).toBeOnTheScreen();
   });
 
+  it('offers no map buttons without vehicles', async () => {
+    setFleet();
+
+    await renderLiveMap();
+
+    expect(screen.queryByRole('button', { name: 'Show all vehicles' })).toBeNull();
+  });
+
   it('retries a failed load', async () => {
-    mockServer.use(
-      http.get('/positions/latest', ({ response }) =>
-        response.untyped(buildErrorResponse(500, 'internal_error')),
-      ),
-    );
+    failRequests('get', '/positions/latest');
     await renderScreen('LiveMap');
     await screen.findByText("Couldn't load this");
     mockServer.resetHandlers();

@@ -109,7 +109,7 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
             onSearchFocus={() => setListSnapIndex(LIST_SNAP_INDEXES.expanded)}
             onSearchSubmit={fitMatchingVehicles}
           />
-          {isMapAvailable && (
+          {isMapAvailable && Boolean(fleetQuery.data) && (
             <MapButtons geofenceLayer={geofenceLayer} onFitAll={fitMatchingVehicles} />
           )}
           <VehicleListPanel

@@ -39,5 +39,6 @@ export function MapButtons({ geofenceLayer, onFitAll }: MapButtonsProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'flex-end', gap: 10, marginTop: 14, marginRight: spacing.lg },
+  // The top margin puts the buttons entirely behind the expanded list.
+  column: { alignSelf: 'flex-end', gap: 10, marginTop: spacing.xxl, marginRight: spacing.lg },
 });

@@ -77,10 +77,10 @@ function formatClusterCount(count: number): string {
   return i18n.t('liveMap.largeCluster', { total: count - (count % CLUSTER_COUNT_STEP) });
 }
 
-function createClusterMarker({ coordinate, count, firstItem }: Cluster<LatestPosition>): MapMarker {
+function createClusterMarker({ count, firstItem }: Cluster<LatestPosition>): MapMarker {
   return {
     id: `cluster-${firstItem.vehicleId}`,
-    coordinate,
+    coordinate: { lat: firstItem.lat, lon: firstItem.lon },
     icon: { kind: 'cluster', text: formatClusterCount(count) },
     accessibilityLabel: i18n.t('liveMap.cluster', { count }),
   };

@@ -83,12 +83,17 @@ beforeEach(() => {
 });
 
 describe('initialization', () => {
-  it('reports the load of a map initialized with the API key', async () => {
+  it('initializes MapKit with the API key', async () => {
+    await renderMap();
+
+    expect(yamapModule.init.mock.calls).toEqual([['test-key']]);
+  });
+
+  it('reports that the map has loaded', async () => {
     const { onLoad } = await renderMap();
 
     emitMapEvent('mapLoaded');
 
-    expect(yamapModule.init.mock.calls).toEqual([['test-key']]);
     expect(onLoad).toHaveBeenCalledTimes(1);
   });
 

@@ -30,7 +30,7 @@ export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
           onPress={() => openScreen('Trips', { vehicleId: vehicle.id })}
         />
       )}
-      {canSendCommands && (
+      {canSendCommands && vehicle.deviceId !== null && (
         <Button
           compact
           variant="tonal"
@@ -54,7 +54,7 @@ export function SnapshotActions({ vehicle }: { vehicle: VehicleRead }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
   callButton: { flexGrow: 2 },
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { MapDetailPanel } from '@/components/map/map-detail-panel';
+import { MissingDetailsBanner } from '@/components/map/missing-details-banner';
 import { Banner, EmptyState, QueryState, Skeleton } from '@/components/ui';
 import { EngineLockedBanner } from '@/components/vehicles/engine-locked-banner';
 import { radii, sizes } from '@/constants/theme';
+import type { VehicleSnapshot } from '@/types/api';
 
 import type { VehicleSelection } from '../use-vehicle-selection';
 import { CurrentTripCard } from './current-trip-card';
@@ -22,14 +24,16 @@ interface SnapshotPanelProps {
 
 export function SnapshotPanel({ selection, onHeightChange }: SnapshotPanelProps) {
   const { t } = useTranslation();
+  const { query, isNotFound } = selection;
 
   return (
     <MapDetailPanel
       collapsedContentHeight={PHOTO_HEIGHT}
       minMapHeight={MIN_MAP_HEIGHT}
+      footer={query.data && !isNotFound && <SnapshotActions vehicle={query.data.vehicle} />}
       onHeightChange={onHeightChange}
     >
-      {selection.isNotFound ? (
+      {isNotFound ? (
         <EmptyState
           compact
           icon="car-outline"
@@ -37,48 +41,54 @@ export function SnapshotPanel({ selection, onHeightChange }: SnapshotPanelProps)
           message={t('snapshot.notFound.message')}
         />
       ) : (
-        <QueryState
-          compact
-          query={selection.query}
-          header={<VehicleState selection={selection} />}
-          skeleton={
-            <>
-              <Skeleton height={TRIP_CARD_HEIGHT} radius={radii.control} />
-              <Skeleton height={sizes.control} radius={radii.control} />
-            </>
-          }
-        >
-          {({ vehicle, currentTrip }) => (
-            <>
-              {selection.position && <CurrentTripCard trip={currentTrip} />}
-              <SnapshotActions vehicle={vehicle} />
-            </>
-          )}
-        </QueryState>
+        <SnapshotContent selection={selection} />
       )}
     </MapDetailPanel>
   );
 }
 
-/** Renders from the live position, so it shows before the snapshot has loaded, and offline. */
-function VehicleState({ selection: { position, query } }: { selection: VehicleSelection }) {
+/** The parts that need only the live position show before the snapshot has loaded, and offline. */
+function SnapshotContent({ selection: { position, query } }: { selection: VehicleSelection }) {
   const { t } = useTranslation();
   const vehicle = query.data?.vehicle;
   const summary = position ?? (vehicle && { ...vehicle, operatorName: vehicle.operator?.name });
+
+  const positionDetails = position && (
+    <>
+      <LocationRow position={position} />
+      <MotionCard position={position} distanceTodayKm={query.data?.distanceTodayKm} />
+    </>
+  );
+
+  function renderTrip(snapshot: VehicleSnapshot) {
+    if (position) return <CurrentTripCard trip={snapshot.currentTrip} />;
+    const message = t(snapshot.vehicle.deviceId ? 'snapshot.noPosition' : 'snapshot.noTracker');
+    return <Banner tone="grey" icon="location-outline" message={message} />;
+  }
 
   return (
     <>
       {summary && <VehicleSummary vehicle={summary} position={position} />}
       {vehicle?.engineLocked && <EngineLockedBanner />}
-      {position && <LocationRow position={position} />}
-      {position && <MotionCard position={position} distanceTodayKm={query.data?.distanceTodayKm} />}
-      {vehicle && !position && (
-        <Banner
-          tone="grey"
-          icon="location-outline"
-          message={t(vehicle.deviceId ? 'snapshot.noPosition' : 'snapshot.noTracker')}
-        />
+      {position && query.isLoadingError ? (
+        <>
+          {positionDetails}
+          <MissingDetailsBanner onRetry={() => void query.refetch()} />
+        </>
+      ) : (
+        <QueryState compact query={query} header={positionDetails} skeleton={<SnapshotSkeleton />}>
+          {renderTrip}
+        </QueryState>
       )}
+    </>
+  );
+}
+
+function SnapshotSkeleton() {
+  return (
+    <>
+      <Skeleton height={TRIP_CARD_HEIGHT} radius={radii.control} />
+      <Skeleton height={sizes.control} radius={radii.control} />
     </>
   );
 }

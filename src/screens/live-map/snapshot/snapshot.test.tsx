@@ -73,7 +73,7 @@ describe('fields', () => {
 
     await pressButton('Van 07, Online');
 
-    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    expect(await screen.findByText('Offline — details missing')).toBeOnTheScreen();
     expect(screen.getByText('343° NNW')).toBeOnTheScreen();
   });
 });
@@ -167,6 +167,12 @@ describe('actions', () => {
     await pressButton(buttonName);
 
     expect(navigation.getCurrentRoute()).toMatchObject({ name, params });
+  });
+
+  it('offers no commands for a vehicle without a tracker', async () => {
+    await renderSnapshot({ position: null, deviceId: null, device: null });
+
+    expect(screen.queryByRole('button', { name: 'Commands' })).toBeNull();
   });
 
   it('copies the address', async () => {

@@ -23,14 +23,20 @@ interface VehicleSummaryProps {
 
 export function VehicleSummary({ vehicle, position }: VehicleSummaryProps) {
   const { t } = useTranslation();
-  const photoWidth = useIsNarrowScreen() ? NARROW_PHOTO_WIDTH : PHOTO_WIDTH;
+  const isNarrow = useIsNarrowScreen();
+  const photoWidth = isNarrow ? NARROW_PHOTO_WIDTH : PHOTO_WIDTH;
   const photoHeight = (PHOTO_HEIGHT * photoWidth) / PHOTO_WIDTH;
 
   return (
     <View style={styles.row}>
       <VehiclePhoto photoUrl={vehicle.photoUrl} width={photoWidth} height={photoHeight} />
       <View style={styles.identity}>
-        <Text role="heading" variant="title" numberOfLines={1} style={styles.name}>
+        <Text
+          role="heading"
+          variant="compactTitle"
+          numberOfLines={2}
+          style={!isNarrow && styles.largeName}
+        >
           {vehicle.name}
         </Text>
         <View style={styles.details}>
@@ -65,8 +71,8 @@ function StatusWithDuration({ position }: { position: LatestPosition }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   identity: { flex: 1, gap: spacing.xs },
-  name: { fontSize: 22, lineHeight: 28 },
+  largeName: { fontSize: 22, lineHeight: 28 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  operator: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+  operator: { maxWidth: '100%' },
   status: { alignItems: 'flex-end', gap: spacing.xs },
 });
