@@ -3,11 +3,11 @@ import { delay } from 'msw';
 import { Linking } from 'react-native';
 
 import { currentSession } from '@/services/session-store';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { http } from '@dev/mock-api/http';
 import { createFakeNotificationService } from '@dev/notifications/fake-notification-service';
 import { setAppState, setNetworkConnected } from '@test/device-events';
 import { pressButton, pressByRole } from '@test/interactions';
-import { mockServer } from '@test/mock-server';
+import { failRequests, mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 const DENIED_MESSAGE = /Notifications are off on this phone/;
@@ -34,11 +34,7 @@ it('saves both of two quick severity changes', async () => {
 });
 
 it('reverts the e-mail switch and says why when the server refuses', async () => {
-  mockServer.use(
-    http.patch('/notifications/preferences', ({ response }) =>
-      response.untyped(buildErrorResponse(409, 'mail_not_configured')),
-    ),
-  );
+  failRequests('patch', '/notifications/preferences', { status: 409, code: 'mail_not_configured' });
   await renderScreen('Settings');
 
   await pressByRole('switch', 'E-mail critical alerts');

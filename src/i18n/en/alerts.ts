@@ -42,11 +42,13 @@ export const alerts = {
 } as const;
 
 export const alertDetail = {
+  title: 'Alert',
   vehicle: 'Vehicle',
   operator: 'Operator',
   noOperator: 'Unassigned',
   geofence: 'Geofence',
   address: 'Address',
+  acknowledgedBy: 'Acknowledged by',
   noPosition: "The tracker hadn't reported a position yet.",
   marker: '{{vehicleName}} at the time of the alert',
   limit: 'Limit {{limit}}',

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildAlert, mockAlerts } from '@dev/mock-api/data/alerts';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
 import { emitSocketMessage } from '@test/fake-web-socket';
 import { fillField, pressButton, pressByRole } from '@test/interactions';
-import { mockServer } from '@test/mock-server';
+import { failRequests, mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 async function renderAlerts(options: Parameters<typeof renderScreen<'Alerts'>>[1] = {}) {
@@ -134,13 +134,22 @@ describe('a new alert', () => {
     expect(await screen.findByText('SOS button pressed')).toBeOnTheScreen();
   });
 
-  it('is deferred until the finger lifts', async () => {
+  it('is deferred during a touch', async () => {
     await renderAlerts();
     fireEvent(screen.getByTestId('alert-list'), 'touchStart');
 
     await raiseSosAlert();
-    await screen.findByText('1 new alert');
+
+    expect(await screen.findByText('1 new alert')).toBeOnTheScreen();
     expect(screen.queryByText('SOS button pressed')).toBeNull();
+  });
+
+  it('appears when the touch ends', async () => {
+    await renderAlerts();
+    fireEvent(screen.getByTestId('alert-list'), 'touchStart');
+    await raiseSosAlert();
+    await screen.findByText('1 new alert');
+
     fireEvent(screen.getByTestId('alert-list'), 'touchEnd');
 
     expect(await screen.findByText('SOS button pressed')).toBeOnTheScreen();
@@ -187,11 +196,7 @@ describe('Acknowledge all', () => {
   });
 
   it('shows a failure in the sheet', async () => {
-    mockServer.use(
-      http.post('/alerts/acknowledge', ({ response }) =>
-        response.untyped(buildErrorResponse(503, 'service_unavailable')),
-      ),
-    );
+    failRequests('post', '/alerts/acknowledge', { status: 503, code: 'service_unavailable' });
     await renderAlerts();
 
     await pressButton('Acknowledge all');

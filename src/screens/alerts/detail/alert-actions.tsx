@@ -13,7 +13,6 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { AlertDetail } from '@/types/api';
 import { getErrorMessage } from '@/utils/error-message';
-import { joinDetails } from '@/utils/text';
 
 export function AlertActions({ alert }: { alert: AlertDetail }) {
   const { t } = useTranslation();
@@ -41,7 +40,7 @@ export function AlertActions({ alert }: { alert: AlertDetail }) {
       {canAcknowledge && !alert.acknowledgedAt ? (
         <AcknowledgeButton alertId={alert.id} />
       ) : (
-        <AcknowledgementStatus alert={alert} />
+        <AcknowledgementStatus acknowledgedAt={alert.acknowledgedAt} />
       )}
     </View>
   );
@@ -66,10 +65,9 @@ function AcknowledgeButton({ alertId }: { alertId: string }) {
   );
 }
 
-function AcknowledgementStatus({ alert }: { alert: AlertDetail }) {
+function AcknowledgementStatus({ acknowledgedAt }: Pick<AlertDetail, 'acknowledgedAt'>) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { acknowledgedAt, acknowledgedByName } = alert;
   const tone = acknowledgedAt ? 'green' : 'grey';
   const backgroundColor = useAppTheme().tones[tone].tint;
 
@@ -82,7 +80,7 @@ function AcknowledgementStatus({ alert }: { alert: AlertDetail }) {
             {t('labels.acknowledged')}
           </Text>
           <Text variant="caption" tone={tone}>
-            {joinDetails(acknowledgedByName, formatDateTime(acknowledgedAt))}
+            {formatDateTime(acknowledgedAt)}
           </Text>
         </View>
       ) : (

@@ -3,13 +3,12 @@ import { Linking } from 'react-native';
 
 import type { AlertDetail } from '@/types/api';
 import { buildAlert, buildAlertDetail, mockAlerts } from '@dev/mock-api/data/alerts';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { createFakeNotificationService } from '@dev/notifications/fake-notification-service';
 import { setNetworkConnected } from '@test/device-events';
 import { getMapMarker, getMapProps } from '@test/fake-map-view';
 import { emitSocketMessage } from '@test/fake-web-socket';
 import { pressButton } from '@test/interactions';
-import { disconnectApi, mockServer } from '@test/mock-server';
+import { disconnectApi, failRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 type RenderOptions = Parameters<typeof renderScreen<'AlertDetail'>>[1];
@@ -21,11 +20,21 @@ async function renderDetail(overrides: Partial<AlertDetail> = {}, options: Rende
   return result;
 }
 
-it('draws the event position, the trail and the stored outline', async () => {
+it('marks the event position', async () => {
   await renderDetail();
 
   expect(getMapMarker('alert-1')?.coordinate).toEqual({ lat: 43.6412, lon: -79.4151 });
+});
+
+it('draws the trail that led to the event', async () => {
+  await renderDetail();
+
   expect(getMapProps().polylines[0].coordinates).toHaveLength(2);
+});
+
+it('draws the stored outline of the geofence', async () => {
+  await renderDetail();
+
   expect(getMapProps().circles).toMatchObject([{ radiusM: 500 }]);
 });
 
@@ -65,15 +74,12 @@ it('shows who acknowledged and when', async () => {
 
   await pressButton('Acknowledge');
 
-  expect(await screen.findByText('Maya Okafor · Today, 14:22')).toBeOnTheScreen();
+  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
+  expect(screen.getByText('Today, 14:22')).toBeOnTheScreen();
 });
 
 it('reports a refused acknowledgement', async () => {
-  mockServer.use(
-    http.post('/alerts/{alert_id}/acknowledge', ({ response }) =>
-      response.untyped(buildErrorResponse(403, 'forbidden')),
-    ),
-  );
+  failRequests('post', '/alerts/:id/acknowledge', { status: 403, code: 'forbidden' });
   await renderDetail();
 
   await pressButton('Acknowledge');

@@ -1,76 +1,88 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MapDetailPanel } from '@/components/map/map-detail-panel';
 import { MapHeader } from '@/components/map/map-header';
-import { EmptyState, QueryState, Skeleton, SkeletonRow } from '@/components/ui';
+import { MapScreenSkeleton } from '@/components/map/map-screen-skeleton';
+import { MissingDetailsBanner } from '@/components/map/missing-details-banner';
+import { EmptyState, QueryState, Screen, ScrollContent, Skeleton } from '@/components/ui';
 import { radii, sizes } from '@/constants/theme';
 import { useAlert, useListedAlert } from '@/hooks/use-alerts';
-import { makeStyles } from '@/hooks/use-app-theme';
 import { useTopInset } from '@/hooks/use-top-inset';
+import type { AlertDetail, AlertRead } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { hasErrorCode } from '@/utils/api-error';
 
 import { AlertActions } from './alert-actions';
+import { AlertFields } from './alert-fields';
+import { AlertHeading, HEADING_HEIGHT } from './alert-heading';
 import { AlertMap } from './alert-map';
-import { AlertFacts, AlertSummary, HEADING_HEIGHT } from './alert-summary';
-
-const SUMMARY_SKELETON_HEIGHT = 200;
-/** In a shorter window the panel scrolls, so the actions precede the facts to stay visible. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
+import { ValueCard } from './value-card';
 
 export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const top = useTopInset();
-  const [panelHeight, setPanelHeight] = useState(0);
   const query = useAlert(route.params.alertId);
   const listedAlert = useListedAlert(route.params.alertId);
-  const isNotFound = hasErrorCode(query.error, 'not_found');
   const alert = query.data ?? listedAlert;
-  const { height, fontScale } = useWindowDimensions();
-  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isNotFound = hasErrorCode(query.error, 'not_found');
+
+  if (alert && !isNotFound) return <AlertContent alert={alert} query={query} />;
+  if (query.isPending) return <MapScreenSkeleton />;
 
   return (
-    <View style={styles.screen}>
-      {alert && !isNotFound && (
-        <AlertMap alert={alert} trail={query.data?.trail} padding={{ top, bottom: panelHeight }} />
-      )}
-      <MapHeader />
-      <MapDetailPanel collapsedContentHeight={HEADING_HEIGHT} onHeightChange={setPanelHeight}>
+    <Screen title={t('alertDetail.title')}>
+      <ScrollContent>
         {isNotFound ? (
           <EmptyState
-            compact
             icon="notifications-off-outline"
             title={t('alertDetail.notFound.title')}
             message={t('alertDetail.notFound.message')}
           />
         ) : (
-          <>
-            {alert && <AlertSummary alert={alert} />}
-            {alert && isTallWindow && <AlertFacts alert={alert} />}
-            <QueryState compact query={query} skeleton={<DetailSkeleton hasSummary={!alert} />}>
-              {(detail) => <AlertActions alert={detail} />}
-            </QueryState>
-            {alert && !isTallWindow && <AlertFacts alert={alert} />}
-          </>
+          <QueryState query={query} />
         )}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+interface AlertContentProps {
+  /** From a cached list until `query` has loaded. */
+  alert: AlertRead | AlertDetail;
+  query: UseQueryResult<AlertDetail>;
+}
+
+function AlertContent({ alert, query }: AlertContentProps) {
+  const top = useTopInset();
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  const footer = query.isLoadingError ? (
+    <MissingDetailsBanner onRetry={() => void query.refetch()} />
+  ) : (
+    <QueryState query={query} skeleton={<Skeleton height={sizes.control} radius={radii.control} />}>
+      {(detail) => <AlertActions alert={detail} />}
+    </QueryState>
+  );
+
+  return (
+    <View style={styles.screen}>
+      <AlertMap alert={alert} trail={query.data?.trail} padding={{ top, bottom: panelHeight }} />
+      <MapHeader />
+      <MapDetailPanel
+        collapsedContentHeight={HEADING_HEIGHT}
+        footer={footer}
+        onHeightChange={setPanelHeight}
+      >
+        <AlertHeading alert={alert} />
+        <ValueCard alert={alert} />
+        <AlertFields alert={alert} />
       </MapDetailPanel>
     </View>
   );
 }
 
-function DetailSkeleton({ hasSummary }: { hasSummary: boolean }) {
-  return (
-    <>
-      {hasSummary && <SkeletonRow tileSize={HEADING_HEIGHT} />}
-      {hasSummary && <Skeleton height={SUMMARY_SKELETON_HEIGHT} radius={radii.control} />}
-      <Skeleton height={sizes.control} radius={radii.control} />
-    </>
-  );
-}
-
-const useStyles = makeStyles(({ mapColors }) => ({
-  screen: { flex: 1, backgroundColor: mapColors.land },
-}));
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+});

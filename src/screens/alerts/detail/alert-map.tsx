@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SEVERITY_APPEARANCE } from '@/components/alerts/alert-presentation';
 import { AppMap } from '@/components/map/app-map';
 import { createGeofenceOverlays } from '@/components/map/geofence-overlays';
+import { MapPlaceholder } from '@/components/map/map-placeholder';
 import { createTrailPolylines } from '@/components/map/overlay-styles';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -45,12 +46,18 @@ export function AlertMap({ alert, trail, padding }: AlertMapProps) {
     };
   }
 
+  if (!target) {
+    return (
+      <MapPlaceholder tone="grey" icon="location-outline" message={t('alertDetail.noPosition')} />
+    );
+  }
+
   return (
     <AppMap
       {...areas}
       target={target}
       padding={padding}
-      markers={target ? [buildMarker(target.center)] : undefined}
+      markers={[buildMarker(target.center)]}
       polylines={polylines}
     />
   );
