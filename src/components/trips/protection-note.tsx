@@ -5,7 +5,7 @@ import { Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { TripProtection } from '@/types/api';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventWrapping } from '@/utils/text';
 
 /** Why a trip is protected, by whom and since when. */
 export function ProtectionNote({ protection }: { protection: TripProtection }) {
@@ -23,7 +23,7 @@ export function ProtectionNote({ protection }: { protection: TripProtection }) {
         <Text variant="caption">
           {joinDetails(
             name ? t('protectedTrips.protectedBy', { name }) : t('trips.protected'),
-            formatDateTime(protectedAt),
+            preventWrapping(formatDateTime(protectedAt)),
           )}
         </Text>
       </View>

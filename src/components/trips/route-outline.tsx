@@ -5,13 +5,12 @@ import { IconTile } from '@/components/ui';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import type { TripRead } from '@/types/api';
 
-const DEFAULT_SIZE = 72;
 const ROUTE_SIZE = 50;
 /** Keeps GPS drift from filling the tile as if it were a route. */
 const MAX_ZOOM = 15;
 
 /** The shape of a trip's route with a dot at its start, or a lock if the user may not see it. */
-export function RouteOutline({ trip, size = DEFAULT_SIZE }: { trip: TripRead; size?: number }) {
+export function RouteOutline({ trip, size }: { trip: TripRead; size: number }) {
   const { tones } = useAppTheme();
   if (trip.locked) return <IconTile icon="lock-closed-outline" tone="grey" size={size} />;
 

@@ -28,10 +28,10 @@ export function formatTripTitle(trip: TripRead, formatters: Formatters): string 
   return i18n.t('trips.route.from', { start: trip.startAddress });
 }
 
-/** "Van 07 · Dev Raman · Fri 8 Jan". */
+/** "Fri 8 Jan · Van 07 · Dev Raman". The day is first, so that long names cannot truncate it. */
 export function formatTripSubtitle(trip: TripRead, formatters: Formatters): string {
   const day = formatters.formatDayLabel(formatters.getDay(trip.start));
-  return joinDetails(trip.vehicle.name, trip.operatorName, day);
+  return joinDetails(day, trip.vehicle.name, trip.operatorName);
 }
 
 /** "7.4 km · 21 min · max 97 km/h". */

@@ -14,14 +14,14 @@ export function LockedTrip({ trip }: { trip: TripDetail }) {
 
   return (
     <>
-      <Card>
+      <CardGroup>
         <EmptyState
           compact
           icon="lock-closed-outline"
           title={t('playback.locked.title')}
           message={t('playback.locked.message')}
         />
-      </Card>
+      </CardGroup>
       <Card>
         <TripSummary trip={trip} />
       </Card>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MapScreenSkeleton } from '@/components/map/map-screen-skeleton';
 import { EmptyState, QueryState, Screen, ScrollContent } from '@/components/ui';
 import { usePermission } from '@/context/session';
 import { useTrip } from '@/hooks/use-trips';
@@ -7,7 +8,7 @@ import type { ScreenProps } from '@/types/navigation';
 import { hasErrorCode } from '@/utils/api-error';
 
 import { LockedTrip } from './locked-trip';
-import { TripPlayer, TripPlayerSkeleton } from './trip-player';
+import { TripPlayer } from './trip-player';
 
 export function TripPlaybackScreen({ route }: ScreenProps<'TripPlayback'>) {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function TripPlaybackScreen({ route }: ScreenProps<'TripPlayback'>) {
   // Data from before a 404 is no longer the user's to see.
   const isNotFound = hasErrorCode(query.error, 'not_found');
 
-  if (query.isPending) return <TripPlayerSkeleton />;
+  if (query.isPending) return <MapScreenSkeleton />;
   if (trip && !trip.locked && !isNotFound) {
     return <TripPlayer key={`${tripId}:${at}`} query={query} trip={trip} initialTime={at} />;
   }

@@ -8,14 +8,24 @@ import type { Coordinate, MapPadding, MapViewport } from '@/types/map';
 /** Fits the route. After the user zooms in, it pans whenever the marker leaves the visible area. */
 export function usePlaybackCamera(path: Coordinate[], padding: Pick<MapPadding, 'top' | 'bottom'>) {
   const [target, setTarget] = useState<CameraTarget>({ coordinates: path });
+  // Null after the user has moved the map.
+  const [fittedPath, setFittedPath] = useState<Coordinate[] | null>(path);
   // Null while the camera moves.
   const viewportRef = useRef<MapViewport>(null);
   // False while the user looks at a part of the map that the marker is not in.
-  const isFollowingRef = useRef(true);
+  const isFollowingRef = useRef(false);
+
+  function fitRoute(): void {
+    setTarget({ coordinates: path });
+    setFittedPath(path);
+  }
+
+  // The path of a running trip grows.
+  if (fittedPath && fittedPath !== path) fitRoute();
 
   function followMarker(coordinate: Coordinate): void {
     const viewport = viewportRef.current;
-    if (!viewport) return;
+    if (fittedPath || !viewport) return;
     const { x, y } = projectToScreen(coordinate, viewport);
     if (inRange(x, viewport.width) && inRange(y, padding.top, viewport.height - padding.bottom)) {
       isFollowingRef.current = true;
@@ -26,6 +36,7 @@ export function usePlaybackCamera(path: Coordinate[], padding: Pick<MapPadding, 
   }
 
   function handleGestureStart(): void {
+    setFittedPath(null);
     viewportRef.current = null;
     isFollowingRef.current = false;
   }
@@ -34,11 +45,5 @@ export function usePlaybackCamera(path: Coordinate[], padding: Pick<MapPadding, 
     viewportRef.current = viewport;
   }
 
-  return {
-    target,
-    fitRoute: () => setTarget({ coordinates: path }),
-    followMarker,
-    handleGestureStart,
-    handleViewportChange,
-  };
+  return { target, fitRoute, followMarker, handleGestureStart, handleViewportChange };
 }

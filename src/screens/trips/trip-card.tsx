@@ -10,6 +10,7 @@ import { Card, Dot, Icon, Pill, Text } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { TripRead } from '@/types/api';
 import { formatDay, type Day } from '@/utils/days';
@@ -54,6 +55,7 @@ export const TripCard = memo(function TripCard({ trip, day, hasVehicleName }: Tr
   const styles = useStyles();
   const formatters = useFormatters();
   const openScreen = useOpenScreen();
+  const isNarrow = useIsNarrowScreen();
   const startLocation = formatLocation({ address: trip.startAddress, ...trip.startPos });
   const endLocation = formatLocation({ address: trip.endAddress, ...trip.endPos });
 
@@ -79,7 +81,7 @@ export const TripCard = memo(function TripCard({ trip, day, hasVehicleName }: Tr
         )}
       </View>
       <View style={styles.body}>
-        <RouteOutline trip={trip} />
+        <RouteOutline trip={trip} size={isNarrow ? 48 : 72} />
         <View style={styles.details}>
           <View style={styles.line}>
             <Dot tone="green" />
@@ -99,7 +101,7 @@ export const TripCard = memo(function TripCard({ trip, day, hasVehicleName }: Tr
           </View>
           <Text variant="secondary">{formatTripFigures(trip, formatters)}</Text>
         </View>
-        <Icon name="chevron-forward" size={18} color="iconMuted" />
+        {!isNarrow && <Icon name="chevron-forward" size={18} color="iconMuted" />}
       </View>
       <MidnightNote trip={trip} day={day} />
     </Card>

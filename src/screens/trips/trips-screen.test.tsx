@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildRunningTrip,
-  buildTrip,
-  mockTrips,
-} from '@dev/mock-api/data/trips';
+import { buildRunningTrip, buildTrip, mockTrips } from '@dev/mock-api/data/trips';
 import { mockVehicles } from '@dev/mock-api/data/vehicles';
 import { advanceTime } from '@test/clock';
 import { pullToRefresh, setNetworkConnected } from '@test/device-events';

@@ -95,10 +95,10 @@ export function TripsScreen({ route }: ScreenProps<'Trips'>) {
     <Screen
       title={t('trips.title')}
       subtitle={joinDetails(
+        formatDayLabel(day, today),
         !vehicleId && t(isOperator ? 'trips.ownTrips' : 'trips.allVehicles'),
         vehicle?.name,
         vehicle?.plate,
-        formatDayLabel(day, today),
       )}
       titleVariant="collapsing"
       actions={<RoundButton icon="calendar-outline" {...calendarAction} />}
