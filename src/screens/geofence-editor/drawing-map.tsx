@@ -56,7 +56,7 @@ export function DrawingMap({ geofenceId, camera, ...formProps }: DrawingMapProps
   const findHandle = (handleId: string) => drawing.handles.find(({ id }) => id === handleId);
   const handleDragStart = useLatestCallback((handleId: string) => {
     stopFitting();
-    findHandle(handleId)?.onDragStart?.();
+    findHandle(handleId)?.onDragStart();
   });
   const handleDrag = useLatestCallback((handleId: string, point: ScreenPoint) => {
     void mapRef.current?.getCoordinateAt(point).then(findHandle(handleId)?.onDrag);

@@ -5,7 +5,7 @@ export interface DrawingHandle {
   coordinate: Coordinate;
   accessibilityLabel: string;
   isFilled: boolean;
-  onDragStart?: () => void;
+  onDragStart: () => void;
   onDrag: (coordinate: Coordinate) => void;
 }
 

@@ -4,11 +4,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { Coordinate } from '@/types/map';
 import { buildGeofence, mockGeofences } from '@dev/mock-api/data/geofences';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
 import { getMapProps } from '@test/fake-map-view';
 import { fillField, pressButton, pressByRole, pressSheetButton } from '@test/interactions';
-import { mockServer, recordRequests } from '@test/mock-server';
+import { failRequests, recordRequests } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 const CIRCLE_ID = 'geofence-1';
@@ -151,6 +150,20 @@ describe('a saved geofence', () => {
     expect(screen.getByLabelText('Radius')).toHaveDisplayValue('50000');
   });
 
+  it.each([
+    ['a tap that moved the center', () => tapMap(NORTH_EAST)],
+    ['a drag of the radius', () => dragHandleEast('radius', 30)],
+  ])('undoes %s', async (_name, changeCircle) => {
+    await renderEditor(CIRCLE_ID);
+    await changeCircle();
+
+    await pressButton('Undo');
+
+    expect(getMapProps().circles).toMatchObject([
+      { center: { lat: 43.6392, lon: -79.4125 }, radiusM: 500 },
+    ]);
+  });
+
   it('moves a dragged vertex', async () => {
     await renderEditor(POLYGON_ID);
 
@@ -174,11 +187,11 @@ describe('a saved geofence', () => {
     ['name', 'duplicate', /already/],
     ['vertices', 'polygon_too_wide', /180° meridian/],
   ])("shows the server's error for %s", async (field, code, expectedText) => {
-    mockServer.use(
-      http.patch('/geofences/{geofence_id}', ({ response }) =>
-        response.untyped(buildErrorResponse(422, 'validation_error', [{ field, code }])),
-      ),
-    );
+    failRequests('patch', '/geofences/:id', {
+      status: 422,
+      code: 'validation_error',
+      fieldErrors: [{ field, code }],
+    });
     await renderEditor(POLYGON_ID);
 
     await pressButton('Save geofence');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MapScreenSkeleton } from '@/components/map/map-screen-skeleton';
 import { EmptyState, QueryState, Screen, ScrollContent } from '@/components/ui';
 import { useGeofences } from '@/hooks/use-geofences';
 import type { ScreenProps } from '@/types/navigation';
@@ -16,6 +17,7 @@ function SavedGeofenceEditor({ geofenceId }: { geofenceId: string }) {
   if (listedGeofence && !geofence) setGeofence(listedGeofence);
 
   if (geofence) return <GeofenceEditor geofence={geofence} />;
+  if (query.isPending) return <MapScreenSkeleton />;
   return (
     <Screen title={t('geofenceEditor.title')}>
       <ScrollContent>

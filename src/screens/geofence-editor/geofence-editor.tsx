@@ -26,7 +26,7 @@ import { useGeofenceForm } from './use-geofence-form';
 
 const NAME_FIELD_HEIGHT = 64;
 /** Leaves room to draw below the toolbar on a small phone. */
-const MIN_MAP_HEIGHT = 290;
+const MIN_MAP_HEIGHT = 250;
 
 /** Creates a geofence if `geofence` is undefined. */
 export function GeofenceEditor({ geofence }: { geofence?: GeofenceRead }) {
@@ -41,7 +41,7 @@ export function GeofenceEditor({ geofence }: { geofence?: GeofenceRead }) {
   const { errors, isDirty, isSubmitting } = form.formState;
   const { discardSheet, allowLeaving } = useDiscardConfirmation(isDirty);
 
-  function showWholeCircle() {
+  function fitCameraToCircle() {
     const center = form.getValues('center');
     const radiusM = unitInputs.radius.parseText(form.getValues('radiusM'));
     if (center && radiusM) camera.fitCircle(center, radiusM);
@@ -91,7 +91,7 @@ export function GeofenceEditor({ geofence }: { geofence?: GeofenceRead }) {
         footer={footer}
         onHeightChange={setPanelHeight}
       >
-        <GeofenceFields {...formProps} isNew={!geofence} onRadiusTyped={showWholeCircle} />
+        <GeofenceFields {...formProps} isNew={!geofence} onRadiusTyped={fitCameraToCircle} />
       </MapDetailPanel>
       {discardSheet}
     </View>

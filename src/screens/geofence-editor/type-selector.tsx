@@ -5,6 +5,7 @@ import { Field, Icon, PressableScale, Text, type IconName } from '@/components/u
 import { GEOFENCE_TYPE_TONES, GEOFENCE_TYPES } from '@/constants/geofence-type';
 import { radii, spacing } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import type { GeofenceType } from '@/types/api';
 
 const TYPE_ICONS: Record<GeofenceType, IconName> = {
@@ -22,6 +23,7 @@ interface TypeSelectorProps {
 export function TypeSelector({ value, onChange }: TypeSelectorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const sizeStyle = useIsNarrowScreen() ? styles.narrowOption : styles.regularOption;
   const label = t('geofenceEditor.type');
 
   return (
@@ -32,7 +34,7 @@ export function TypeSelector({ value, onChange }: TypeSelectorProps) {
             key={type}
             role="radio"
             aria-checked={type === value}
-            style={[styles.option, type === value && styles.selectedOption]}
+            style={[styles.option, sizeStyle, type === value && styles.selectedOption]}
             onPress={() => onChange(type)}
           >
             <Icon name={TYPE_ICONS[type]} tone={GEOFENCE_TYPE_TONES[type]} size={22} />
@@ -49,13 +51,14 @@ export function TypeSelector({ value, onChange }: TypeSelectorProps) {
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   option: {
-    flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.md,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.divider,
   },
+  regularOption: { flex: 1, paddingVertical: spacing.md },
+  // The longest label does not fit a quarter of a narrow row.
+  narrowOption: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   selectedOption: { borderColor: colors.brand, backgroundColor: colors.brandContainer },
 }));

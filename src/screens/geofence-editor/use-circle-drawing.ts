@@ -1,4 +1,5 @@
 import round from 'lodash/round';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,11 @@ import type { GeofenceFormProps } from './use-geofence-form';
 /** Keeps the two handles of a new circle apart at any zoom. */
 const INITIAL_RADIUS_POINTS = 70;
 
+interface CircleState {
+  center: Coordinate | null;
+  radiusText: string;
+}
+
 function getEasternmostPoint(center: Coordinate, radiusM: number): Coordinate {
   return offsetCoordinate(center, { x: radiusM / getMetersPerPoint(center.lat, 0), y: 0 }, 0);
 }
@@ -23,6 +29,7 @@ export function useCircleDrawing({ form, unitInputs }: GeofenceFormProps, color:
     name: 'center',
   });
   const { field: radiusField } = useController({ control: form.control, name: 'radiusM' });
+  const [undoStack, setUndoStack] = useState<CircleState[]>([]);
   const center = centerField.value;
   const radiusM = unitInputs.radius.parseText(radiusField.value);
 
@@ -30,10 +37,24 @@ export function useCircleDrawing({ form, unitInputs }: GeofenceFormProps, color:
     radiusField.onChange(unitInputs.radius.formatValue(round(distanceM, -1)));
   }
 
-  function placeCenter(coordinate: Coordinate, zoom: number) {
+  function saveUndoState() {
+    setUndoStack([{ center, radiusText: radiusField.value }, ...undoStack]);
+  }
+
+  function setCenter(coordinate: Coordinate, zoom: number) {
+    saveUndoState();
     centerField.onChange(coordinate);
-    if (radiusM === null)
+    if (radiusM === null) {
       setRadius(INITIAL_RADIUS_POINTS * getMetersPerPoint(coordinate.lat, zoom));
+    }
+  }
+
+  /** Reverts the last tap or drag. */
+  function undoChange() {
+    const [previousState, ...earlierStates] = undoStack;
+    centerField.onChange(previousState.center);
+    radiusField.onChange(previousState.radiusText);
+    setUndoStack(earlierStates);
   }
 
   const handles: DrawingHandle[] = [];
@@ -43,6 +64,7 @@ export function useCircleDrawing({ form, unitInputs }: GeofenceFormProps, color:
       coordinate: center,
       accessibilityLabel: t('geofenceEditor.handles.center'),
       isFilled: true,
+      onDragStart: saveUndoState,
       onDrag: centerField.onChange,
     });
   }
@@ -52,6 +74,7 @@ export function useCircleDrawing({ form, unitInputs }: GeofenceFormProps, color:
       coordinate: getEasternmostPoint(center, radiusM),
       accessibilityLabel: t('geofenceEditor.handles.radius'),
       isFilled: false,
+      onDragStart: saveUndoState,
       onDrag: (coordinate) => setRadius(getDistanceM(center, coordinate)),
     });
   }
@@ -62,6 +85,7 @@ export function useCircleDrawing({ form, unitInputs }: GeofenceFormProps, color:
     handles,
     hint: t(center ? 'geofenceEditor.hints.dragRadius' : 'geofenceEditor.hints.placeCenter'),
     error: fieldState.error?.message,
-    onMapPress: placeCenter,
+    onMapPress: setCenter,
+    onUndo: undoStack.length > 0 ? undoChange : undefined,
   };
 }

@@ -10,7 +10,7 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { GeofenceRead } from '@/types/api';
 import { getErrorMessage } from '@/utils/error-message';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventWrapping } from '@/utils/text';
 
 import { GeofenceThumbnail } from './geofence-thumbnail';
 
@@ -49,7 +49,8 @@ export function GeofenceCard({ geofence }: { geofence: GeofenceRead }) {
     ? t('geofences.speedLimit', { speed: formatSpeed(speedLimitKmh) })
     : t(`geofences.types.${type}`);
   const vehicleCountLabel =
-    vehiclesInsideCount > 0 && t('geofences.vehiclesInside', { count: vehiclesInsideCount });
+    vehiclesInsideCount > 0 &&
+    preventWrapping(t('geofences.vehiclesInside', { count: vehiclesInsideCount }));
 
   return (
     <Card style={styles.card}>

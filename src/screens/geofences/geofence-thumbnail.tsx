@@ -3,8 +3,9 @@ import { Circle, G, Polygon } from 'react-native-svg';
 import { MAX_ZOOM } from '@/components/map/camera';
 import { fitToThumbnail, formatSvgPoints, MapThumbnail } from '@/components/map/map-thumbnail';
 import { AREA_STROKE_WIDTH, getAreaFillColor } from '@/components/map/overlay-styles';
-import type { Tone } from '@/constants/theme';
+import { sizes, type Tone } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import type { Coordinate } from '@/types/map';
 
 const THUMBNAIL_SIZE = 64;
@@ -18,10 +19,11 @@ interface GeofenceThumbnailProps {
 
 export function GeofenceThumbnail({ vertices, tone }: GeofenceThumbnailProps) {
   const { tones } = useAppTheme();
+  const size = useIsNarrowScreen() ? sizes.tile : THUMBNAIL_SIZE;
   const color = tones[tone].fill;
 
   return (
-    <MapThumbnail size={THUMBNAIL_SIZE}>
+    <MapThumbnail size={size}>
       <G
         fill={getAreaFillColor(color)}
         stroke={color}

@@ -2,10 +2,10 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { buildGeofence, mockGeofences } from '@dev/mock-api/data/geofences';
-import { buildErrorResponse, http } from '@dev/mock-api/http';
+import { http } from '@dev/mock-api/http';
 import { setNetworkConnected } from '@test/device-events';
 import { fillField, pressByRole } from '@test/interactions';
-import { mockServer } from '@test/mock-server';
+import { failRequests, mockServer } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
 const findSwitch = () => screen.findByRole('switch', { name: 'Rail Yard active' });
@@ -57,11 +57,7 @@ it('moves the switch before the server answers', async () => {
 });
 
 it('reverts the switch with a message when the server refuses', async () => {
-  mockServer.use(
-    http.patch('/geofences/{geofence_id}', ({ response }) =>
-      response.untyped(buildErrorResponse(403, 'forbidden')),
-    ),
-  );
+  failRequests('patch', '/geofences/:id', { status: 403, code: 'forbidden' });
   await renderScreen('Geofences');
   const activeSwitch = await findSwitch();
 
