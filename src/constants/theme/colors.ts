@@ -51,7 +51,7 @@ export const lightColors = {
   onInverseSurface: '#FFFFFF',
   backdrop: '#02140F8C',
   onHeader: '#FFFFFF',
-  onHeaderSecondary: '#FFFFFFC7',
+  onHeaderSecondary: '#FFFFFFE0',
   /** Text of a selected, white control on the header. */
   onHeaderSelected: '#044134',
   headerControl: '#FFFFFF1F',
