@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 import type { Tracker } from './support/tracker';
 
 const STATIONARY_POSITION = { lat: 43.66, lon: -79.37, speedKmh: 0 };
-const LOCK_BUTTON = { name: 'Lock engine', exact: true };
+const LOCK_BUTTON = { name: /^Lock engine/ };
 
 /** Reports a position, and confirms the commands that the response delivers. */
 async function executeCommands(tracker: Tracker, response: string) {

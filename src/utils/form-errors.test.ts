@@ -31,3 +31,18 @@ it.each([
     [expectedPath, expectedMessage],
   ]);
 });
+
+it('leaves the focus on the first invalid field', () => {
+  const fieldErrors = ['name', 'phone'].map((field) => ({ field, code: 'missing', message: '' }));
+  const form = {
+    getValues: jest.fn().mockReturnValue({ name: '', phone: '' }),
+    setError: jest.fn(),
+  };
+
+  applyServerErrors(
+    new ApiError(422, { code: 'validation_error', message: '', fieldErrors }),
+    form,
+  );
+
+  expect(form.setError).toHaveBeenLastCalledWith('name', expect.anything(), { shouldFocus: true });
+});

@@ -23,7 +23,8 @@ export function applyServerErrors<Values extends FieldValues>(
   const fieldErrors = error instanceof ApiError ? error.fieldErrors : [];
   let hasRootError = fieldErrors.length === 0;
 
-  for (const fieldError of fieldErrors) {
+  // Each error takes the focus, so the first field is set last.
+  for (const fieldError of [...fieldErrors].reverse()) {
     const { field, code } = fieldError;
     if (isFormField(values, field)) {
       form.setError(

@@ -7,6 +7,11 @@ export function preventWrapping(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }
 
+/** Keeps a short last word on the line of the word before it: "Van 07?". */
+export function preventOrphan(text: string): string {
+  return text.replace(/ (\S{1,4})$/, '\u00A0$1');
+}
+
 /** Like `joinDetails`, but a line breaks only between the parts, never inside "56 mph". */
 export function joinFigures(...parts: string[]): string {
   return joinDetails(...parts.map(preventWrapping));

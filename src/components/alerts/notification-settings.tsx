@@ -41,6 +41,7 @@ export function NotificationSettings() {
       <SectionHeader title={t('notifications.settings.title')} />
       {isPermissionDenied && (
         <Banner
+          isStacked
           icon="notifications-off-outline"
           message={t('notifications.settings.denied')}
           action={{

@@ -7,12 +7,21 @@ interface AssignRowProps {
   subtitle?: string;
   /** What a role that may not edit sees instead. */
   readOnly: { label: string; icon: IconName };
+  /** Aligns the label with rows above that start with a photo. */
+  tileWidth?: number;
   isPending: boolean;
   onPress: () => void;
 }
 
 /** The row of an empty assignment. */
-export function AssignRow({ label, subtitle, readOnly, isPending, onPress }: AssignRowProps) {
+export function AssignRow({
+  label,
+  subtitle,
+  readOnly,
+  tileWidth,
+  isPending,
+  onPress,
+}: AssignRowProps) {
   const canEdit = usePermission('edit_assets');
   const isOffline = useIsOffline();
   const subtitleProps = { subtitle, subtitleLineCount: 2 };
@@ -31,7 +40,7 @@ export function AssignRow({ label, subtitle, readOnly, isPending, onPress }: Ass
       title={label}
       titleTone="brand"
       {...subtitleProps}
-      left={<IconTile icon="add" />}
+      left={<IconTile icon="add" width={tileWidth} />}
       right={isPending && <Spinner />}
       disabled={isOffline || isPending}
       onPress={onPress}

@@ -2,15 +2,15 @@ import { daysInWeek } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, FigureRow, Pill, Skeleton, SkeletonRow, Text } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { Card, FigureRow, Pill, Skeleton, Text } from '@/components/ui';
+import { radii, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { countDays, type DayRange } from '@/utils/days';
 import { formatNumber } from '@/utils/numbers';
 import { joinDetails } from '@/utils/text';
 
 import { getIdleFigure, getScoreChange, type ScoreSummary } from './score-presentation';
-import { ScoreRing } from './score-ring';
+import { RING_SIZES, ScoreRing } from './score-ring';
 
 interface ScoreCardProps {
   summary: ScoreSummary;
@@ -64,10 +64,17 @@ export function ScoreCard({ summary, range, title, detail, footnote }: ScoreCard
 }
 
 export function ScoreCardSkeleton() {
+  const { diameter } = RING_SIZES.large;
   return (
-    <Card>
-      <SkeletonRow tileSize={76} />
-      <Skeleton height={40} />
+    <Card style={styles.card}>
+      <View style={styles.overview}>
+        <Skeleton width={diameter} height={diameter} radius={radii.round} />
+        <View style={styles.skeletonLines}>
+          <Skeleton width="55%" />
+          <Skeleton width="80%" height={10} />
+        </View>
+      </View>
+      <Skeleton height={44} />
     </Card>
   );
 }
@@ -76,5 +83,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   overview: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1 },
+  skeletonLines: { flex: 1, gap: spacing.sm },
   change: { marginTop: spacing.xs },
 });

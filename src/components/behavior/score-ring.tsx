@@ -7,7 +7,7 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 
 import { MAX_SCORE, RATING_TONES, type ScoreSummary } from './score-presentation';
 
-const RING_SIZES = {
+export const RING_SIZES = {
   small: { diameter: 44, strokeWidth: 4, textVariant: 'label' },
   large: { diameter: 84, strokeWidth: 8, textVariant: 'largeTitle' },
 } as const;

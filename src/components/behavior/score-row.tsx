@@ -60,7 +60,7 @@ export function ScoreRow({ score, range }: { score: BehaviorScore; range: DayRan
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   text: { flex: 1, marginLeft: spacing.md, marginRight: spacing.xs },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.sm },
   name: { flexShrink: 1 },
   change: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

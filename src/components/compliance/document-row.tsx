@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, type IconName } from '@/components/ui';
@@ -7,6 +8,9 @@ import { formatDay } from '@/utils/days';
 import { joinDetails, preventWrapping } from '@/utils/text';
 
 import { DocumentStatusPill } from './document-status-pill';
+
+/** Leaves room for the date in the subtitle's two lines. */
+const MAX_VEHICLE_NAME_LENGTH = 32;
 
 const KIND_ICONS: Record<ComplianceKind, IconName> = {
   registration: 'document-text-outline',
@@ -21,10 +25,14 @@ interface DocumentRowProps {
 
 export function DocumentRow({ item, onPress }: DocumentRowProps) {
   const { t } = useTranslation();
+  const vehicleName = truncate(item.vehicleName, {
+    length: MAX_VEHICLE_NAME_LENGTH,
+    omission: '…',
+  });
   return (
     <ListRow
       title={t(`compliance.kinds.${item.kind}`)}
-      subtitle={joinDetails(item.vehicleName, preventWrapping(formatDay(item.expiresOn)))}
+      subtitle={joinDetails(vehicleName, preventWrapping(formatDay(item.expiresOn)))}
       subtitleLineCount={2}
       left={<IconTile icon={KIND_ICONS[item.kind]} tone={COMPLIANCE_STATUS_TONES[item.status]} />}
       pill={<DocumentStatusPill item={item} />}

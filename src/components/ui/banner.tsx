@@ -12,6 +12,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: TextLinkProps;
+  /** Puts `action` below a message that needs the whole width. */
+  isStacked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,16 +22,19 @@ export function Banner({
   tone = 'amber',
   icon = 'alert-circle-outline',
   action,
+  isStacked = false,
   style,
 }: BannerProps) {
   const backgroundColor = useAppTheme().tones[tone].tint;
   return (
     <View style={[styles.banner, { backgroundColor }, style]}>
       <Icon name={icon} tone={tone} />
-      <Text role="alert" aria-live="polite" variant="label" tone={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextLink tone={tone} {...action} />}
+      <View style={[styles.content, isStacked && styles.stackedContent]}>
+        <Text role="alert" aria-live="polite" variant="label" tone={tone} style={styles.message}>
+          {message}
+        </Text>
+        {action && <TextLink tone={isStacked ? 'brand' : tone} {...action} />}
+      </View>
     </View>
   );
 }
@@ -44,5 +49,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.tile,
   },
-  message: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  stackedContent: { flexDirection: 'column', alignItems: 'flex-start' },
+  message: { flexShrink: 1 },
 });

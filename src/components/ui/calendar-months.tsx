@@ -47,7 +47,7 @@ export function CalendarMonths({ selectedMonth, maxDay, onMonthPress }: Calendar
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, padding: 14 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, paddingTop: spacing.md },
   month: {
     flexBasis: '30%',
     flexGrow: 1,

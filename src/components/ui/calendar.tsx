@@ -1,5 +1,5 @@
 import type { CalendarActiveDateRange } from '@marceloterreiro/flash-calendar';
-import { monthsInYear } from 'date-fns/constants';
+import { daysInWeek, monthsInYear } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -83,7 +83,7 @@ export function Calendar({ selection, maxDay, onDayPress }: CalendarProps) {
         />
       </View>
       <GestureDetector gesture={swipeGesture}>
-        <View style={styles.page}>
+        <View style={[styles.page, !isYearPage && styles.daysPage]}>
           {isYearPage ? (
             <CalendarMonths selectedMonth={month} maxDay={maxDay} onMonthPress={openMonth} />
           ) : (
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   calendar: { gap: spacing.md },
   header: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  // Extends into the sheet's gutter, so that seven touch targets fit a 320 pt screen.
-  page: { height: PAGE_HEIGHT, marginHorizontal: -14 },
+  page: { height: PAGE_HEIGHT },
+  // On a 320 pt screen this extends into the sheet's gutter.
+  daysPage: { alignSelf: 'center', width: '100%', minWidth: daysInWeek * sizes.touchTarget },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { showToast } from '@/services/toast';
+import { preventOrphan } from '@/utils/text';
 
 import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
@@ -57,7 +58,7 @@ export function ConfirmationSheet({
       <View style={styles.summary}>
         <IconTile icon={icon} tone={isDestructive ? 'red' : 'brand'} size={64} isRound />
         <Text role="heading" variant="title" align="center" style={styles.title}>
-          {title}
+          {preventOrphan(title)}
         </Text>
         {message ? (
           <Text color="textSecondary" align="center">

@@ -9,6 +9,8 @@ interface IconTileProps {
   icon: IconName;
   tone?: Tone;
   size?: number;
+  /** Defaults to `size`. */
+  width?: number;
   isRound?: boolean;
 }
 
@@ -16,12 +18,13 @@ export function IconTile({
   icon,
   tone = 'brand',
   size = sizes.tile,
+  width = size,
   isRound = false,
 }: IconTileProps) {
   const backgroundColor = useAppTheme().tones[tone].tint;
   const borderRadius = isRound ? radii.round : radii.tile;
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor }]}>
+    <View style={[styles.tile, { width, height: size, borderRadius, backgroundColor }]}>
       <Icon name={icon} tone={tone} size={size / 2} />
     </View>
   );

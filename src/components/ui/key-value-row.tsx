@@ -18,7 +18,7 @@ export function KeyValueRow({ label, value, right }: KeyValueRowProps) {
       <Text color="textSecondary" style={styles.label}>
         {label}
       </Text>
-      <Text weight="medium" align="right" numberOfLines={2} style={styles.value}>
+      <Text weight="medium" align="right" style={styles.value}>
         {value}
       </Text>
       {right}

@@ -102,6 +102,11 @@ export function OptionList<Value extends string | number | null>({
       <RowDivider />
     </>
   );
+  // A null value is the option that clears the selection.
+  const hasResults = options.some(({ value }) => value !== null);
+  const emptyState = (
+    <EmptyState compact icon="search-outline" title={t(text ? 'ui.noMatches' : 'ui.noOptions')} />
+  );
   const list = (
     <FlashList
       data={options}
@@ -109,14 +114,7 @@ export function OptionList<Value extends string | number | null>({
       renderItem={({ item }) => renderOption(item)}
       ItemSeparatorComponent={RowDivider}
       ListHeaderComponent={addRow}
-      ListEmptyComponent={
-        <EmptyState
-          compact
-          icon="search-outline"
-          title={t(text ? 'ui.noMatches' : 'ui.noOptions')}
-        />
-      }
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={hasResults ? <NextPageStatus query={query} /> : emptyState}
       onEndReached={() => fetchNextPage(query)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -23,6 +23,8 @@ interface PagedListProps<Item> extends FlashListProps<Item> {
   empty: ReactNode;
   /** `cards` puts a gap between items; `rows` has none, for `CardRow` and section headers. */
   layout?: 'cards' | 'rows';
+  /** Uses the small error state, for a list below other sections. */
+  compact?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -34,6 +36,7 @@ export function PagedList<Item>({
   skeleton,
   empty,
   layout = 'cards',
+  compact,
   onScroll,
   ...listProps
 }: PagedListProps<Item>) {
@@ -51,6 +54,7 @@ export function PagedList<Item>({
             skeleton={skeleton}
             isEmpty={() => data.length === 0}
             empty={empty}
+            compact={compact}
           >
             {/* Takes the items' position, so the gap applies only if something precedes them. */}
             {() => <View />}

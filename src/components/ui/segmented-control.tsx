@@ -2,6 +2,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE, radii, shadows, sizes, spacing } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
@@ -27,6 +28,7 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const isOnHeader = variant === 'header';
   const selectedStyle = isOnHeader ? styles.selectedOnHeader : styles.selected;
   const selectedColor = isOnHeader ? 'onHeaderSelected' : 'onPrimary';
@@ -51,7 +53,7 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
               <Text
-                variant="label"
+                variant={isNarrow ? 'chip' : 'label'}
                 color={isSelected ? selectedColor : unselectedColor}
                 numberOfLines={1}
                 maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}

@@ -52,6 +52,7 @@ export const devices = {
   form: {
     title: 'New device',
     submit: 'Save device',
+    imeiPlaceholder: '15 digits',
     imeiHint: "On the tracker's label. For a phone, dial *#06#.",
     imeiRequired: "Enter the 15 digits on the tracker's label.",
     model: 'Model',

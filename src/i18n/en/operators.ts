@@ -12,6 +12,7 @@ export const operators = {
   status: { active: 'Active', inactive: 'Inactive' },
   phone: 'Phone',
   noPhone: 'No phone yet',
+  addPhone: 'Add phone number',
   role: 'Role',
   user: 'App account',
   noUser: 'Not linked',

@@ -82,7 +82,6 @@ export const reports = {
     email: 'E-mail to teammates',
     export: 'Save or open in an app',
     search: 'Search teammates',
-    ownName: '{{name}} (you)',
     choose: 'Choose who gets it',
     send_one: 'Send to {{count}} person',
     send_other: 'Send to {{count}} people',

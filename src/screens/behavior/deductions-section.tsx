@@ -63,7 +63,7 @@ export function DeductionsSection({
         left={
           isSelected ? <IconTile icon="checkmark" /> : <IconTile {...PENALTY_APPEARANCE[penalty]} />
         }
-        right={<ScoreLoss loss={scoreLoss} />}
+        pill={<ScoreLoss loss={scoreLoss} />}
         role="radio"
         aria-checked={isSelected}
         accessibilityHint={t('behavior.deductions.hint')}

@@ -72,6 +72,7 @@ export function OperatorBehaviorScreen({ route }: ScreenProps<'OperatorBehavior'
     >
       {behaviorQuery.data ? (
         <PagedList
+          compact
           query={{ ...eventQuery, refetch: refetchScore }}
           data={events}
           layout="rows"

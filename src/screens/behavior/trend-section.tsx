@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { MAX_SCORE, RATING_TONES } from '@/components/behavior/score-presentation';
 import type { ChartBar } from '@/components/charts/chart-layout';
 import { PeriodChart } from '@/components/charts/period-chart';
 import { Card, SectionHeader, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import type { OperatorBehavior, TrendPeriod } from '@/types/api';
 
 export function TrendSection({ behavior }: { behavior: OperatorBehavior }) {
@@ -28,7 +30,7 @@ export function TrendSection({ behavior }: { behavior: OperatorBehavior }) {
   return (
     <>
       <SectionHeader title={t('behavior.trend.title')} />
-      <Card>
+      <Card style={styles.card}>
         <PeriodChart
           key={behavior.periodStart}
           bars={behavior.trend.map(buildBar)}
@@ -43,3 +45,7 @@ export function TrendSection({ behavior }: { behavior: OperatorBehavior }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+});

@@ -36,7 +36,7 @@ export function CommandHistoryRow({ command }: { command: CommandRead }) {
     <View accessible aria-live="polite" style={styles.row}>
       <ListRow
         title={t(`commands.types.${type}.name`)}
-        subtitle={joinDetails(senderName, formatDateTime(createdAt))}
+        subtitle={joinDetails(formatDateTime(createdAt), senderName)}
         subtitleLineCount={2}
         pill={<Pill tone={STATE_TONES[state]} label={t(`commands.states.${state}`)} />}
         style={styles.summary}

@@ -87,8 +87,6 @@ export function CommandMenu({ vehicle }: { vehicle: VehicleRead }) {
         {commands.map(({ type, icon, tone }) => (
           <ListRow
             key={type}
-            accessibilityLabel={t(`commands.types.${type}.name`)}
-            accessibilityHint={t(`commands.types.${type}.description`, { speedLimit })}
             title={t(`commands.types.${type}.name`)}
             subtitle={t(`commands.types.${type}.description`, { speedLimit })}
             subtitleLineCount={0}

@@ -100,7 +100,7 @@ describe('engine lock', () => {
     const position = buildLatestPosition({ vehicleId: TRUCK_ID, ts: '2099-01-01T12:00:00Z' });
     await emitSocketMessage({ type: 'positions', positions: [position] });
 
-    expect(screen.getByTestId('sheet')).toHaveTextContent(/Moving, 42\skm\/h.* · 2\smin ago/);
+    expect(screen.getByTestId('sheet')).toHaveTextContent(/Moving, 42\skm\/h.* · 2\smin\sago/);
   });
 
   it.each([
@@ -154,7 +154,7 @@ describe('Idempotency-Key', () => {
 describe('history', () => {
   it("shows the tracker's reply when the socket reports a change", async () => {
     await renderCommands();
-    await screen.findByText(/^Maya Okafor · /);
+    await screen.findByText(/ · Maya Okafor$/);
     mockCommands.value = [buildCommand({ state: 'acknowledged', response: 'DOUT1:1' })];
 
     await emitSocketMessage({ type: 'changed', resource: 'commands' });
@@ -176,7 +176,7 @@ describe('history', () => {
     [{ state: 'failed', failureReason: 'vehicle_moving' }, /had started moving/],
     [{ state: 'timeout' }, /didn't confirm within 2 minutes/],
     [{ state: 'timeout', confirmed: true }, /carried it out after all/],
-    [{ createdByName: null }, /^Automatic · /],
+    [{ createdByName: null }, / · Automatic$/],
   ])('explains %j', async (fields, expectedText) => {
     mockCommands.value = [buildCommand(fields)];
 

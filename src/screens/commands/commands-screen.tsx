@@ -34,6 +34,7 @@ export function CommandsScreen({ route }: ScreenProps<'Commands'>) {
     >
       {vehicle ? (
         <PagedList
+          compact
           query={historyQuery}
           data={commands}
           layout="rows"

@@ -10,7 +10,7 @@ import type { VehicleRead } from '@/types/api';
 import { formatRelativeTime } from '@/utils/duration';
 import { getErrorMessage } from '@/utils/error-message';
 import { formatLocation } from '@/utils/location';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventWrapping } from '@/utils/text';
 
 import { LOCK_SPEED_LIMIT_KMH } from './command-types';
 
@@ -27,7 +27,11 @@ function MotionSummary({ vehicle: { photoUrl, position } }: { vehicle: VehicleRe
       <ListRow
         title={title}
         subtitle={
-          position && joinDetails(formatLocation(position), formatRelativeTime(position.ts, now))
+          position &&
+          joinDetails(
+            formatLocation(position),
+            preventWrapping(formatRelativeTime(position.ts, now)),
+          )
         }
         subtitleLineCount={0}
         left={<VehiclePhoto photoUrl={photoUrl} width={56} height={44} />}

@@ -5,6 +5,7 @@ import { Card, Figure, PressableScale, Skeleton } from '@/components/ui';
 import { COMPLIANCE_STATUS_TONES } from '@/constants/compliance';
 import { spacing } from '@/constants/theme';
 import { makeStyles } from '@/hooks/use-app-theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import type { ComplianceStatus, ComplianceSummary } from '@/types/api';
 import { joinDetails } from '@/utils/text';
 
@@ -17,6 +18,7 @@ interface StatusCountsProps {
 
 export function StatusCounts({ summary, selectedStatus, onChange }: StatusCountsProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View style={styles.row}>
@@ -30,7 +32,7 @@ export function StatusCounts({ summary, selectedStatus, onChange }: StatusCounts
           onPress={() => onChange(status === selectedStatus ? null : status)}
         >
           <Card style={[styles.card, status === selectedStatus && styles.selectedCard]}>
-            <Figure size="medium" {...figure} />
+            <Figure size={isNarrow ? 'small' : 'medium'} {...figure} />
           </Card>
         </PressableScale>
       ))}

@@ -64,6 +64,7 @@ function DeviceForm({ device, initialVehicleId }: DeviceFormProps) {
         control={form.control}
         name="imei"
         label={t('devices.imei')}
+        placeholder={t('devices.form.imeiPlaceholder')}
         hint={t('devices.form.imeiHint')}
         inputMode="numeric"
       />

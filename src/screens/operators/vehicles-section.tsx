@@ -11,6 +11,7 @@ import {
   type OperatorSlot,
 } from '@/components/assets/use-operator-assignment';
 import { CardGroup, ConfirmationSheet, IconButton, ListRow, SectionHeader } from '@/components/ui';
+import { ROW_PHOTO_WIDTH } from '@/components/vehicles/vehicle-photo';
 import { VehiclePickerSheet } from '@/components/vehicles/vehicle-picker-sheet';
 import { sizes, spacing } from '@/constants/theme';
 import { usePermission } from '@/context/session';
@@ -118,6 +119,7 @@ export function VehiclesSection({ operator }: { operator: OperatorRead }) {
           <AssignRow
             label={t('operators.profile.assign')}
             readOnly={{ label: t('operators.profile.noVehicles'), icon: 'car-outline' }}
+            tileWidth={ROW_PHOTO_WIDTH}
             isPending={isPending}
             onPress={() => setOpenSheet('picker')}
           />

@@ -19,9 +19,7 @@ export function IdentityCard() {
         <View style={styles.header}>
           <Avatar name={name} size={AVATAR_SIZE} />
           <View style={styles.identity}>
-            <Text variant="compactTitle" numberOfLines={2}>
-              {name}
-            </Text>
+            <Text variant="compactTitle">{name}</Text>
             <Text selectable color="textSecondary">
               {email}
             </Text>
@@ -31,7 +29,7 @@ export function IdentityCard() {
         <KeyValueRow label={t('profile.workspace')} value={workspace.name} />
         {phone ? <KeyValueRow label={t('profile.phone')} value={phone} /> : null}
       </CardGroup>
-      <Footnote>{t('profile.editNote')}</Footnote>
+      {role !== 'admin' && <Footnote>{t('profile.editNote')}</Footnote>}
     </>
   );
 }

@@ -29,7 +29,7 @@ export function EmailForm({ isSending, onSend }: EmailFormProps) {
 
   const options = (query.data ?? []).map(({ id, name, email }) => ({
     value: id,
-    label: id === user?.id ? t('reports.share.ownName', { name }) : name,
+    label: id === user?.id ? t('users.ownName', { name }) : name,
     description: email,
     left: <Avatar name={name} />,
   }));
@@ -63,5 +63,5 @@ export function EmailForm({ isSending, onSend }: EmailFormProps) {
 }
 
 const styles = StyleSheet.create({
-  recipients: { flex: 1, gap: spacing.md },
+  recipients: { flex: 1, gap: spacing.md, overflow: 'hidden' },
 });

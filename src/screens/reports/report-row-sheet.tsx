@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
   DividedRows,
   KeyValueRow,
-  ListRow,
   Sheet,
+  Text,
   type SheetControlProps,
 } from '@/components/ui';
 import { PlateBadge } from '@/components/vehicles/plate-badge';
+import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useOpenScreen } from '@/hooks/use-open-screen';
 import type { ReportRow, ReportType } from '@/types/api';
@@ -38,13 +40,14 @@ export function ReportRowSheet({ row, type, range, ...sheetProps }: ReportRowShe
   }
 
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} title={row.vehicleName}>
+      <View style={styles.subtitle}>
+        <PlateBadge plate={row.plate} />
+        <Text color="textSecondary">
+          {row.day ? formatDay(row.day) : formatters.formatDayRange(range)}
+        </Text>
+      </View>
       <DividedRows>
-        <ListRow
-          title={row.vehicleName}
-          subtitle={row.day ? formatDay(row.day) : formatters.formatDayRange(range)}
-          right={<PlateBadge plate={row.plate} />}
-        />
         {columns.map((column) => (
           <KeyValueRow
             key={column}
@@ -64,3 +67,13 @@ export function ReportRowSheet({ row, type, range, ...sheetProps }: ReportRowShe
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  subtitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+});

@@ -33,12 +33,14 @@ export function TableHeader({ columns, order, onSort }: TableHeaderProps) {
     <View style={styles.row}>
       {columns.map((column) => {
         const isSorted = column === order.sort;
+        const heading = t(`reports.headings.${column}`, { distanceUnitLabel, speedUnitLabel });
         return (
           <PressableScale
             key={column}
             aria-label={t(`reports.table.${isSorted ? direction : 'sortByColumn'}`, {
-              column: t(`reports.columns.${column}`),
+              column: heading,
             })}
+            accessibilityHint={t(`reports.columns.${column}`)}
             onPress={() => onSort(column)}
             style={[
               styles.heading,
@@ -51,7 +53,7 @@ export function TableHeader({ columns, order, onSort }: TableHeaderProps) {
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             >
-              {t(`reports.headings.${column}`, { distanceUnitLabel, speedUnitLabel })}
+              {heading}
             </Text>
             {isSorted && (
               <Icon

@@ -35,7 +35,7 @@ export function DisplaySettings() {
             title={t('settings.units.label')}
             subtitle={t(`settings.defaultUnit.${workspace.distanceUnit}`)}
             subtitleLineCount={0}
-            left={<IconTile icon="speedometer" size={sizes.menuTile} />}
+            left={<IconTile icon="speedometer-outline" size={sizes.menuTile} />}
           />
           <SegmentedControl
             accessibilityLabel={t('settings.units.label')}
@@ -50,7 +50,7 @@ export function DisplaySettings() {
         <View style={styles.setting}>
           <ListRow
             title={t('settings.appearance.label')}
-            left={<IconTile icon="contrast" size={sizes.menuTile} />}
+            left={<IconTile icon="contrast-outline" size={sizes.menuTile} />}
           />
           <SegmentedControl
             accessibilityLabel={t('settings.appearance.label')}
