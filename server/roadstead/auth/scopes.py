@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, false, select
+from sqlalchemy import ColumnElement, Select, false, literal, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from roadstead.enums import Role
@@ -19,7 +19,7 @@ def build_vehicle_scope(user: User) -> Condition:
     if user.role is Role.OPERATOR:
         return _match_linked_operator(Vehicle.operator_id, user)
     if user.role is Role.CUSTODIAN:
-        return _match_linked_operator(Vehicle.custodian_id, user)
+        return _match_custodian(user)
     return Vehicle.workspace_id == user.workspace_id
 
 
@@ -66,6 +66,13 @@ def _build_history_scope(model: type[Trip | Alert | DailyTotal], user: User) -> 
 
 def _match_linked_operator(column: InstrumentedAttribute[Any], user: User) -> Condition:
     return column == user.operator.id if user.operator else false()
+
+
+def _match_custodian(user: User) -> Condition:
+    if user.operator is None:
+        return false()
+    # With the id in the SQL text, custodians of 3 and of 1,000 vehicles share no prepared plan.
+    return Vehicle.custodian_id == literal(user.operator.id, literal_execute=True)
 
 
 def _select_from_vehicles(column: InstrumentedAttribute[Any], user: User) -> Select[Any]:
