@@ -12,8 +12,8 @@ import {
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 19;
 const DEFAULT_MAX_FIT_ZOOM = 16;
-/** Space around fitted coordinates for their markers and labels. */
-const FIT_MARGIN = 40;
+/** Leaves space for a marker and its label. */
+const DEFAULT_FIT_MARGIN = 40;
 const MIN_FIT_EXTENT = 48;
 export const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 0 }, zoom: 2 };
 
@@ -21,6 +21,8 @@ interface FitTarget {
   /** An empty array shows the whole world. */
   coordinates: readonly Coordinate[];
   maxZoom?: number;
+  /** The space around the coordinates, in points. */
+  margin?: number;
 }
 
 export type CameraTarget = FitTarget | MapCamera;
@@ -49,7 +51,7 @@ export function getCircleCorners(center: Coordinate, radiusM: number): Coordinat
 }
 
 function fitCoordinates(target: FitTarget, size: MapSize): MapCamera {
-  const { coordinates, maxZoom = DEFAULT_MAX_FIT_ZOOM } = target;
+  const { coordinates, maxZoom = DEFAULT_MAX_FIT_ZOOM, margin = DEFAULT_FIT_MARGIN } = target;
   if (coordinates.length === 0) {
     return WORLD_CAMERA;
   }
@@ -57,8 +59,8 @@ function fitCoordinates(target: FitTarget, size: MapSize): MapCamera {
   const min = projectToWorld(northWest, 0);
   const max = projectToWorld(southEast, 0);
   const scale = Math.min(
-    Math.max(size.width - 2 * FIT_MARGIN, MIN_FIT_EXTENT) / (max.x - min.x),
-    Math.max(size.height - 2 * FIT_MARGIN, MIN_FIT_EXTENT) / (max.y - min.y),
+    Math.max(size.width - 2 * margin, MIN_FIT_EXTENT) / (max.x - min.x),
+    Math.max(size.height - 2 * margin, MIN_FIT_EXTENT) / (max.y - min.y),
   );
   return {
     center: unprojectFromWorld({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 }, 0),

@@ -47,34 +47,39 @@ export function MapDetailPanel({
   useEffect(() => onHeightChange(height), [height, onHeightChange]);
 
   return (
-    <MapPanel
-      index={EXPANDED_INDEX}
-      snapPoints={[collapsedHeight]}
-      maxDynamicContentSize={maxHeight}
-      onChange={setIndex}
-    >
-      <View style={styles.body}>
-        <SheetContent>
-          <View
-            style={styles.content}
-            onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
-          >
-            {children}
-            {footer && <View style={{ height: footerHeight }} />}
-          </View>
-        </SheetContent>
-        {footer && (
-          <View style={[styles.footer, isScrollable && styles.footerDivider, { paddingBottom }]}>
+    <>
+      <MapPanel
+        index={EXPANDED_INDEX}
+        snapPoints={[collapsedHeight]}
+        maxDynamicContentSize={maxHeight}
+        onChange={setIndex}
+      >
+        <View style={styles.body}>
+          <SheetContent>
             <View
-              style={styles.footerContent}
-              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              style={styles.content}
+              onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
             >
-              {footer}
+              {children}
+              {footer && <View style={{ height: footerHeight }} />}
             </View>
-          </View>
-        )}
-      </View>
-    </MapPanel>
+          </SheetContent>
+          {footer && (
+            <View style={[styles.footer, isScrollable && styles.footerDivider, { paddingBottom }]}>
+              <View
+                style={styles.footerContent}
+                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              >
+                {footer}
+              </View>
+            </View>
+          )}
+        </View>
+      </MapPanel>
+      {index === COLLAPSED_INDEX && (
+        <View style={[styles.bottomMask, { height: paddingBottom - spacing.sm }]} />
+      )}
+    </>
   );
 }
 
@@ -84,4 +89,12 @@ const useStyles = makeStyles(({ colors }) => ({
   footer: { position: 'absolute', bottom: 0, width: '100%', backgroundColor: colors.surface },
   footerDivider: { borderTopWidth: 1, borderTopColor: colors.divider },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  // Hides the start of the next row, which would show behind the home indicator.
+  bottomMask: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
 }));

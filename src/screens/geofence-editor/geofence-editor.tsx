@@ -24,7 +24,7 @@ import { GeofenceFields } from './geofence-fields';
 import { useEditorCamera } from './use-editor-camera';
 import { useGeofenceForm } from './use-geofence-form';
 
-const NAME_FIELD_HEIGHT = 64;
+const NAME_FIELD_HEIGHT = 78;
 /** Leaves room to draw below the toolbar on a small phone. */
 const MIN_MAP_HEIGHT = 250;
 

@@ -10,6 +10,9 @@ import type { Coordinate, MapViewport } from '@/types/map';
 
 import { useToolbarHeight } from './drawing-toolbar';
 
+/** Handles have no labels, and on a small phone a wider margin would make them overlap. */
+const FIT_MARGIN = 28;
+
 export type EditorCamera = ReturnType<typeof useEditorCamera>;
 
 /**
@@ -19,7 +22,7 @@ export type EditorCamera = ReturnType<typeof useEditorCamera>;
 export function useEditorCamera(geofence: GeofenceRead | undefined, panelHeight: number) {
   const padding = { top: useToolbarHeight(), right: 0, bottom: panelHeight, left: 0 };
   const [target, setTarget] = useState<CameraTarget | null>(
-    geofence ? { coordinates: getGeofenceExtent(geofence) } : null,
+    geofence ? { coordinates: getGeofenceExtent(geofence), margin: FIT_MARGIN } : null,
   );
   const [viewport, setViewport] = useState<MapViewport>();
   const [isFitting, setIsFitting] = useState(true);
@@ -35,7 +38,7 @@ export function useEditorCamera(geofence: GeofenceRead | undefined, panelHeight:
   }
 
   function fitCircle(center: Coordinate, radiusM: number) {
-    setTarget({ coordinates: getCircleCorners(center, radiusM) });
+    setTarget({ coordinates: getCircleCorners(center, radiusM), margin: FIT_MARGIN });
     setIsFitting(true);
   }
 
