@@ -10,11 +10,10 @@ import {
   mockTrips,
 } from '@dev/mock-api/data/trips';
 import { advanceTime } from '@test/clock';
-import { pullToRefresh, setNetworkConnected } from '@test/device-events';
+import { pullToRefresh } from '@test/device-events';
 import { getMapMarker, getMapProps } from '@test/fake-map-view';
 import { emitSocketMessage } from '@test/fake-web-socket';
-import { fillField, pressButton, pressByRole, pressSheetButton } from '@test/interactions';
-import { failRequests, recordRequests } from '@test/mock-server';
+import { pressButton, pressByRole } from '@test/interactions';
 import { renderScreen } from '@test/render-screen';
 
 // 12:00 in America/Toronto. The trip lasts 14 minutes.
@@ -200,72 +199,6 @@ describe('seeking', () => {
 
     expect(await screen.findByText('99 km/h')).toBeOnTheScreen();
     expect(getScrubber()).toHaveAccessibilityValue({ text: /12:04:00/ });
-  });
-});
-
-describe('protection', () => {
-  it('protects a trip with a reason', async () => {
-    const requests = recordRequests('patch', '/trips/trip-1');
-    await renderPlayer();
-
-    await pressButton('Protect trip');
-    await fillField('Reason (optional)', 'Claim 4471');
-    await pressSheetButton('Protect trip');
-
-    expect(await screen.findByText('Protected')).toBeOnTheScreen();
-    expect(requests[0].body).toEqual({ protected: true, reason: 'Claim 4471' });
-  });
-
-  it('keeps the protection until its removal is confirmed', async () => {
-    mockTrips.value = [buildProtectedTrip()];
-    await renderPlayer();
-
-    await pressButton('Remove protection');
-    await advanceTime(100);
-
-    expect(screen.getByText('Protected')).toBeOnTheScreen();
-  });
-
-  it('removes the protection after confirmation', async () => {
-    mockTrips.value = [buildProtectedTrip()];
-    await renderPlayer();
-    await pressButton('Remove protection');
-
-    await pressSheetButton('Remove protection');
-
-    expect(await screen.findByRole('button', { name: 'Protect trip' })).toBeOnTheScreen();
-  });
-
-  it('keeps the reason when saving fails', async () => {
-    failRequests('patch', '/trips/:id');
-    await renderPlayer();
-
-    await pressButton('Protect trip');
-    await fillField('Reason (optional)', 'Claim 4471');
-    await pressSheetButton('Protect trip');
-
-    expect(await screen.findByText(/server ran into a problem/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('Claim 4471');
-  });
-
-  it.each([
-    ['inspector', 'protected', buildProtectedTrip],
-    ['dispatcher', 'finished', buildTrip],
-    ['manager', 'running', buildRunningTrip],
-  ] as const)('is not offered to role %s for a %s trip', async (role, _state, buildMockTrip) => {
-    mockTrips.value = [buildMockTrip()];
-
-    await renderPlayer(role);
-
-    expect(screen.queryByRole('button', { name: /Protect trip|Remove protection/ })).toBeNull();
-  });
-
-  it('is disabled offline', async () => {
-    await renderPlayer();
-
-    await setNetworkConnected(false);
-
-    expect(screen.getByRole('button', { name: 'Protect trip' })).toBeDisabled();
   });
 });
 

@@ -4,10 +4,9 @@ import { BackHandler, Linking } from 'react-native';
 
 import type { Role, VehicleRead } from '@/types/api';
 import { buildLatestPosition, buildVehicle, mockVehicles } from '@dev/mock-api/data/vehicles';
-import { advanceTime } from '@test/clock';
 import { getMapProps } from '@test/fake-map-view';
-import { emitSocketMessage } from '@test/fake-web-socket';
 import { pressButton } from '@test/interactions';
+import { emitPosition, renderLiveMap } from '@test/live-map';
 import { disconnectApi } from '@test/mock-server';
 import { renderScreen } from '@test/render-screen';
 
@@ -18,11 +17,6 @@ async function renderSnapshot(overrides: Partial<VehicleRead> = {}, role: Role =
   const result = await renderScreen('LiveMap', { role, params: { vehicleId: 'vehicle-1' } });
   await screen.findAllByRole('button', { name: /^(Trips|Call)$/ });
   return result;
-}
-
-async function moveVehicle(lon: number) {
-  await emitSocketMessage({ type: 'positions', positions: [buildLatestPosition({ lon })] });
-  await advanceTime(1000);
 }
 
 describe('fields', () => {
@@ -67,8 +61,7 @@ describe('fields', () => {
   });
 
   it('shows the cached position when the server is unreachable', async () => {
-    await renderScreen('LiveMap');
-    await screen.findByText('2 vehicles');
+    await renderLiveMap();
     disconnectApi();
 
     await pressButton('Van 07, Online');
@@ -82,7 +75,7 @@ describe('map', () => {
   it('extends the trail to a socket position', async () => {
     await renderSnapshot();
 
-    await moveVehicle(-79.4);
+    await emitPosition({ lon: -79.4 });
 
     expect(getMapProps().polylines[1].coordinates.at(-1)).toEqual({ lat: 43.6487, lon: -79.4 });
   });
@@ -90,7 +83,7 @@ describe('map', () => {
   it('follows the vehicle', async () => {
     await renderSnapshot();
 
-    await moveVehicle(-79.4);
+    await emitPosition({ lon: -79.4 });
 
     expect(getMapProps().camera.center.lon).toBeCloseTo(-79.4, 4);
   });
@@ -100,7 +93,7 @@ describe('map', () => {
     const { camera, onGestureStart } = getMapProps();
 
     act(onGestureStart);
-    await moveVehicle(-79.4);
+    await emitPosition({ lon: -79.4 });
 
     expect(getMapProps().camera).toBe(camera);
   });
@@ -108,7 +101,7 @@ describe('map', () => {
   it('resumes following', async () => {
     await renderSnapshot();
     await pressButton('Following');
-    await moveVehicle(-79.4);
+    await emitPosition({ lon: -79.4 });
 
     await pressButton('Follow');
 
@@ -116,8 +109,7 @@ describe('map', () => {
   });
 
   it('returns to the view that the user had panned to', async () => {
-    await renderScreen('LiveMap');
-    await screen.findByText('2 vehicles');
+    await renderLiveMap();
     act(() => getMapProps().onCameraIdle({ center: { lat: 43.65, lon: -79.39 }, zoom: 12 }));
     await pressButton('Van 07, Online');
 
