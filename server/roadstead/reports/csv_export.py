@@ -38,12 +38,12 @@ def build_csv(session: Session, report: Report, options: ReportExport) -> bytes:
     table = build_table(report)
     unit = options.distance_unit or report.workspace.distance_unit
     columns = build_figure_columns(report, table, unit)
+    figure_cells = func.concat_ws(",", *columns.values())
+    statement = select(table.c.vehicle_name, table.c.plate, figure_cells)
+    statement = statement.order_by(*build_ordering(report, table, options))
+    # AT TIME ZONE would read a name such as "CET" as a fixed offset, without daylight saving time.
     session.execute(select(func.set_config("timezone", report.workspace.timezone, True)))
-    result = session.connection().execute(
-        select(
-            table.c.vehicle_name, table.c.plate, func.concat_ws(",", *columns.values())
-        ).order_by(*build_ordering(report, table, options))
-    )
+    result = session.connection().execute(statement)
 
     # Only text needs escaping, and it repeats. `csv.writer` would scan every cell of every row.
     escape = cache(_escape_text_cell)
