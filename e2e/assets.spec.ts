@@ -99,5 +99,6 @@ test('a chosen photo appears on the vehicle profile', async ({ page, tracker, op
   await pressButton(page, 'Save changes');
 
   await page.getByRole('button', { name: 'Edit vehicle' }).waitFor();
-  await expect(page.locator('img[src^="blob:"]:visible')).toHaveCount(1);
+  // The profile draws the full-size photo over the list-size photo.
+  await expect(page.locator('img[src^="blob:"]:visible')).toHaveCount(2);
 });
