@@ -6,23 +6,22 @@ Formatting them in Python takes several times as long as reading them.
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, Date, Integer, Subquery, case, cast, func
+from sqlalchemy import BigInteger, ColumnElement, Date, Integer, case, cast, func
 
 from roadstead.enums import DistanceUnit, ReportType
 from roadstead.models import Report
+from roadstead.reports.table import Table
 from roadstead.units import KM_PER_UNIT, SPEED_UNIT_LABELS
 
 Expression = ColumnElement[Any]
 
 
-def build_figure_columns(
-    report: Report, table: Subquery, unit: DistanceUnit
-) -> dict[str, Expression]:
+def build_figure_columns(report: Report, table: Table, unit: DistanceUnit) -> dict[str, Expression]:
     """Return each header's cell, which is never null and needs no quoting.
 
     Times are in the time zone of the database session.
     """
-    row = table.c
+    row = table.selected_columns
     shared_columns = {
         "Trips": row.trip_count,
         f"Distance ({unit})": _round_to_tenths(row.distance_km / KM_PER_UNIT[unit]),

@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from roadstead.aggregation import configure_aggregation
 from roadstead.enums import ReportType
 from roadstead.errors import ApiError
-from roadstead.models import DailyTotal, Report
+from roadstead.models import DailyTotal, Report, Vehicle
 from roadstead.reports.csv_columns import build_figure_columns
 from roadstead.reports.schemas import ReportExport
 from roadstead.reports.table import build_ordering, build_table
@@ -39,7 +39,7 @@ def build_csv(session: Session, report: Report, options: ReportExport) -> bytes:
     unit = options.distance_unit or report.workspace.distance_unit
     columns = build_figure_columns(report, table, unit)
     figure_cells = func.concat_ws(",", *columns.values())
-    statement = select(table.c.vehicle_name, table.c.plate, figure_cells)
+    statement = table.with_only_columns(Vehicle.name, Vehicle.plate, figure_cells)
     statement = statement.order_by(*build_ordering(report, table, options))
     # AT TIME ZONE would read a name such as "CET" as a fixed offset, without daylight saving time.
     session.execute(select(func.set_config("timezone", report.workspace.timezone, True)))

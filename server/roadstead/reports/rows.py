@@ -39,7 +39,7 @@ def _fetch_row_keys(session: Session, report: Report, query: ReportRowQuery) -> 
     else:
         table = build_table(report)
     return session.execute(
-        select(table.c.vehicle_id, table.c.day)
+        table.with_only_columns(Vehicle.id, table.selected_columns.day)
         .order_by(*build_ordering(report, table, query))
         .offset(get_offset(query))
         .limit(query.limit + 1)
@@ -82,5 +82,5 @@ def _fetch_rows(
     if report.type is ReportType.ACTIVITY:
         conditions.append(tuple_(DailyTotal.vehicle_id, DailyTotal.day).in_(keys))
     table = build_table(report, *conditions, vehicle_ids={vehicle_id for vehicle_id, _ in keys})
-    rows = session.execute(select(table).order_by(*build_ordering(report, table, query)))
+    rows = session.execute(table.order_by(*build_ordering(report, table, query)))
     return [ReportRow(**row) for row in rows.mappings()]

@@ -4,7 +4,18 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Subquery, cast, func, null, select
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Select,
+    Subquery,
+    any_,
+    cast,
+    func,
+    literal,
+    null,
+    select,
+)
 from sqlalchemy.dialects.postgresql import BIT
 
 from roadstead.auth.scopes import Condition
@@ -13,12 +24,15 @@ from roadstead.errors import InvalidFieldError
 from roadstead.models import DailyTotal, Report, Vehicle
 from roadstead.reports import totals
 from roadstead.reports.schemas import ReportColumn, ReportOrder
+from roadstead.sql_arrays import ArrayLiteral
+
+Table = Select[*tuple[Any, ...]]
 
 
 def build_table(
     report: Report, *conditions: Condition, vehicle_ids: Collection[UUID] | None = None
-) -> Subquery:
-    """Return the fields of `ReportRow`. PostgreSQL computes only those that a statement uses.
+) -> Table:
+    """Select the fields of `ReportRow`. PostgreSQL skips the aggregates of a dropped column.
 
     `conditions` limit the daily totals. `vehicle_ids` must belong to the report's workspace.
     """
@@ -26,8 +40,9 @@ def build_table(
         is_listed = totals.match_vehicles(report)
         scope = DailyTotal.workspace_id == report.workspace_id
     else:
-        is_listed = Vehicle.id.in_(vehicle_ids)
-        scope = DailyTotal.vehicle_id.in_(vehicle_ids)
+        any_vehicle_id = any_(literal(list(vehicle_ids), ArrayLiteral()))
+        is_listed = Vehicle.id == any_vehicle_id
+        scope = DailyTotal.vehicle_id == any_vehicle_id
     # Grouping before the join allows a parallel scan, which a right hash join does not.
     groups = _group_daily_totals(report, scope, *conditions)
     # A vehicle without daily totals has no group.
@@ -50,18 +65,17 @@ def build_table(
             *figures.values(),
             (utilisation_percent if is_utilisation else null()).label("utilisation_percent"),
         )
-        .join(groups, groups.c.vehicle_id == Vehicle.id, isouter=is_utilisation)
+        .join_from(Vehicle, groups, groups.c.vehicle_id == Vehicle.id, isouter=is_utilisation)
         .where(is_listed)
-        .subquery()
     )
 
 
-def build_ordering(report: Report, table: Subquery, order: ReportOrder) -> list[ColumnElement[Any]]:
+def build_ordering(report: Report, table: Table, order: ReportOrder) -> list[ColumnElement[Any]]:
     sort_key = _get_sort_key(report, table, order.sort)
     ordering = sort_key.desc() if order.descending else sort_key.asc()
     if order.sort in (ReportColumn.FIRST_START, ReportColumn.LAST_STOP):
         ordering = ordering.nulls_last()
-    return [ordering, table.c.vehicle_name, table.c.vehicle_id, table.c.day]
+    return [ordering, Vehicle.name.asc(), Vehicle.id.asc(), table.selected_columns.day]
 
 
 def _group_daily_totals(report: Report, *conditions: Condition) -> Subquery:
@@ -88,8 +102,8 @@ def _count_used_days(report: Report) -> ColumnElement[int]:
     return func.bit_count(func.bit_or(day_bit).filter(DailyTotal.first_start_at.is_not(None)))
 
 
-def _get_sort_key(report: Report, table: Subquery, column: ReportColumn) -> ColumnElement[Any]:
-    row = table.c
+def _get_sort_key(report: Report, table: Table, column: ReportColumn) -> ColumnElement[Any]:
+    row = table.selected_columns
     sort_keys: dict[ReportColumn, ColumnElement[Any]] = {
         ReportColumn.VEHICLE: row.vehicle_name,
         ReportColumn.TRIPS: row.trip_count,
