@@ -1,5 +1,16 @@
+import type { Page } from '@playwright/test';
+
+import type { LoginRequest } from '@/types/api';
+
 import { getCredentials } from './support/api';
-import { expect, submitSignInForm, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+
+async function submitSignInForm(page: Page, { email, password }: LoginRequest): Promise<void> {
+  await page.goto('/');
+  await page.getByLabel('Work e-mail').fill(email);
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
 
 test('an unknown account gets the access message and no sign-up option', async ({ page }) => {
   await submitSignInForm(page, {

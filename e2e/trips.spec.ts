@@ -1,8 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { getData, type ApiClient } from './support/api';
+import type { ApiClient } from './support/api';
 import { expect, test } from './support/fixtures';
 import { buildUniqueName, type Tracker } from './support/tracker';
+import { protectTrip, waitForFinishedTrip } from './support/trips';
 
 /** 1.1 km north, then 1.6 km east, at one fix a minute. The last report confirms the stop. */
 const REPORTS = [
@@ -26,10 +27,8 @@ async function recordTrip(api: ApiClient, tracker: Tracker) {
     })),
   );
 
-  const query = { vehicleId: tracker.vehicle.id };
-  const getTrip = async () => (await getData(api.GET('/trips', { params: { query } }))).items[0];
-  await expect.poll(getTrip).toMatchObject({ end: expect.any(String) });
-  return { trip: await getTrip(), listUrl: `/trips?vehicleId=${query.vehicleId}&date=${date}` };
+  const trip = await waitForFinishedTrip(api, tracker.vehicle.id);
+  return { trip, listUrl: `/trips?vehicleId=${trip.vehicleId}&date=${date}` };
 }
 
 async function openTrip(page: Page) {
@@ -86,7 +85,7 @@ test('dragging the speed chart seeks', async ({ page, api, tracker, openApp }) =
   await expect(scrubber).toContainText(':02:00 · 1.1 km');
 });
 
-test('a manager protects a trip, finds it in Protected Trips and removes the protection', async ({
+test('a trip that a manager protects appears in Protected Trips', async ({
   page,
   api,
   tracker,
@@ -101,15 +100,30 @@ test('a manager protects a trip, finds it in Protected Trips and removes the pro
   await page.getByRole('button', { name: 'Protect trip' }).click();
   await sheet.getByLabel('Reason (optional)').fill(reason);
   await sheet.getByRole('button', { name: 'Protect trip' }).click();
-  await expect(page.getByText('Trip protected')).toBeVisible();
-
+  await page.getByText('Trip protected').waitFor();
   await page.goto('/protected-trips');
-  await page.getByRole('button', { name: `${reason} Protected by Maya Okafor` }).click();
-  await page.getByRole('button', { name: 'Remove protection' }).click();
-  await sheet.getByRole('button', { name: 'Remove protection' }).click();
-  await expect(page.getByText('Protection removed')).toBeVisible();
 
+  await expect(
+    page.getByRole('button', { name: `${reason} Protected by Maya Okafor` }),
+  ).toBeVisible();
+});
+
+test('a trip leaves Protected Trips when its protection is removed', async ({
+  page,
+  api,
+  tracker,
+  openApp,
+}) => {
+  const { trip } = await recordTrip(api, tracker);
+  const reason = await protectTrip(api, trip.id);
+  await openApp('manager', '/protected-trips');
+  await page.getByRole('button', { name: reason }).click();
+
+  await page.getByRole('button', { name: 'Remove protection' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove protection' }).click();
+  await page.getByText('Protection removed').waitFor();
   await page.getByRole('button', { name: 'Back' }).click();
+
   await page.getByRole('heading', { name: 'Protected Trips' }).waitFor();
   await expect(page.getByText(reason)).toBeHidden();
 });
@@ -121,8 +135,7 @@ test('a dispatcher sees only the summary of a protected trip', async ({
   openApp,
 }) => {
   const { trip, listUrl } = await recordTrip(api, tracker);
-  const params = { path: { trip_id: trip.id } };
-  await getData(api.PATCH('/trips/{trip_id}', { params, body: { protected: true } }));
+  await protectTrip(api, trip.id);
   await openApp('dispatcher', listUrl);
 
   await openTrip(page);

@@ -1,6 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test';
-
-import type { LoginRequest } from '@/types/api';
+import { test as base, expect } from '@playwright/test';
 
 import { createSession, getCredentials, logInToApi, type Account, type ApiClient } from './api';
 import { createTracker, type Tracker } from './tracker';
@@ -12,16 +10,6 @@ interface Fixtures {
   tracker: Tracker;
   /** Starts the app at `path` with a stored session for `account`. */
   openApp: (account: Account, path?: string) => Promise<void>;
-}
-
-export async function submitSignInForm(
-  page: Page,
-  { email, password }: LoginRequest,
-): Promise<void> {
-  await page.goto('/');
-  await page.getByLabel('Work e-mail').fill(email);
-  await page.getByLabel('Password').fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
 export const test = base.extend<Fixtures>({
