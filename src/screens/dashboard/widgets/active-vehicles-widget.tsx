@@ -13,6 +13,9 @@ import { formatNumber } from '@/utils/numbers';
 
 import type { WidgetProps } from './widget-props';
 
+/** With a longer count, the legend's four items do not fit on one line. */
+const MAX_SINGLE_LINE_COUNT = 99;
+
 function StatusProportions({ counts }: { counts: StatusCounts }) {
   const { tones } = useAppTheme();
   const statuses = VEHICLE_STATUSES.filter((status) => counts[status] > 0);
@@ -33,11 +36,16 @@ function StatusProportions({ counts }: { counts: StatusCounts }) {
 
 function StatusLegend({ counts }: { counts: StatusCounts }) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowScreen();
+  const hasTwoColumns =
+    useIsNarrowScreen() || Math.max(...Object.values(counts)) > MAX_SINGLE_LINE_COUNT;
   return (
     <View style={styles.legend}>
       {VEHICLE_STATUSES.map((status) => (
-        <View key={status} accessible style={[styles.legendItem, isNarrow && styles.halfWidth]}>
+        <View
+          key={status}
+          accessible
+          style={[styles.legendItem, hasTwoColumns && styles.halfWidth]}
+        >
           <Dot tone={VEHICLE_STATUS_TONES[status]} />
           <Text variant="secondary">
             <Text variant="chip" weight="bold" tabular>
