@@ -10,6 +10,7 @@ import {
   FormTextField,
   showToast,
   Text,
+  TextField,
   useDiscardConfirmation,
 } from '@/components/ui';
 import { useCurrentUser } from '@/context/session';
@@ -74,7 +75,6 @@ export function ChangePasswordScreen() {
   return (
     <FormScreen
       title={t('changePassword.title')}
-      subtitle={email}
       error={errors.root?.server?.message}
       submit={{
         label: t('changePassword.submit'),
@@ -82,6 +82,14 @@ export function ChangePasswordScreen() {
         onPress: () => void submitForm(),
       }}
     >
+      {/* Tells a password manager which account to update. */}
+      <TextField
+        editable={false}
+        label={t('signIn.email')}
+        icon="mail-outline"
+        autoComplete="username"
+        value={email}
+      />
       <FormTextField
         {...fieldProps}
         name="currentPassword"
