@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,6 +50,8 @@ export function VehicleListPanel({
   onSelect,
 }: VehicleListPanelProps) {
   const { surface } = useAppTheme().colors;
+  // The library ignores a new `index` until its mount animation has ended.
+  const [hasOpened, setHasOpened] = useState(false);
   const hasMatches = usePositionSelector(
     (positions) => filter.filterPositions(positions).length > 0,
   );
@@ -56,20 +59,25 @@ export function VehicleListPanel({
   // The error and empty states do not fit the collapsed panel.
   const hasMessage = isLoaded ? !hasMatches : query.errorUpdateCount > 0;
   const messageSnapIndex = LIST_SNAP_INDEXES[useIsShortScreen() ? 'expanded' : 'half'];
+  const targetSnapIndex = hasMessage ? Math.max(snapIndex, messageSnapIndex) : snapIndex;
 
   useHardwareBack(snapIndex !== LIST_SNAP_INDEXES.collapsed, () =>
     onSnapIndexChange(LIST_SNAP_INDEXES.collapsed),
   );
 
+  function handleChange(index: number): void {
+    if (!hasOpened) setHasOpened(true);
+    else if (!hasMessage) onSnapIndexChange(index);
+  }
+
   return (
     <>
       <MapPanel
-        index={hasMessage ? Math.max(snapIndex, messageSnapIndex) : snapIndex}
+        index={hasOpened ? targetSnapIndex : LIST_SNAP_INDEXES.collapsed}
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
-        animateOnMount={false}
         topInset={topInset}
-        onChange={hasMessage ? undefined : onSnapIndexChange}
+        onChange={handleChange}
       >
         <View style={styles.content}>
           {isLoaded && <ListTitle filter={filter} />}
