@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Figure, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 interface MetricCardProps {
   title: string;
@@ -14,10 +15,11 @@ interface MetricCardProps {
 }
 
 export function MetricCard({ title, value, unit, onPress, children }: MetricCardProps) {
+  const figureSize = useIsNarrowScreen() ? 'small' : 'medium';
   return (
     <Card onPress={onPress} style={styles.card}>
       <Text variant="secondary">{title}</Text>
-      <Figure size="medium" value={value} unit={unit} style={styles.figure} />
+      <Figure size={figureSize} value={value} unit={unit} style={styles.figure} />
       {children}
     </Card>
   );
