@@ -56,4 +56,5 @@ def _build_positions(result: Result[*tuple[Any, ...]]) -> list[LatestPosition]:
     keys = list(result.keys())
     rows = (dict(zip(keys, row, strict=True)) for row in result.all())
     # In SQL this filter gives a quadratic join while the statistics predate a fleet's first fixes.
-    return POSITIONS_ADAPTER.validate_python([row for row in rows if row["lat"] is not None])
+    located_rows = [row for row in rows if row["lat"] is not None]
+    return POSITIONS_ADAPTER.validate_python(located_rows, by_alias=False, by_name=True)
