@@ -53,6 +53,7 @@ function AcknowledgeButton({ alertId }: { alertId: string }) {
   const { mutate, isPending } = useAcknowledgeAlert();
   return (
     <Button
+      compact={isNarrowScreen}
       icon={isNarrowScreen ? undefined : 'checkmark'}
       label={t('alertDetail.acknowledge')}
       loading={isPending}
