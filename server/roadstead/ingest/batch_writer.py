@@ -17,6 +17,10 @@ logger = logging.getLogger(__name__)
 
 COLLECTION_INTERVAL_S = 0.005
 MAX_BATCH_REPORT_COUNT = 2000
+# With this many buffer uploads in one batch, the fleet is catching up after an outage. The rules
+# then run on beat's schedule: storing a vehicle's results costs as much as evaluating 15 positions,
+# so a worker that is triggered continuously takes the CPU time that the uploads need.
+MIN_CATCH_UP_UPLOAD_COUNT = 20
 
 # None stands for an unknown device.
 Outcome = SubmissionResult | Exception | None
@@ -79,7 +83,9 @@ class BatchWriter:
         except Exception as error:
             await self._handle_failure(batch, error)
             return
-        trigger_outbox_processing()
+        upload_count = sum(result.is_buffer_upload for result in results if result)
+        if upload_count < MIN_CATCH_UP_UPLOAD_COUNT:
+            trigger_outbox_processing()
         for pending, result in zip(batch, results, strict=True):
             pending.on_outcome(result)
 

@@ -14,6 +14,7 @@ from roadstead.database import open_session
 from roadstead.devices.tokens import hash_ingest_token
 from roadstead.errors import ApiError, UnauthorizedError
 from roadstead.ingest.batch_writer import BatchWriter
+from roadstead.ingest.device_store import TokenIdentity
 from roadstead.ingest.schemas import (
     CommandResult,
     DeliveredCommand,
@@ -22,7 +23,7 @@ from roadstead.ingest.schemas import (
     RejectedPosition,
     ReportedPosition,
 )
-from roadstead.ingest.submission import Submission, SubmissionResult, TokenIdentity
+from roadstead.ingest.submission import Submission, SubmissionResult
 from roadstead.protocols import osmand
 from roadstead.protocols.messages import DecodeError, ReplyOutcome, Report
 
@@ -44,7 +45,7 @@ async def ingest_positions(token: str, request: IngestRequest) -> IngestResponse
     commands = []
     if request.command_results or result.has_queued_commands:
         command_results = request.command_results or []
-        commands = await asyncio.to_thread(_exchange_commands, result.device_id, command_results)
+        commands = await asyncio.to_thread(_exchange_commands, result.device.id, command_results)
     return IngestResponse(
         accepted_count=len(reports) - len(result.rejections_by_index),
         rejected_positions=[

@@ -7,20 +7,9 @@ from uuid import UUID
 from msgspec import Struct, field
 
 from roadstead.clock import get_current_time
-from roadstead.enums import DeviceProtocol, RejectionReason
+from roadstead.enums import RejectionReason
+from roadstead.ingest.device_store import DeviceIdentity, DeviceRow
 from roadstead.protocols.messages import Report
-
-
-class TokenIdentity(Struct, frozen=True):
-    token_hash: str
-
-
-class ImeiIdentity(Struct, frozen=True):
-    imei: str
-    protocol: DeviceProtocol
-
-
-DeviceIdentity = TokenIdentity | ImeiIdentity
 
 
 class Submission(Struct):
@@ -33,12 +22,16 @@ class Submission(Struct):
     uses_device_speed_unit: bool = False
     # Set by a TCP login. Commands go to the device's newest connection.
     connection_id: UUID | None = None
+    # From the TCP connection's previous result. It saves reading the row while that is unchanged.
+    cached_device: DeviceRow | None = None
     received_at: datetime = field(default_factory=get_current_time)
 
 
 class SubmissionResult(Struct, frozen=True):
     """The result of a committed submission."""
 
-    device_id: UUID
+    device: DeviceRow
     rejections_by_index: dict[int, RejectionReason]
     has_queued_commands: bool
+    # The device sends faster than it records, so it is uploading its buffer.
+    is_buffer_upload: bool

@@ -33,9 +33,10 @@ class PendingPositions(Struct):
 _postponed_vehicle_ids = select(VehicleState.vehicle_id).where(
     VehicleState.retry_at > bindparam("now")
 )
+_is_due = OutboxEntry.vehicle_id.not_in(_postponed_vehicle_ids)
 _head = (
     select(OutboxEntry)
-    .where(OutboxEntry.vehicle_id.not_in(_postponed_vehicle_ids))
+    .where(_is_due)
     .order_by(OutboxEntry.id)
     .limit(bindparam("entry_count"))
     .subquery()
@@ -48,6 +49,9 @@ HEAD_QUERY = (
     )
     .group_by(_head.c.vehicle_id)
     .order_by(func.min(_head.c.id))
+)
+NEWEST_ENTRY_QUERY = select(func.max(OutboxEntry.id)).where(
+    _is_due, OutboxEntry.id >= bindparam("min_entry_id")
 )
 
 _is_selected = OutboxEntry.id == bind_any("entry_ids")
@@ -97,6 +101,19 @@ def filter_pending_entries(
     parameters = {"entry_ids": list(entries_by_first_id)}
     pending_ids = session.connection().scalars(PENDING_ENTRY_QUERY, parameters)
     return [entries_by_first_id[entry_id] for entry_id in pending_ids.all()]
+
+
+def has_trailing_entries(session: Session, entry_ids: Sequence[int]) -> bool:
+    """Return whether the outbox still ends with one of `entry_ids`.
+
+    A pass skips the vehicles that another worker holds. Only a newer entry triggers the next one.
+    """
+    if not entry_ids:
+        return False
+    parameters = {"now": get_current_time(), "min_entry_id": min(entry_ids)}
+    force_index_lookups(session)
+    newest_id = session.connection().scalar(NEWEST_ENTRY_QUERY, parameters)
+    return newest_id is not None and newest_id <= max(entry_ids)
 
 
 def take_pending_positions(session: Session, entry_ids: list[int]) -> dict[UUID, PendingPositions]:

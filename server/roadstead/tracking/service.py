@@ -17,6 +17,7 @@ from roadstead.tracking.outbox import (
     VehicleEntries,
     collect_entry_ids,
     filter_pending_entries,
+    has_trailing_entries,
     read_outbox_head,
     take_pending_positions,
 )
@@ -28,26 +29,26 @@ from roadstead.tracking.timers import close_trips
 
 logger = logging.getLogger(__name__)
 
-MAX_PASS_ENTRY_COUNT = 20_000
+MAX_PASS_ENTRY_COUNT = 100_000
 MAX_BATCH_VEHICLE_COUNT = 250
 RETRY_DELAY = timedelta(seconds=30)
 
 
 def process_outbox(session: Session) -> bool:
-    """Evaluate and commit the oldest outbox entries. Return whether a backlog remains."""
+    """Evaluate and commit the oldest outbox entries. Return whether another pass must follow."""
     head = read_outbox_head(session, MAX_PASS_ENTRY_COUNT)
-    has_backlog = len(collect_entry_ids(head)) == MAX_PASS_ENTRY_COUNT
     deferred_entries = []
     for start in range(0, len(head), MAX_BATCH_VEHICLE_COUNT):
         batch = head[start : start + MAX_BATCH_VEHICLE_COUNT]
         pending_batch = filter_pending_entries(session, batch) if start else batch
-        # Another worker has taken the omitted vehicles, but perhaps not their newest entries.
-        has_backlog |= len(pending_batch) < len(batch)
         deferred_entries += _process_batch(session, pending_batch)
     for entries in deferred_entries:
         _process_single_vehicle(session, entries.vehicle_id, list(entries.entry_ids))
+
+    entry_ids = collect_entry_ids(head)
+    needs_pass = len(entry_ids) == MAX_PASS_ENTRY_COUNT or has_trailing_entries(session, entry_ids)
     session.commit()
-    return has_backlog
+    return needs_pass
 
 
 def reset_vehicle_tracking(session: Session, vehicle_id: UUID) -> None:

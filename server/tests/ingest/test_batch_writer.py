@@ -1,13 +1,15 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import text
 
 from roadstead.ingest.batch import store_submissions
 from roadstead.ingest.batch_writer import BatchWriter
-from roadstead.ingest.submission import Submission, TokenIdentity
+from roadstead.ingest.device_store import TokenIdentity
+from roadstead.ingest.submission import Submission
 from roadstead.protocols.messages import Report
 from tests.clock import NOW
 
@@ -54,6 +56,41 @@ def test_writers_with_opposite_device_order_do_not_deadlock(identities, list_sto
         list(executor.map(write_batches, [identities, identities[::-1]]))
 
     assert len(list_stored_positions()) == 60
+
+
+def test_unchanged_cached_device_is_not_read_again(identities, monkeypatch):
+    [result] = store_submissions([Submission(identities[0], [])])
+    monkeypatch.setattr("roadstead.ingest.batch.lock_devices", lambda *_: [])
+
+    [result] = store_submissions([Submission(identities[0], [FIX], cached_device=result.device)])
+
+    assert result.device.report_state.last_recorded_at == NOW
+
+
+def test_stale_cached_device_keeps_the_changes_of_another_writer(identities):
+    [result] = store_submissions([Submission(identities[0], [None])])
+    store_submissions([Submission(identities[0], [None])])
+
+    [result] = store_submissions([Submission(identities[0], [None], cached_device=result.device)])
+
+    assert result.device.rejection_counts == {"malformed": 3}
+
+
+@pytest.mark.parametrize(
+    ("tracker_count", "interval_s", "expected_trigger_count"), [(3, 0.1, 1), (2, 0.1, 2), (3, 1, 2)]
+)
+def test_only_many_buffer_uploads_suspend_the_outbox_trigger(
+    identities, monkeypatch, time_machine, tracker_count, interval_s, expected_trigger_count
+):
+    trigger = Mock()
+    monkeypatch.setattr("roadstead.ingest.batch_writer.trigger_outbox_processing", trigger)
+    monkeypatch.setattr("roadstead.ingest.batch_writer.MIN_CATCH_UP_UPLOAD_COUNT", 3)
+
+    for _ in range(2):
+        submit_reports(identities, [FIX] * tracker_count)
+        time_machine.shift(interval_s)
+
+    assert trigger.call_count == expected_trigger_count
 
 
 def test_database_outage_is_not_acknowledged(tracker, fail_next_commit, list_stored_positions):

@@ -74,6 +74,18 @@ def test_login_needs_a_device_registered_for_the_protocol(start_gateway, create_
     assert connection.read_bytes(2) == b"\x00"
 
 
+def test_device_moved_while_connected_reports_for_its_new_vehicle(
+    client, connection, device, create_vehicle, list_stored_positions
+):
+    new_vehicle = create_vehicle()
+    client.patch(f"/vehicles/{new_vehicle.id}", json={"deviceId": str(device.id)})
+
+    connection.send_frames(SECOND_FRAME)
+    connection.read_bytes(4)
+
+    assert [row.vehicle_id for row in list_stored_positions()] == [new_vehicle.id]
+
+
 def test_archiving_the_device_ends_its_connection(client, connection, device):
     client.patch(f"/devices/{device.id}", json={"archived": True})
 
@@ -123,6 +135,17 @@ def test_idle_connection_is_closed_after_two_hours(connection, time_machine):
     time_machine.shift(7200)
 
     assert connection.read_bytes(1) == b""
+
+
+def test_gt06_ignition_change_survives_an_outage(
+    gt06_connection, fail_next_commit, list_stored_positions
+):
+    fail_next_commit()
+
+    gt06_connection.send_frames(GT06_HEARTBEAT)
+    gt06_connection.read_frame(GT06_CODEC)
+
+    assert [row.ignition for row in list_stored_positions()] == [False]
 
 
 def test_gt06_location_survives_an_outage(gt06_connection, fail_next_commit, list_stored_positions):

@@ -153,6 +153,19 @@ def test_vehicle_locked_by_another_worker_is_skipped(tracker, session, count_out
     assert count_outbox_entries() == 1
 
 
+def test_skipped_vehicle_requests_another_pass(tracker, session):
+    tracker.post_body({"positions": [build_report("08:00", 0)]})
+
+    with open_session() as other_session:
+        lock_vehicles(other_session, [tracker.vehicle.id])
+
+        assert process_outbox(session) is True
+
+
+def test_failed_vehicle_requests_no_further_pass(corrupt_vehicle, session):
+    assert process_outbox(session) is False
+
+
 def test_late_vehicle_taken_over_by_another_worker_is_skipped(
     monkeypatch, tracker, send_reports, session, count_outbox_entries
 ):

@@ -3,7 +3,8 @@ import logging
 from uuid import uuid4
 
 from roadstead.ingest.batch_writer import BatchWriter
-from roadstead.ingest.submission import ImeiIdentity, Submission
+from roadstead.ingest.device_store import ImeiIdentity
+from roadstead.ingest.submission import Submission
 from roadstead.ingest.tcp.frame_handler import FrameHandler, LoginError
 from roadstead.ingest.tcp.stream import TrackerStream
 from roadstead.protocols.messages import DecodeError, FramingError
@@ -56,4 +57,4 @@ class TrackerConnection:
             self.stream.write(codec.login_rejection)
             raise LoginError(f"no device with IMEI {imei} is registered for this protocol")
         self.stream.acknowledge_frames([frame])
-        return FrameHandler(identity, result.device_id, self.stream, self._batch_writer)
+        return FrameHandler(identity, result.device, self.stream, self._batch_writer)

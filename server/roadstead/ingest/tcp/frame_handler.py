@@ -7,12 +7,12 @@ commands and failed submissions start a task.
 import asyncio
 import logging
 from collections.abc import Awaitable
-from uuid import UUID
 
 from msgspec import Struct
 
 from roadstead.ingest.batch_writer import BatchWriter, Outcome
-from roadstead.ingest.submission import ImeiIdentity, Submission, SubmissionResult
+from roadstead.ingest.device_store import DeviceRow, ImeiIdentity
+from roadstead.ingest.submission import Submission, SubmissionResult
 from roadstead.ingest.tcp.command_channel import CommandChannel
 from roadstead.ingest.tcp.queries import retry_during_outage
 from roadstead.ingest.tcp.stream import TrackerStream
@@ -41,14 +41,15 @@ class FrameHandler:
     def __init__(
         self,
         identity: ImeiIdentity,
-        device_id: UUID,
+        device: DeviceRow,
         stream: TrackerStream,
         batch_writer: BatchWriter,
     ) -> None:
         self._identity = identity
+        self._device = device
         self._stream = stream
         self._batch_writer = batch_writer
-        self._command_channel = CommandChannel(device_id, stream)
+        self._command_channel = CommandChannel(device.id, stream)
         self._is_busy = False
         # The event loop holds only a weak reference to a task.
         self._task: asyncio.Task[None] | None = None
@@ -107,6 +108,7 @@ class FrameHandler:
         self._acknowledge_upload(upload, outcome)
 
     def _acknowledge_upload(self, upload: Upload, result: SubmissionResult) -> None:
+        self._device = result.device
         self._command_channel.handle_commit(upload.submission, result)
         self._stream.acknowledge_frames(upload.frames)
 
@@ -140,5 +142,10 @@ class FrameHandler:
             reports += message.reports
             if message.command_reply or message.engine_locked is not None:
                 command_messages.append(message)
-        submission = Submission(self._identity, reports, received_at=self._stream.last_received_at)
+        submission = Submission(
+            self._identity,
+            reports,
+            cached_device=self._device,
+            received_at=self._stream.last_received_at,
+        )
         return Upload(frames, submission, command_messages)
