@@ -11,7 +11,7 @@ from sqlalchemy import ColumnElement
 
 from roadstead.clock import get_day_start
 from roadstead.errors import InvalidFieldError
-from roadstead.models import DailyTotal
+from roadstead.models.daily_total import DailyTotal, TotalsModel
 from roadstead.schemas import ApiModel, Timestamp
 
 MAX_DAY_COUNT = 366
@@ -62,8 +62,8 @@ class DayRange:
         next_day = self.last_day + timedelta(days=1)
         return get_day_start(self.first_day, timezone), get_day_start(next_day, timezone)
 
-    def match_daily_totals(self) -> ColumnElement[bool]:
-        return DailyTotal.day.between(self.first_day, self.last_day)
+    def match_totals(self, model: TotalsModel = DailyTotal) -> ColumnElement[bool]:
+        return model.day.between(self.first_day, self.last_day)
 
     def _get_period_start(self, day: date) -> date:
         if self.chart_interval is ChartInterval.MONTH:

@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 from dev.paths import APP_DEV_DIRECTORY, SERVER_DIRECTORY
 from roadstead.auth.passwords import password_context
 from roadstead.database import get_engine
-from roadstead.models import Base
+from roadstead.models import Base, DailyTotal
 from tests.clock import NOW
 
 pytest_plugins = [
@@ -68,7 +68,8 @@ def session(database):
     with Session(get_engine(), expire_on_commit=False) as session:
         yield session
     with get_engine().begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
+        # Deleting daily totals writes fleet totals.
+        for table in (DailyTotal.__table__, *reversed(Base.metadata.sorted_tables)):
             connection.execute(table.delete())
 
 

@@ -1,3 +1,4 @@
+import pytest
 from alembic import command
 from alembic.config import Config
 
@@ -18,3 +19,22 @@ def test_upgrade_from_the_first_release_keeps_alerts(client, vehicle, create_ale
     command.upgrade(ALEMBIC_CONFIG, "head")
 
     assert [item["id"] for item in client.get("/alerts").json()["items"]] == [str(alert.id)]
+
+
+@pytest.fixture
+def upgraded_activity_report(client, vehicle, create_operator, create_daily_total):
+    """The report of a day with two operators, stored before migration 0003."""
+    create_daily_total(vehicle, distance_km=10)
+    create_daily_total(vehicle, distance_km=5, operator_id=create_operator().id)
+    command.downgrade(ALEMBIC_CONFIG, "0002")
+    command.upgrade(ALEMBIC_CONFIG, "head")
+    body = {"type": "activity", "from": "2027-01-08T00:00Z", "to": "2027-01-08T12:00Z"}
+    return client.post("/reports", json=body).json()
+
+
+def test_upgrade_sums_stored_days_into_fleet_totals(upgraded_activity_report):
+    assert upgraded_activity_report["totals"]["distanceKm"] == 15
+
+
+def test_upgrade_keeps_one_activity_row_for_a_shared_day(upgraded_activity_report):
+    assert [row["distanceKm"] for row in upgraded_activity_report["rows"]] == [15]

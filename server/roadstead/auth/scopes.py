@@ -6,7 +6,8 @@ from sqlalchemy import ColumnElement, Select, false, literal, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from roadstead.enums import Role
-from roadstead.models import Alert, DailyTotal, Device, Operator, Trip, User, Vehicle
+from roadstead.models import Alert, DailyTotal, Device, FleetTotal, Operator, Trip, User, Vehicle
+from roadstead.models.daily_total import TotalsModel
 
 Condition = ColumnElement[bool]
 
@@ -53,6 +54,13 @@ def build_daily_total_scope(user: User) -> Condition:
         # Implied by the vehicles, but it is the first column of ix_daily_totals_workspace_day.
         return scope & (DailyTotal.workspace_id == user.workspace_id)
     return scope
+
+
+def build_total_scope(user: User) -> tuple[TotalsModel, Condition]:
+    """Return the smallest table that sums to the user's totals, and its condition."""
+    if is_limited_to_assignments(user):
+        return DailyTotal, build_daily_total_scope(user)
+    return FleetTotal, FleetTotal.workspace_id == user.workspace_id
 
 
 def _build_history_scope(model: type[Trip | Alert | DailyTotal], user: User) -> Condition:

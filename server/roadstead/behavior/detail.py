@@ -84,7 +84,7 @@ def list_score_events(
     alerts, next_cursor = fetch_page(
         session, statement, query, sort_key=[Alert.recorded_at, Alert.id], descending=True
     )
-    totals = get_totals(session, DailyTotal.operator_id == operator.id, day_range)
+    totals = get_totals(session, DailyTotal, DailyTotal.operator_id == operator.id, day_range)
     loss_per_point = get_loss_per_point(totals)
     events = [
         ScoreEvent(

@@ -1,4 +1,4 @@
-"""Ranks the operators and totals the fleet in one pass over `daily_totals`."""
+"""Ranks the operators in one pass over `daily_totals`."""
 
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -6,19 +6,27 @@ from uuid import UUID
 from sqlalchemy import CTE, ColumnElement, Double, Select, case, func, select
 from sqlalchemy.orm import Session
 
-from roadstead.aggregation import configure_aggregation
+from roadstead.aggregation import configure_aggregation, sum_columns
 from roadstead.auth.scopes import build_daily_total_scope, build_operator_scope
 from roadstead.behavior.schemas import BehaviorQuery, ScoreOrder
-from roadstead.behavior.totals import TOTAL_COLUMNS
+from roadstead.behavior.totals import SECONDS_PER_MINUTE
 from roadstead.day_range import DayRange
 from roadstead.enums import OperatorRole, OperatorStatus
 from roadstead.models import DailyTotal, Operator, User
 from roadstead.offset_pagination import get_offset
-from roadstead.rules.score import POINTS_BY_PENALTY, REFERENCE_DISTANCE_KM, DrivingTotals, Penalty
+from roadstead.rules.score import POINTS_BY_PENALTY, REFERENCE_DISTANCE_KM, Penalty
 from roadstead.search import match_text
 
 IS_ACTIVE_DRIVER = (Operator.role == OperatorRole.OPERATOR) & (
     Operator.status == OperatorStatus.ACTIVE
+)
+PENALTY_POINTS = (
+    DailyTotal.harsh_brake_count * POINTS_BY_PENALTY[Penalty.HARSH_BRAKE]
+    + DailyTotal.harsh_accel_count * POINTS_BY_PENALTY[Penalty.HARSH_ACCEL]
+    + (DailyTotal.speeding_count - DailyTotal.critical_speeding_count)
+    * POINTS_BY_PENALTY[Penalty.SPEEDING]
+    + DailyTotal.critical_speeding_count * POINTS_BY_PENALTY[Penalty.CRITICAL_SPEEDING]
+    + DailyTotal.long_idle_s / SECONDS_PER_MINUTE * POINTS_BY_PENALTY[Penalty.IDLE]
 )
 
 
@@ -27,15 +35,18 @@ class Ranking(NamedTuple):
     operator_ids: list[UUID]
     scored_operator_count: int
     unassigned_distance_km: float
-    fleet_totals: DrivingTotals
 
 
 def rank_operators(
     session: Session, user: User, query: BehaviorQuery, day_range: DayRange
 ) -> Ranking:
     totals = (
-        select(DailyTotal.operator_id, *TOTAL_COLUMNS)
-        .where(build_daily_total_scope(user), day_range.match_daily_totals())
+        select(
+            DailyTotal.operator_id,
+            func.sum(PENALTY_POINTS).label("points"),
+            *sum_columns(DailyTotal.trip_day_count, DailyTotal.distance_km),
+        )
+        .where(build_daily_total_scope(user), day_range.match_totals())
         .group_by(DailyTotal.operator_id)
         .cte()
     )
@@ -43,13 +54,10 @@ def rank_operators(
         func.array(_select_page_ids(user, query, totals).scalar_subquery()),
         func.count(totals.c.operator_id).filter(totals.c.trip_day_count > 0),
         func.sum(totals.c.distance_km).filter(totals.c.operator_id.is_(None)),
-        # Without the cast, PostgreSQL sums the counts as numeric, which is read as Decimal.
-        *(func.sum(totals.c[column.name]).cast(column.type) for column in TOTAL_COLUMNS),
     )
     configure_aggregation(session)
-    operator_ids, operator_count, unassigned_km, *sums = session.execute(statement).one()
-    fleet_totals = DrivingTotals._make(value or 0 for value in sums)
-    return Ranking(operator_ids, operator_count, unassigned_km or 0, fleet_totals)
+    operator_ids, operator_count, unassigned_km = session.execute(statement).one()
+    return Ranking(operator_ids, operator_count, unassigned_km or 0)
 
 
 def _select_page_ids(user: User, query: BehaviorQuery, totals: CTE) -> Select[UUID]:
@@ -72,12 +80,6 @@ def _select_page_ids(user: User, query: BehaviorQuery, totals: CTE) -> Select[UU
 
 def _build_points_per_km(totals: CTE) -> ColumnElement[Any]:
     """Sorts like `calculate_score`, and also separates scores that round or clamp to one value."""
-    critical_count = totals.c.critical_speeding_count
-    points = (
-        totals.c.harsh_brake_count * POINTS_BY_PENALTY[Penalty.HARSH_BRAKE]
-        + totals.c.harsh_accel_count * POINTS_BY_PENALTY[Penalty.HARSH_ACCEL]
-        + (totals.c.speeding_count - critical_count) * POINTS_BY_PENALTY[Penalty.SPEEDING]
-        + critical_count * POINTS_BY_PENALTY[Penalty.CRITICAL_SPEEDING]
-        + totals.c.idle_minutes * POINTS_BY_PENALTY[Penalty.IDLE]
+    return totals.c.points / func.greatest(
+        totals.c.distance_km, REFERENCE_DISTANCE_KM, type_=Double
     )
-    return points / func.greatest(totals.c.distance_km, REFERENCE_DISTANCE_KM, type_=Double)

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from roadstead.auth.scopes import build_daily_total_scope
+from roadstead.auth.scopes import build_total_scope
 from roadstead.behavior.ranking import rank_operators
 from roadstead.behavior.schemas import (
     BehaviorPage,
@@ -24,13 +24,14 @@ NO_DRIVING = DrivingTotals()
 def list_scores(session: Session, user: User, query: BehaviorQuery) -> BehaviorPage:
     day_range = query.get_day_range(user.workspace.timezone)
     ranking = rank_operators(session, user, query, day_range)
-    scope = build_daily_total_scope(user)
-    previous_totals = get_totals(session, scope, day_range.get_previous_range())
+    model, scope = build_total_scope(user)
+    totals = get_totals(session, model, scope, day_range)
+    previous_totals = get_totals(session, model, scope, day_range.get_previous_range())
     return BehaviorPage(
         items=_get_scores(session, ranking.operator_ids[: query.limit], day_range),
         next_cursor=get_next_cursor(query, len(ranking.operator_ids)),
         fleet=FleetScore(
-            **dict(build_summary(day_range, ranking.fleet_totals, previous_totals)),
+            **dict(build_summary(day_range, totals, previous_totals)),
             operator_count=ranking.scored_operator_count,
             unassigned_distance_km=ranking.unassigned_distance_km,
         ),

@@ -3,11 +3,11 @@ from datetime import date, timedelta
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from roadstead.aggregation import DISTANCE_KM, TRIP_COUNT
+from roadstead.aggregation import sum_columns
 from roadstead.alerts.schemas import AlertFilter, AlertQuery
 from roadstead.alerts.service import build_alert_conditions, list_alerts
 from roadstead.auth.permissions import Permission, has_permission
-from roadstead.auth.scopes import build_daily_total_scope, build_vehicle_scope
+from roadstead.auth.scopes import build_total_scope, build_vehicle_scope
 from roadstead.clock import get_day_start, get_local_date
 from roadstead.dashboard.schemas import (
     AlertOverview,
@@ -18,7 +18,7 @@ from roadstead.dashboard.schemas import (
     StatusCounts,
 )
 from roadstead.enums import Severity, VehicleStatus
-from roadstead.models import Alert, DailyTotal, User, Vehicle, VehicleState
+from roadstead.models import Alert, User, Vehicle, VehicleState
 from roadstead.vehicles.service import select_vehicles, serialize_vehicles
 
 VEHICLE_CARD_COUNT = 10
@@ -75,10 +75,11 @@ def _get_alert_overview(session: Session, user: User, today: date) -> AlertOverv
 
 def _list_day_distances(session: Session, user: User, today: date) -> list[DayDistance]:
     days = [today - timedelta(days=offset) for offset in reversed(range(DAY_COUNT))]
+    model, scope = build_total_scope(user)
     rows = session.execute(
-        select(DailyTotal.day, DISTANCE_KM, TRIP_COUNT)
-        .where(build_daily_total_scope(user), DailyTotal.day.between(days[0], today))
-        .group_by(DailyTotal.day)
+        select(model.day, *sum_columns(model.distance_km, model.trip_count))
+        .where(scope, model.day.between(days[0], today))
+        .group_by(model.day)
     )
     distances_by_day = {row.day: DayDistance.model_validate(row) for row in rows}
     return [distances_by_day.get(day, DayDistance(day=day)) for day in days]

@@ -4,7 +4,7 @@ from roadstead.models.alert_email import AlertEmail
 from roadstead.models.base import Base
 from roadstead.models.command import Command
 from roadstead.models.compliance_item import ComplianceItem
-from roadstead.models.daily_total import DailyTotal
+from roadstead.models.daily_total import DailyTotal, FleetTotal
 from roadstead.models.device import Device
 from roadstead.models.geofence import Geofence
 from roadstead.models.operator import Operator
@@ -26,6 +26,7 @@ __all__ = [
     "DailyTotal",
     "Device",
     "District",
+    "FleetTotal",
     "Geofence",
     "Operator",
     "OutboxEntry",

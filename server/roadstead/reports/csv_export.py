@@ -15,7 +15,7 @@ from roadstead.errors import ApiError
 from roadstead.models import DailyTotal, Report, Vehicle
 from roadstead.reports.csv_columns import build_figure_columns
 from roadstead.reports.schemas import ReportExport
-from roadstead.reports.table import build_ordering, build_table
+from roadstead.reports.table import build_table, sort_table
 from roadstead.reports.totals import match_daily_totals
 
 # About 13 MB, which mail servers still accept as an attachment.
@@ -35,12 +35,11 @@ def build_csv(session: Session, report: Report, options: ReportExport) -> bytes:
     configure_aggregation(session)
     if report.type is ReportType.ACTIVITY:
         _check_activity_size(session, report)
-    table = build_table(report)
+    table = sort_table(report, build_table(report), options)
     unit = options.distance_unit or report.workspace.distance_unit
     columns = build_figure_columns(report, table, unit)
     figure_cells = func.concat_ws(",", *columns.values())
     statement = table.with_only_columns(Vehicle.name, Vehicle.plate, figure_cells)
-    statement = statement.order_by(*build_ordering(report, table, options))
     # AT TIME ZONE would read a name such as "CET" as a fixed offset, without daylight saving time.
     session.execute(select(func.set_config("timezone", report.workspace.timezone, True)))
     result = session.connection().execute(statement)

@@ -15,7 +15,7 @@ from roadstead.offset_pagination import get_next_cursor, get_offset
 from roadstead.pagination import Page
 from roadstead.reports import totals
 from roadstead.reports.schemas import ReportColumn, ReportRow, ReportRowQuery
-from roadstead.reports.table import build_ordering, build_table
+from roadstead.reports.table import Table, build_table, sort_table
 
 # `vehicle_id` and `day`, which is null in a utilisation report.
 RowKey = Row[UUID, date | None]
@@ -23,27 +23,26 @@ RowKey = Row[UUID, date | None]
 
 def list_rows(session: Session, report: Report, query: ReportRowQuery) -> Page[ReportRow]:
     configure_aggregation(session)
-    # Sorting aggregates one column over the whole range; the others only for the page's rows.
-    keys = _fetch_row_keys(session, report, query)
+    # Sorting reads one column over the whole range; the others only for the page's rows.
+    table = sort_table(report, _build_candidate_table(session, report, query), query)
+    keys = session.execute(
+        table.with_only_columns(Vehicle.id, table.selected_columns.day)
+        .offset(get_offset(query))
+        .limit(query.limit + 1)
+    ).all()
     return Page(
         items=_fetch_rows(session, report, query, keys[: query.limit]),
         next_cursor=get_next_cursor(query, len(keys)),
     )
 
 
-def _fetch_row_keys(session: Session, report: Report, query: ReportRowQuery) -> Sequence[RowKey]:
+def _build_candidate_table(session: Session, report: Report, query: ReportRowQuery) -> Table:
+    """Omit the rows that follow the page, where the sort column allows finding them early."""
     if query.sort is ReportColumn.VEHICLE:
-        table = build_table(report, vehicle_ids=_list_first_vehicle_ids(session, report, query))
-    elif query.sort is ReportColumn.DAY:
-        table = build_table(report, _match_first_days(session, report, query))
-    else:
-        table = build_table(report)
-    return session.execute(
-        table.with_only_columns(Vehicle.id, table.selected_columns.day)
-        .order_by(*build_ordering(report, table, query))
-        .offset(get_offset(query))
-        .limit(query.limit + 1)
-    ).all()
+        return build_table(report, vehicle_ids=_list_first_vehicle_ids(session, report, query))
+    if query.sort is ReportColumn.DAY:
+        return build_table(report, _match_first_days(session, report, query))
+    return build_table(report)
 
 
 def _list_first_vehicle_ids(session: Session, report: Report, query: ReportRowQuery) -> list[UUID]:
@@ -80,7 +79,11 @@ def _fetch_rows(
 ) -> list[ReportRow]:
     conditions = []
     if report.type is ReportType.ACTIVITY:
-        conditions.append(tuple_(DailyTotal.vehicle_id, DailyTotal.day).in_(keys))
+        conditions = [
+            DailyTotal.day.in_({day for _, day in keys}),
+            # IS TRUE keeps this a filter. Planning an index lookup for each key takes 20 ms.
+            tuple_(DailyTotal.vehicle_id, DailyTotal.day).in_(keys).is_(True),
+        ]
     table = build_table(report, *conditions, vehicle_ids={vehicle_id for vehicle_id, _ in keys})
-    rows = session.execute(table.order_by(*build_ordering(report, table, query)))
+    rows = session.execute(sort_table(report, table, query))
     return [ReportRow(**row) for row in rows.mappings()]

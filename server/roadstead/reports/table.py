@@ -1,6 +1,6 @@
 """A report's table: one row per vehicle (utilisation), or per vehicle and day (activity)."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -28,6 +28,21 @@ from roadstead.sql_arrays import ArrayLiteral
 
 Table = Select[*tuple[Any, ...]]
 
+MEASURES = totals.list_measures(DailyTotal)
+AGGREGATED_COLUMNS = (
+    DailyTotal.first_start_at,
+    DailyTotal.last_stop_at,
+    DailyTotal.max_speed_kmh,
+    *MEASURES,
+)
+AGGREGATES = (
+    func.min(DailyTotal.first_start_at).label("first_start_at"),
+    func.max(DailyTotal.last_stop_at).label("last_stop_at"),
+    func.max(DailyTotal.max_speed_kmh).label("max_speed_kmh"),
+    # PostgreSQL scans a union in parallel only if its branches have the same column types.
+    *(func.sum(column).cast(column.type).label(column.key) for column in MEASURES),
+)
+
 
 def build_table(
     report: Report, *conditions: Condition, vehicle_ids: Collection[UUID] | None = None
@@ -36,21 +51,24 @@ def build_table(
 
     `conditions` limit the daily totals. `vehicle_ids` must belong to the report's workspace.
     """
+    is_utilisation = report.type is ReportType.UTILISATION
     if vehicle_ids is None:
-        is_listed = totals.match_vehicles(report)
+        # An activity row implies history. The subquery for that would make the join serial.
+        is_in_workspace = Vehicle.workspace_id == report.workspace_id
+        is_listed = totals.match_vehicles(report) if is_utilisation else is_in_workspace
         scope = DailyTotal.workspace_id == report.workspace_id
     else:
         any_vehicle_id = any_(literal(list(vehicle_ids), ArrayLiteral()))
         is_listed = Vehicle.id == any_vehicle_id
         scope = DailyTotal.vehicle_id == any_vehicle_id
+    conditions = (scope, totals.get_day_range(report).match_totals(), *conditions)
     # Grouping before the join allows a parallel scan, which a right hash join does not.
-    groups = _group_daily_totals(report, scope, *conditions)
+    groups = _group_by_vehicle(report, conditions) if is_utilisation else _group_by_day(conditions)
     # A vehicle without daily totals has no group.
     figures = {
         name: func.coalesce(groups.c[name], 0).label(name)
-        for name in ("used_day_count", "max_speed_kmh", *(total.name for total in totals.MEASURES))
+        for name in ("used_day_count", "max_speed_kmh", *(column.key for column in MEASURES))
     }
-    is_utilisation = report.type is ReportType.UTILISATION
     utilisation_percent = totals.build_utilisation_percent(
         figures["driving_s"] + figures["idle_s"], totals.get_elapsed_s(report)
     )
@@ -70,36 +88,47 @@ def build_table(
     )
 
 
-def build_ordering(report: Report, table: Table, order: ReportOrder) -> list[ColumnElement[Any]]:
+def sort_table(report: Report, table: Table, order: ReportOrder) -> Table:
     sort_key = _get_sort_key(report, table, order.sort)
     ordering = sort_key.desc() if order.descending else sort_key.asc()
     if order.sort in (ReportColumn.FIRST_START, ReportColumn.LAST_STOP):
         ordering = ordering.nulls_last()
-    return [ordering, Vehicle.name.asc(), Vehicle.id.asc(), table.selected_columns.day]
+    return table.order_by(ordering, Vehicle.name, Vehicle.id, table.selected_columns.day)
 
 
-def _group_daily_totals(report: Report, *conditions: Condition) -> Subquery:
-    statement = select(
-        DailyTotal.vehicle_id,
-        _count_used_days(report).label("used_day_count"),
-        func.min(DailyTotal.first_start_at).label("first_start_at"),
-        func.max(DailyTotal.last_stop_at).label("last_stop_at"),
-        func.max(DailyTotal.max_speed_kmh).label("max_speed_kmh"),
-        *totals.MEASURES,
-    ).where(totals.get_day_range(report).match_daily_totals(), *conditions)
-    if report.type is ReportType.UTILISATION:
-        statement = statement.add_columns(cast(null(), Date).label("day"))
-    else:
-        statement = statement.add_columns(DailyTotal.day).group_by(DailyTotal.day)
-    return statement.group_by(DailyTotal.vehicle_id).subquery()
+def _group_by_vehicle(report: Report, conditions: Sequence[Condition]) -> Subquery:
+    return (
+        select(
+            DailyTotal.vehicle_id,
+            cast(null(), Date).label("day"),
+            _count_used_days(report).label("used_day_count"),
+            *AGGREGATES,
+        )
+        .where(*conditions)
+        .group_by(DailyTotal.vehicle_id)
+        .subquery()
+    )
+
+
+def _group_by_day(conditions: Sequence[Condition]) -> Subquery:
+    """Group only the days that several operators share. Grouping all takes three times as long."""
+    key = (DailyTotal.vehicle_id, DailyTotal.day)
+    single_rows = select(
+        *key, DailyTotal.trip_day_count.label("used_day_count"), *AGGREGATED_COLUMNS
+    ).where(*conditions, ~DailyTotal.is_shared_day)
+    merged_rows = (
+        select(*key, func.max(DailyTotal.trip_day_count), *AGGREGATES)
+        .where(*conditions, DailyTotal.is_shared_day)
+        .group_by(*key)
+    )
+    return single_rows.union_all(merged_rows).subquery()
 
 
 def _count_used_days(report: Report) -> ColumnElement[int]:
     """Set one bit per day, because `count(DISTINCT day)` makes PostgreSQL sort every row."""
     no_days = cast("0" * totals.get_day_range(report).day_count, BIT(varying=True))
     day_bit = func.set_bit(no_days, DailyTotal.day - report.first_day, 1)
-    # `trip_count` is on a trip's first day only, but each day that it spans has a `first_start_at`.
-    return func.bit_count(func.bit_or(day_bit).filter(DailyTotal.first_start_at.is_not(None)))
+    return func.bit_count(func.bit_or(day_bit).filter(DailyTotal.trip_day_count > 0))
 
 
 def _get_sort_key(report: Report, table: Table, column: ReportColumn) -> ColumnElement[Any]:

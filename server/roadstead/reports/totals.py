@@ -1,20 +1,24 @@
 """A report's totals and chart, and the conditions that its rows share with them."""
 
 from collections.abc import Sequence
+from typing import Any
 
 from sqlalchemy import ColumnElement, Double, exists, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from roadstead.aggregation import ALERT_COUNT, DISTANCE_KM, DRIVING_S, IDLE_S, TRIP_COUNT
+from roadstead.aggregation import sum_columns
 from roadstead.auth.scopes import Condition
 from roadstead.clock import get_current_time
 from roadstead.day_range import DayRange
-from roadstead.models import DailyTotal, Report, Vehicle
+from roadstead.models import DailyTotal, FleetTotal, Report, Vehicle
+from roadstead.models.daily_total import TotalsModel
 from roadstead.reports.schemas import ReportMeasures, ReportPeriod, ReportTotals
 
-MEASURES = (TRIP_COUNT, DISTANCE_KM, DRIVING_S, IDLE_S, ALERT_COUNT)
-
 Seconds = float | ColumnElement[float] | ColumnElement[int]
+
+
+def list_measures(model: TotalsModel) -> list[InstrumentedAttribute[Any]]:
+    return [model.trip_count, model.distance_km, model.driving_s, model.idle_s, model.alert_count]
 
 
 def get_day_range(report: Report) -> DayRange:
@@ -23,7 +27,7 @@ def get_day_range(report: Report) -> DayRange:
 
 def match_daily_totals(report: Report) -> Condition:
     is_in_workspace = DailyTotal.workspace_id == report.workspace_id
-    return is_in_workspace & get_day_range(report).match_daily_totals()
+    return is_in_workspace & get_day_range(report).match_totals()
 
 
 def match_vehicles(report: Report) -> Condition:
@@ -35,7 +39,7 @@ def match_vehicles(report: Report) -> Condition:
 def match_vehicles_with_history(report: Report) -> Condition:
     return (
         exists()
-        .where(DailyTotal.vehicle_id == Vehicle.id, get_day_range(report).match_daily_totals())
+        .where(DailyTotal.vehicle_id == Vehicle.id, get_day_range(report).match_totals())
         .correlate(Vehicle)
     )
 
@@ -53,7 +57,10 @@ def build_utilisation_percent(engine_on_s: Seconds, available_s: Seconds) -> Col
 
 def list_chart_periods(session: Session, report: Report) -> list[ReportPeriod]:
     rows = session.execute(
-        select(DailyTotal.day, *MEASURES).where(match_daily_totals(report)).group_by(DailyTotal.day)
+        select(FleetTotal.day, *sum_columns(*list_measures(FleetTotal)))
+        .where(FleetTotal.workspace_id == report.workspace_id)
+        .where(get_day_range(report).match_totals(FleetTotal))
+        .group_by(FleetTotal.day)
     )
     measures_by_day = {row.day: ReportMeasures.model_validate(row) for row in rows}
     periods = []

@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import Select, func, select, text
 from sqlalchemy.orm import Session, selectinload, undefer
 
-from roadstead.aggregation import DISTANCE_KM, DRIVING_S, IDLE_S, TRIP_COUNT
+from roadstead.aggregation import sum_columns
 from roadstead.auth.scopes import Condition, build_daily_total_scope, build_trip_scope
 from roadstead.clock import get_current_time
 from roadstead.errors import ConflictError, NotFoundError
@@ -130,9 +130,10 @@ def list_protected_trips(session: Session, user: User, query: PageQuery) -> Page
 
 def get_trip_totals(session: Session, user: User, trip_filter: TripFilter) -> TripTotals:
     timezone = ZoneInfo(user.workspace.timezone)
-    statement = select(TRIP_COUNT, DISTANCE_KM, DRIVING_S, IDLE_S).where(
-        build_daily_total_scope(user)
+    sums = sum_columns(
+        DailyTotal.trip_count, DailyTotal.distance_km, DailyTotal.driving_s, DailyTotal.idle_s
     )
+    statement = select(*sums).where(build_daily_total_scope(user))
     if trip_filter.vehicle_id:
         statement = statement.where(DailyTotal.vehicle_id == trip_filter.vehicle_id)
     if trip_filter.start:
