@@ -17,10 +17,11 @@ logger = logging.getLogger(__name__)
 
 COLLECTION_INTERVAL_S = 0.005
 MAX_BATCH_REPORT_COUNT = 2000
-# With this many buffer uploads in one batch, the fleet is catching up after an outage. The rules
-# then run on beat's schedule: storing a vehicle's results costs as much as evaluating 15 positions,
-# so a worker that is triggered continuously takes the CPU time that the uploads need.
-MIN_CATCH_UP_UPLOAD_COUNT = 20
+# With this many buffer uploads in one batch, the fleet is catching up after an outage. Storing a
+# vehicle's rule results costs as much as evaluating 15 positions, so a continuously triggered
+# worker would take the CPU time that the uploads need. Until the queue is empty, only beat
+# triggers it.
+MIN_CATCH_UP_UPLOAD_COUNT = 50
 
 # None stands for an unknown device.
 Outcome = SubmissionResult | Exception | None
@@ -37,6 +38,8 @@ class BatchWriter:
     def __init__(self) -> None:
         self._queue: deque[PendingSubmission] = deque()
         self._drain_task: asyncio.Task[None] | None = None
+        # Large and small batches alternate, so the latest one alone is no measure of the load.
+        self._recent_upload_counts: deque[int] = deque(maxlen=2)
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="batch-writer")
 
     async def submit(self, submission: Submission) -> SubmissionResult | None:
@@ -62,9 +65,15 @@ class BatchWriter:
             self._drain_task = asyncio.create_task(self._drain_queue())
 
     async def _drain_queue(self) -> None:
+        await asyncio.sleep(COLLECTION_INTERVAL_S)
         while self._queue:
-            await asyncio.sleep(COLLECTION_INTERVAL_S)
             await self._write_batch(self._take_batch())
+            await asyncio.sleep(COLLECTION_INTERVAL_S)
+        if self._is_catching_up():
+            trigger_outbox_processing()
+
+    def _is_catching_up(self) -> bool:
+        return any(count >= MIN_CATCH_UP_UPLOAD_COUNT for count in self._recent_upload_counts)
 
     def _take_batch(self) -> list[PendingSubmission]:
         batch = []
@@ -84,7 +93,8 @@ class BatchWriter:
             await self._handle_failure(batch, error)
             return
         upload_count = sum(result.is_buffer_upload for result in results if result)
-        if upload_count < MIN_CATCH_UP_UPLOAD_COUNT:
+        self._recent_upload_counts.append(upload_count)
+        if not self._is_catching_up():
             trigger_outbox_processing()
         for pending, result in zip(batch, results, strict=True):
             pending.on_outcome(result)

@@ -6,6 +6,7 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy import text
 
+from roadstead.ingest import batch_writer
 from roadstead.ingest.batch import store_submissions
 from roadstead.ingest.batch_writer import BatchWriter
 from roadstead.ingest.device_store import TokenIdentity
@@ -26,7 +27,10 @@ def submit_reports(identities, reports):
     async def gather_results():
         writer = BatchWriter()
         submissions = map(Submission, identities, [[report] for report in reports])
-        return await asyncio.gather(*map(writer.submit, submissions), return_exceptions=True)
+        results = await asyncio.gather(*map(writer.submit, submissions), return_exceptions=True)
+        # The writer's task runs on after the last result.
+        await asyncio.gather(*asyncio.all_tasks() - {asyncio.current_task()})
+        return results
 
     return [type(result).__name__ for result in asyncio.run(gather_results())]
 
@@ -77,18 +81,24 @@ def test_stale_cached_device_keeps_the_changes_of_another_writer(identities):
 
 
 @pytest.mark.parametrize(
-    ("tracker_count", "interval_s", "expected_trigger_count"), [(3, 0.1, 1), (2, 0.1, 2), (3, 1, 2)]
+    ("min_upload_count", "interval_s", "expected_trigger_count"),
+    [
+        pytest.param(1, 0.1, 1, id="many buffer uploads"),
+        pytest.param(2, 0.1, 3, id="few buffer uploads"),
+        pytest.param(1, 1, 3, id="live reports"),
+    ],
 )
-def test_only_many_buffer_uploads_suspend_the_outbox_trigger(
-    identities, monkeypatch, time_machine, tracker_count, interval_s, expected_trigger_count
+def test_only_many_buffer_uploads_defer_the_outbox_trigger_to_the_last_batch(
+    identities, monkeypatch, time_machine, min_upload_count, interval_s, expected_trigger_count
 ):
+    submit_reports(identities, [FIX] * 3)
+    time_machine.shift(interval_s)
     trigger = Mock()
-    monkeypatch.setattr("roadstead.ingest.batch_writer.trigger_outbox_processing", trigger)
-    monkeypatch.setattr("roadstead.ingest.batch_writer.MIN_CATCH_UP_UPLOAD_COUNT", 3)
+    monkeypatch.setattr(batch_writer, "trigger_outbox_processing", trigger)
+    monkeypatch.setattr(batch_writer, "MAX_BATCH_REPORT_COUNT", 1)
+    monkeypatch.setattr(batch_writer, "MIN_CATCH_UP_UPLOAD_COUNT", min_upload_count)
 
-    for _ in range(2):
-        submit_reports(identities, [FIX] * tracker_count)
-        time_machine.shift(interval_s)
+    submit_reports(identities, [FIX] * 3)
 
     assert trigger.call_count == expected_trigger_count
 
