@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Sequence
 from datetime import timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -34,19 +35,30 @@ MAX_BATCH_VEHICLE_COUNT = 250
 RETRY_DELAY = timedelta(seconds=30)
 
 
+class BatchResult(NamedTuple):
+    evaluated_vehicle_count: int
+    # Each needs its own transaction: a vehicle with late positions, whose replay can be slow, or
+    # every vehicle after a failure.
+    deferred_entries: list[VehicleEntries]
+
+
 def process_outbox(session: Session) -> bool:
     """Evaluate and commit the oldest outbox entries. Return whether another pass must follow."""
     head = read_outbox_head(session, MAX_PASS_ENTRY_COUNT)
-    deferred_entries = []
+    evaluated_vehicle_count, deferred_entries = 0, []
     for start in range(0, len(head), MAX_BATCH_VEHICLE_COUNT):
         batch = head[start : start + MAX_BATCH_VEHICLE_COUNT]
         pending_batch = filter_pending_entries(session, batch) if start else batch
-        deferred_entries += _process_batch(session, pending_batch)
+        result = _process_batch(session, pending_batch)
+        evaluated_vehicle_count += result.evaluated_vehicle_count
+        deferred_entries += result.deferred_entries
     for entries in deferred_entries:
         _process_single_vehicle(session, entries.vehicle_id, list(entries.entry_ids))
 
     entry_ids = collect_entry_ids(head)
-    needs_pass = len(entry_ids) == MAX_PASS_ENTRY_COUNT or has_trailing_entries(session, entry_ids)
+    needs_pass = len(entry_ids) == MAX_PASS_ENTRY_COUNT or (
+        evaluated_vehicle_count < len(head) and has_trailing_entries(session, entry_ids)
+    )
     session.commit()
     return needs_pass
 
@@ -76,11 +88,8 @@ def reset_vehicle_tracking(session: Session, vehicle_id: UUID) -> None:
     )
 
 
-def _process_batch(session: Session, batch: list[VehicleEntries]) -> list[VehicleEntries]:
-    """Process vehicles in one transaction. Return those that need a transaction of their own.
-
-    These are the vehicles with late positions, whose replay can be slow, or all after a failure.
-    """
+def _process_batch(session: Session, batch: list[VehicleEntries]) -> BatchResult:
+    """Process vehicles in one transaction."""
     entries_by_vehicle = {entries.vehicle_id: entries for entries in batch}
     on_time_entries, late_entries = [], []
     try:
@@ -99,8 +108,8 @@ def _process_batch(session: Session, batch: list[VehicleEntries]) -> list[Vehicl
     except Exception:
         session.rollback()
         logger.exception("evaluating a batch of %d vehicles failed", len(batch))
-        return batch
-    return late_entries
+        return BatchResult(0, batch)
+    return BatchResult(len(on_time_entries), late_entries)
 
 
 def _process_single_vehicle(session: Session, vehicle_id: UUID, entry_ids: list[int]) -> None:

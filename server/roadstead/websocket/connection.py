@@ -1,6 +1,7 @@
 """One authenticated client: its outgoing queue and the checks that end its connection."""
 
 import asyncio
+import random
 
 from fastapi import WebSocket, WebSocketException
 from fastapi.concurrency import run_in_threadpool
@@ -43,7 +44,8 @@ class Connection:
 
     async def watch_access(self) -> None:
         while True:
-            await asyncio.sleep(ACCESS_CHECK_INTERVAL_S)
+            # Clients reconnect together after a restart, and simultaneous checks delay alerts.
+            await asyncio.sleep(ACCESS_CHECK_INTERVAL_S * random.uniform(2 / 3, 4 / 3))
             if await run_in_threadpool(load_access, self._token) != self.access:
                 raise WebSocketException(ACCESS_CHANGED_CLOSE_CODE, "role or assignments changed")
 
