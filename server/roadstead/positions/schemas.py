@@ -1,11 +1,17 @@
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
+
+from pydantic import with_config
 
 from roadstead.enums import VehicleStatus
 from roadstead.schemas import ApiModel
 
 
-class LatestPosition(ApiModel):
+# A dataclass, because validating a model for each vehicle takes longer than the query.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class LatestPosition:
     vehicle_id: UUID
     name: str
     plate: str

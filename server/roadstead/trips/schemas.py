@@ -1,8 +1,9 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, with_config
 
 from roadstead.alerts.schemas import AlertRead
 from roadstead.enums import Severity
@@ -74,11 +75,18 @@ class TripRead(ApiModel):
     outline: list[Coordinate] = Field(description="Empty if `locked`.")
 
 
-class PathPoint(Coordinate):
-    offset_s: float = Field(description="Time since the start of the trip.")
+# A dataclass, because validating a model for each point takes longer than the query.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class PathPoint:
+    lat: float
+    lon: float
+    offset_s: Annotated[float, Field(description="Time since the start of the trip.")]
     speed_kmh: float
     heading: int
-    distance_km: float = Field(description="Cumulative. The last point has the trip's distance.")
+    distance_km: Annotated[
+        float, Field(description="Cumulative. The last point has the trip's distance.")
+    ]
 
 
 class TripDetail(TripRead):
