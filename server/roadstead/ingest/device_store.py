@@ -61,7 +61,8 @@ class UpdateResult(NamedTuple):
     ids_with_queued_commands: set[UUID]
 
 
-# Locking in id order keeps concurrent writers from deadlocking.
+# Both statements lock in id order. Only a batch with both cached and uncached devices can still
+# deadlock; PostgreSQL then fails one batch, which is handled like an outage.
 LOCK_DEVICES = text("""
     SELECT coalesce(json_agg(device), '[]')::text
     FROM (
@@ -110,7 +111,8 @@ def lock_devices(connection: Connection, identities: Sequence[DeviceIdentity]) -
 
 def update_devices(connection: Connection, updates: Collection[DeviceUpdate]) -> UpdateResult:
     """Update and thereby lock each device, or raise if one no longer has the update's `version`."""
-    parameters = {"updates": msgspec.json.encode(list(updates)).decode()}
+    sorted_updates = sorted(updates, key=lambda update: update.id.int)
+    parameters = {"updates": msgspec.json.encode(sorted_updates).decode()}
     updated_count, new_version, command_ids = connection.execute(UPDATE_DEVICES, parameters).one()
     if updated_count != len(updates):
         raise StaleDeviceError(f"{updated_count} of {len(updates)} device versions matched")

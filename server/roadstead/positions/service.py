@@ -41,14 +41,12 @@ SELECT_POSITIONS_BY_ID = SELECT_LATEST_POSITIONS.where(Vehicle.id == bind_any("v
 
 
 def list_latest_positions(session: Session, user: User) -> list[LatestPosition]:
-    result = session.connection().execute(SELECT_LATEST_POSITIONS.where(build_vehicle_scope(user)))
+    result = session.execute(SELECT_LATEST_POSITIONS.where(build_vehicle_scope(user)))
     return sorted(_build_positions(result), key=lambda position: position.name)
 
 
 def find_latest_positions(session: Session, vehicle_ids: Iterable[UUID]) -> list[LatestPosition]:
-    result = session.connection().execute(
-        SELECT_POSITIONS_BY_ID, {"vehicle_ids": list(vehicle_ids)}
-    )
+    result = session.execute(SELECT_POSITIONS_BY_ID, {"vehicle_ids": list(vehicle_ids)})
     return _build_positions(result)
 
 

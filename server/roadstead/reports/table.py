@@ -35,6 +35,7 @@ AGGREGATED_COLUMNS = (
     DailyTotal.max_speed_kmh,
     *MEASURES,
 )
+# In the order of AGGREGATED_COLUMNS.
 AGGREGATES = (
     func.min(DailyTotal.first_start_at).label("first_start_at"),
     func.max(DailyTotal.last_stop_at).label("last_stop_at"),
