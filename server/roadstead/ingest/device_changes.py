@@ -7,11 +7,7 @@ from datetime import timedelta
 from msgspec.structs import replace
 
 from roadstead.enums import RejectionReason
-from roadstead.ingest.device_store import (
-    DeviceRow,
-    DeviceUpdate,
-    UpdateResult,
-)
+from roadstead.ingest.device_store import DeviceRow, DeviceUpdate, UpdateResult
 from roadstead.ingest.normalization import PositionRow, ReportNormalizer
 from roadstead.ingest.submission import Submission, SubmissionResult
 from roadstead.protocols.osmand import convert_speed

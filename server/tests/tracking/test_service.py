@@ -44,6 +44,34 @@ def test_fix_from_2035_does_not_block_the_marker(tracker, get_latest_position):
     assert get_latest_position()["lat"] == 52.001
 
 
+def test_latest_position_has_each_value_in_its_own_field(
+    vehicle, send_reports, get_latest_position, set_time
+):
+    set_time("10:02")
+
+    send_reports(*build_reports("10:00", [-100, 0], speedKmh=36, heading=90, satellites=7))
+
+    assert get_latest_position() == {
+        "vehicleId": str(vehicle.id),
+        "name": "Van 07",
+        "plate": vehicle.plate,
+        "photoUrl": None,
+        "operatorName": None,
+        "status": "online",
+        "statusSince": "2026-06-01T10:00:00Z",
+        "updatedAt": "2026-06-01T10:02:00Z",
+        "ts": "2026-06-01T10:00:10Z",
+        "lat": 52,
+        "lon": 13,
+        "speedKmh": 36,
+        "heading": 90,
+        "satellites": 7,
+        "ignition": True,
+        "address": None,
+        "geofenceName": None,
+    }
+
+
 def test_outlier_does_not_move_the_marker(send_reports, get_latest_position):
     send_reports(*build_reports("10:00", [0, 111_195]))
 
