@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 import msgspec
-from sqlalchemy import ColumnElement, Dialect, any_, bindparam
+from sqlalchemy import ColumnElement, Dialect, any_, bindparam, literal
 from sqlalchemy.types import UserDefinedType
 
 ArrayValues = Sequence[UUID | float | str]
@@ -26,3 +26,7 @@ class ArrayLiteral(UserDefinedType[ArrayValues]):
 def bind_any(parameter_name: str) -> ColumnElement[Any]:
     """Return `ANY(:parameter_name)`. PostgreSQL infers the element type from the comparison."""
     return any_(bindparam(parameter_name, type_=ArrayLiteral()))
+
+
+def build_any(values: ArrayValues) -> ColumnElement[Any]:
+    return any_(literal(values, ArrayLiteral()))

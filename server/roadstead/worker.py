@@ -13,6 +13,7 @@ TASK_MODULES = [
     "roadstead.commands.tasks",
     "roadstead.notifications.tasks",
     "roadstead.retention.tasks",
+    "roadstead.rollups.tasks",
     "roadstead.tracking.tasks",
 ]
 
@@ -21,6 +22,7 @@ TASK_INTERVALS = {
     "roadstead.commands.tasks.time_out_commands_task": 2,
     "roadstead.retention.tasks.apply_retention_task": crontab(hour=3, minute=0),
     "roadstead.notifications.tasks.send_alert_emails_task": 5,
+    "roadstead.rollups.tasks.roll_up_totals_task": 600,
     "roadstead.tracking.tasks.process_outbox_task": 2,
     "roadstead.tracking.tasks.run_timers_task": 5,
 }

@@ -6,10 +6,21 @@ from sqlalchemy import ColumnElement, Select, false, literal, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from roadstead.enums import Role
-from roadstead.models import Alert, DailyTotal, Device, FleetTotal, Operator, Trip, User, Vehicle
+from roadstead.models import (
+    Alert,
+    DailyTotal,
+    Device,
+    FleetTotal,
+    Operator,
+    OperatorRollup,
+    Trip,
+    User,
+    Vehicle,
+)
 from roadstead.models.daily_total import TotalsModel
 
 Condition = ColumnElement[bool]
+OperatorTotalsModel = type[DailyTotal] | type[OperatorRollup]
 
 
 def is_limited_to_assignments(user: User) -> bool:
@@ -48,11 +59,11 @@ def build_alert_scope(user: User) -> Condition:
     return _build_history_scope(Alert, user)
 
 
-def build_daily_total_scope(user: User) -> Condition:
-    scope = _build_history_scope(DailyTotal, user)
+def build_daily_total_scope(user: User, model: OperatorTotalsModel = DailyTotal) -> Condition:
+    scope = _build_history_scope(model, user)
     if user.role is Role.CUSTODIAN:
         # Implied by the vehicles, but it is the first column of ix_daily_totals_workspace_day.
-        return scope & (DailyTotal.workspace_id == user.workspace_id)
+        return scope & (model.workspace_id == user.workspace_id)
     return scope
 
 
@@ -63,7 +74,7 @@ def build_total_scope(user: User) -> tuple[TotalsModel, Condition]:
     return FleetTotal, FleetTotal.workspace_id == user.workspace_id
 
 
-def _build_history_scope(model: type[Trip | Alert | DailyTotal], user: User) -> Condition:
+def _build_history_scope(model: type[Trip | Alert] | OperatorTotalsModel, user: User) -> Condition:
     """An operator's history follows the person; a custodian's follows the vehicles."""
     if user.role is Role.OPERATOR:
         return _match_linked_operator(model.operator_id, user)

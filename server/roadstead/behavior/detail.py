@@ -2,6 +2,7 @@
 
 from datetime import date
 
+from sqlalchemy import Subquery
 from sqlalchemy.orm import Session
 
 from roadstead.alerts.service import SELECT_ALERTS, serialize_alert
@@ -14,7 +15,7 @@ from roadstead.behavior.schemas import (
     TrendPeriod,
 )
 from roadstead.behavior.service import NO_DRIVING, build_summary
-from roadstead.behavior.totals import get_totals, group_totals
+from roadstead.behavior.totals import get_totals, group_totals, select_day_inputs
 from roadstead.day_range import ChartInterval, DayRange
 from roadstead.enums import AlertKind, Severity
 from roadstead.models import Alert, DailyTotal, Operator
@@ -48,12 +49,8 @@ def get_operator_behavior(
     session: Session, operator: Operator, day_range: DayRange
 ) -> OperatorBehavior:
     previous_range = day_range.get_previous_range()
-    totals_by_day = group_totals(
-        session,
-        DailyTotal.day,
-        DailyTotal.operator_id == operator.id,
-        DayRange(previous_range.first_day, day_range.last_day),
-    )
+    inputs = _select_inputs(operator, DayRange(previous_range.first_day, day_range.last_day))
+    totals_by_day = group_totals(session, inputs, "day")
     totals = _sum_days(totals_by_day, day_range)
     previous_totals = _sum_days(totals_by_day, previous_range)
     trend = [
@@ -84,7 +81,7 @@ def list_score_events(
     alerts, next_cursor = fetch_page(
         session, statement, query, sort_key=[Alert.recorded_at, Alert.id], descending=True
     )
-    totals = get_totals(session, DailyTotal, DailyTotal.operator_id == operator.id, day_range)
+    totals = get_totals(session, _select_inputs(operator, day_range))
     loss_per_point = get_loss_per_point(totals)
     events = [
         ScoreEvent(
@@ -94,6 +91,10 @@ def list_score_events(
         for alert in alerts
     ]
     return Page(items=events, next_cursor=next_cursor)
+
+
+def _select_inputs(operator: Operator, day_range: DayRange) -> Subquery:
+    return select_day_inputs(DailyTotal, DailyTotal.operator_id == operator.id, day_range)
 
 
 def _sum_days(totals_by_day: dict[date, DrivingTotals], day_range: DayRange) -> DrivingTotals:

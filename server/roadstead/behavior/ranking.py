@@ -1,32 +1,23 @@
-"""Ranks the operators in one pass over `daily_totals`."""
+"""Ranks the operators in one pass over their totals."""
 
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, Double, Select, case, func, select
+from sqlalchemy import CTE, ColumnElement, Double, Select, Subquery, case, func, select
 from sqlalchemy.orm import Session
 
-from roadstead.aggregation import configure_aggregation, sum_columns
-from roadstead.auth.scopes import build_daily_total_scope, build_operator_scope
+from roadstead.aggregation import Columns, configure_aggregation, sum_columns
+from roadstead.auth.scopes import build_operator_scope
 from roadstead.behavior.schemas import BehaviorQuery, ScoreOrder
 from roadstead.behavior.totals import SECONDS_PER_MINUTE
-from roadstead.day_range import DayRange
 from roadstead.enums import OperatorRole, OperatorStatus
-from roadstead.models import DailyTotal, Operator, User
+from roadstead.models import Operator, User
 from roadstead.offset_pagination import get_offset
 from roadstead.rules.score import POINTS_BY_PENALTY, REFERENCE_DISTANCE_KM, Penalty
 from roadstead.search import match_text
 
 IS_ACTIVE_DRIVER = (Operator.role == OperatorRole.OPERATOR) & (
     Operator.status == OperatorStatus.ACTIVE
-)
-PENALTY_POINTS = (
-    DailyTotal.harsh_brake_count * POINTS_BY_PENALTY[Penalty.HARSH_BRAKE]
-    + DailyTotal.harsh_accel_count * POINTS_BY_PENALTY[Penalty.HARSH_ACCEL]
-    + (DailyTotal.speeding_count - DailyTotal.critical_speeding_count)
-    * POINTS_BY_PENALTY[Penalty.SPEEDING]
-    + DailyTotal.critical_speeding_count * POINTS_BY_PENALTY[Penalty.CRITICAL_SPEEDING]
-    + DailyTotal.long_idle_s / SECONDS_PER_MINUTE * POINTS_BY_PENALTY[Penalty.IDLE]
 )
 
 
@@ -37,17 +28,14 @@ class Ranking(NamedTuple):
     unassigned_distance_km: float
 
 
-def rank_operators(
-    session: Session, user: User, query: BehaviorQuery, day_range: DayRange
-) -> Ranking:
+def rank_operators(session: Session, user: User, query: BehaviorQuery, inputs: Subquery) -> Ranking:
     totals = (
         select(
-            DailyTotal.operator_id,
-            func.sum(PENALTY_POINTS).label("points"),
-            *sum_columns(DailyTotal.trip_day_count, DailyTotal.distance_km),
+            inputs.c.operator_id,
+            func.sum(_build_penalty_points(inputs.c)).label("points"),
+            *sum_columns(inputs.c.trip_day_count, inputs.c.distance_km),
         )
-        .where(build_daily_total_scope(user), day_range.match_totals())
-        .group_by(DailyTotal.operator_id)
+        .group_by(inputs.c.operator_id)
         .cte()
     )
     statement = select(
@@ -76,6 +64,16 @@ def _select_page_ids(user: User, query: BehaviorQuery, totals: CTE) -> Select[UU
         statement = statement.order_by(ordering.nulls_last())
     statement = statement.order_by(Operator.name, Operator.id)
     return statement.offset(get_offset(query)).limit(query.limit + 1)
+
+
+def _build_penalty_points(row: Columns) -> ColumnElement[Any]:
+    return (
+        row.harsh_brake_count * POINTS_BY_PENALTY[Penalty.HARSH_BRAKE]
+        + row.harsh_accel_count * POINTS_BY_PENALTY[Penalty.HARSH_ACCEL]
+        + (row.speeding_count - row.critical_speeding_count) * POINTS_BY_PENALTY[Penalty.SPEEDING]
+        + row.critical_speeding_count * POINTS_BY_PENALTY[Penalty.CRITICAL_SPEEDING]
+        + row.long_idle_s / SECONDS_PER_MINUTE * POINTS_BY_PENALTY[Penalty.IDLE]
+    )
 
 
 def _build_points_per_km(totals: CTE) -> ColumnElement[Any]:

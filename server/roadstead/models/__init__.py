@@ -10,6 +10,7 @@ from roadstead.models.geofence import Geofence
 from roadstead.models.operator import Operator
 from roadstead.models.position import OutboxEntry, Position
 from roadstead.models.report import Report
+from roadstead.models.rollup import OperatorRollup, VehicleRollup
 from roadstead.models.sso_provider import SsoProvider
 from roadstead.models.trip import Trip
 from roadstead.models.user import User, UserSession
@@ -29,6 +30,7 @@ __all__ = [
     "FleetTotal",
     "Geofence",
     "Operator",
+    "OperatorRollup",
     "OutboxEntry",
     "Position",
     "Report",
@@ -39,6 +41,7 @@ __all__ = [
     "UserSession",
     "Vehicle",
     "VehiclePhoto",
+    "VehicleRollup",
     "VehicleState",
     "Workspace",
 ]

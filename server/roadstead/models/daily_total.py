@@ -1,4 +1,4 @@
-"""Totals per day in the workspace time zone. Migration 0003 defines the triggers named here."""
+"""Totals per day in the workspace time zone. Migrations 0003 and 0004 define the triggers."""
 
 from datetime import date, datetime
 from uuid import UUID
@@ -74,6 +74,8 @@ class FleetTotal(AdditiveTotals, Base):
     # Each database connection adds to a row of its own, so that no worker waits for another.
     backend_pid: Mapped[int] = mapped_column(primary_key=True)
     trip_day_count: Mapped[int]
+    # The rollups include every change that this row has counted. A trigger clears it.
+    is_rolled_up: Mapped[bool] = mapped_column(server_default=false())
 
 
 TotalsModel = type[DailyTotal] | type[FleetTotal]

@@ -4,16 +4,14 @@ Formatting them in Python takes several times as long as reading them.
 """
 
 from decimal import Decimal
-from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, Date, Integer, case, cast, func
+from sqlalchemy import BigInteger, Date, Integer, case, cast, func
 
 from roadstead.enums import DistanceUnit, ReportType
 from roadstead.models import Report
+from roadstead.reports.sorting import Expression
 from roadstead.reports.table import Table
 from roadstead.units import KM_PER_UNIT, SPEED_UNIT_LABELS
-
-Expression = ColumnElement[Any]
 
 
 def build_figure_columns(report: Report, table: Table, unit: DistanceUnit) -> dict[str, Expression]:

@@ -15,7 +15,8 @@ from roadstead.errors import ApiError
 from roadstead.models import DailyTotal, Report, Vehicle
 from roadstead.reports.csv_columns import build_figure_columns
 from roadstead.reports.schemas import ReportExport
-from roadstead.reports.table import build_table, sort_table
+from roadstead.reports.sorting import check_sort_column
+from roadstead.reports.table import build_table, select_row_totals
 from roadstead.reports.totals import match_daily_totals
 
 # About 13 MB, which mail servers still accept as an attachment.
@@ -32,10 +33,11 @@ def get_file_name(report: Report) -> str:
 
 
 def build_csv(session: Session, report: Report, options: ReportExport) -> bytes:
+    check_sort_column(report, options)
     configure_aggregation(session)
     if report.type is ReportType.ACTIVITY:
         _check_activity_size(session, report)
-    table = sort_table(report, build_table(report), options)
+    table = build_table(report, select_row_totals(session, report), options)
     unit = options.distance_unit or report.workspace.distance_unit
     columns = build_figure_columns(report, table, unit)
     figure_cells = func.concat_ws(",", *columns.values())

@@ -1,24 +1,18 @@
 """A report's totals and chart, and the conditions that its rows share with them."""
 
 from collections.abc import Sequence
-from typing import Any
 
 from sqlalchemy import ColumnElement, Double, exists, func, select
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Session
 
 from roadstead.aggregation import sum_columns
 from roadstead.auth.scopes import Condition
 from roadstead.clock import get_current_time
 from roadstead.day_range import DayRange
 from roadstead.models import DailyTotal, FleetTotal, Report, Vehicle
-from roadstead.models.daily_total import TotalsModel
 from roadstead.reports.schemas import ReportMeasures, ReportPeriod, ReportTotals
 
 Seconds = float | ColumnElement[float] | ColumnElement[int]
-
-
-def list_measures(model: TotalsModel) -> list[InstrumentedAttribute[Any]]:
-    return [model.trip_count, model.distance_km, model.driving_s, model.idle_s, model.alert_count]
 
 
 def get_day_range(report: Report) -> DayRange:
@@ -56,13 +50,14 @@ def build_utilisation_percent(engine_on_s: Seconds, available_s: Seconds) -> Col
 
 
 def list_chart_periods(session: Session, report: Report) -> list[ReportPeriod]:
+    sums = sum_columns(*FleetTotal.__table__.c[*ReportMeasures.model_fields])
     rows = session.execute(
-        select(FleetTotal.day, *sum_columns(*list_measures(FleetTotal)))
+        select(FleetTotal.day, *sums)
         .where(FleetTotal.workspace_id == report.workspace_id)
         .where(get_day_range(report).match_totals(FleetTotal))
         .group_by(FleetTotal.day)
     )
-    measures_by_day = {row.day: ReportMeasures.model_validate(row) for row in rows}
+    measures_by_day = {row["day"]: ReportMeasures(**row) for row in rows.mappings()}
     periods = []
     for period in get_day_range(report).list_chart_periods():
         measures = _sum_measures(

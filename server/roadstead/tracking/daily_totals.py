@@ -78,6 +78,9 @@ class DailyIncrements:
     ) -> None:
         """Add `totals` less `counted_totals`. A vehicle's trips must be added in time order."""
         for index, total in enumerate(totals):
+            # Rewriting a long trip's past days would keep them from being rolled up.
+            if total in counted_totals:
+                continue
             row = self._get_row(vehicle, operator_id, total.day)
             if index < len(counted_totals):
                 counted = counted_totals[index]

@@ -1,0 +1,74 @@
+"""Covers a range of days with as few rollup periods as possible.
+
+A day is pending from a change to its daily totals until `roll_up_totals` has rebuilt its periods.
+A period with a pending day is never read, so results do not depend on when that happens.
+"""
+
+from collections.abc import Set
+from datetime import date, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, tuple_
+from sqlalchemy.orm import Session
+
+from roadstead.day_range import DayRange
+from roadstead.models import DailyTotal, FleetTotal
+from roadstead.models.rollup import RollupModel
+
+# Descending, and each a multiple of the next, so that periods nest.
+PERIOD_DAY_COUNTS = (81, 27, 9, 3)
+
+
+class RangePartition(NamedTuple):
+    """Each day of `day_range` is in one of `periods`, or in `remaining_days`."""
+
+    workspace_id: UUID
+    day_range: DayRange
+    periods: list[DayRange]
+    remaining_days: list[date]
+
+    def match_rollups(self, model: RollupModel) -> ColumnElement[bool]:
+        bounds = [(period.first_day, period.last_day) for period in self.periods]
+        is_in_period = tuple_(model.first_day, model.last_day).in_(bounds)
+        return (model.workspace_id == self.workspace_id) & is_in_period
+
+    def match_daily_totals(self) -> ColumnElement[bool]:
+        is_remaining = DailyTotal.day.in_(self.remaining_days)
+        return (DailyTotal.workspace_id == self.workspace_id) & is_remaining
+
+
+def list_periods(day: date) -> list[DayRange]:
+    """Return the periods that contain `day`, longest first."""
+    periods = []
+    for day_count in PERIOD_DAY_COUNTS:
+        first_day = day - timedelta(days=day.toordinal() % day_count)
+        periods.append(DayRange(first_day, first_day + timedelta(days=day_count - 1)))
+    return periods
+
+
+def partition_range(session: Session, workspace_id: UUID, day_range: DayRange) -> RangePartition:
+    pending_days = session.scalars(
+        select(FleetTotal.day)
+        .where(FleetTotal.workspace_id == workspace_id, day_range.match_totals(FleetTotal))
+        .where(~FleetTotal.is_rolled_up)
+        .distinct()
+    )
+    rolled_up_days = set(day_range.list_days()).difference(pending_days)
+    partition = RangePartition(workspace_id, day_range, [], [])
+    day = day_range.first_day
+    while day <= day_range.last_day:
+        if period := _find_longest_period(day, rolled_up_days):
+            partition.periods.append(period)
+            day = period.last_day
+        else:
+            partition.remaining_days.append(day)
+        day += timedelta(days=1)
+    return partition
+
+
+def _find_longest_period(day: date, rolled_up_days: Set[date]) -> DayRange | None:
+    for period in list_periods(day):
+        if period.first_day == day and rolled_up_days >= set(period.list_days()):
+            return period
+    return None
