@@ -1,6 +1,7 @@
 """Array parameters for hot statements. psycopg's list adapter costs microseconds per element."""
 
 from collections.abc import Callable, Sequence
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -8,7 +9,7 @@ import msgspec
 from sqlalchemy import ColumnElement, Dialect, any_, bindparam, literal
 from sqlalchemy.types import UserDefinedType
 
-ArrayValues = Sequence[UUID | float | str]
+ArrayValues = Sequence[UUID | datetime | float | str | None]
 
 
 def format_array(values: ArrayValues) -> str:

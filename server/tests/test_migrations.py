@@ -3,6 +3,7 @@ from alembic import command
 from alembic.config import Config
 
 from dev.paths import SERVER_DIRECTORY
+from roadstead.tracking.outbox import read_oldest_position
 
 ALEMBIC_CONFIG = Config(SERVER_DIRECTORY / "alembic.ini")
 
@@ -38,3 +39,17 @@ def test_upgrade_sums_stored_days_into_fleet_totals(upgraded_activity_report):
 
 def test_upgrade_keeps_one_activity_row_for_a_shared_day(upgraded_activity_report):
     assert [row["distanceKm"] for row in upgraded_activity_report["rows"]] == [15]
+
+
+def test_upgrade_keeps_every_field_of_a_pending_position(tracker, session):
+    fix = {"lat": 52.1, "lon": 13.2, "speedKmh": 36.5, "heading": 90, "satellites": 7}
+    report = {"ts": "2027-01-08T11:59:00.123456Z", "ignition": True, "event": "sos", **fix}
+    tracker.post_body({"positions": [report]})
+    expected = read_oldest_position(session)
+    session.commit()
+    command.downgrade(ALEMBIC_CONFIG, "0004")
+
+    command.upgrade(ALEMBIC_CONFIG, "head")
+
+    assert expected.latitude == 52.1
+    assert read_oldest_position(session) == expected

@@ -2,13 +2,12 @@ from contextlib import suppress
 
 from pydantic import Field
 from redis import RedisError
-from sqlalchemy import select
 from sqlalchemy.exc import OperationalError
 
 from roadstead.clock import get_current_time
 from roadstead.database import get_redis, open_session
-from roadstead.models import OutboxEntry, Position
 from roadstead.schemas import ApiModel
+from roadstead.tracking.outbox import read_oldest_position
 
 
 class Health(ApiModel):
@@ -32,6 +31,5 @@ def check_health() -> Health:
 
 def _get_oldest_unprocessed_age_s() -> float:
     with open_session() as session:
-        entry = session.scalar(select(OutboxEntry).order_by(OutboxEntry.id).limit(1))
-        position = session.get(Position, (entry.vehicle_id, entry.recorded_at)) if entry else None
-    return (get_current_time() - position.received_at).total_seconds() if position else 0
+        position = read_oldest_position(session)
+    return get_current_time().timestamp() - position.received_at if position else 0

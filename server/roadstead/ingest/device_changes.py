@@ -1,7 +1,6 @@
 """What the submissions of one batch add to one device. Does no I/O."""
 
 from collections import Counter
-from copy import copy
 from datetime import timedelta
 
 from msgspec.structs import replace
@@ -23,7 +22,7 @@ class DeviceChanges:
 
     def __init__(self, device: DeviceRow) -> None:
         self.device = device
-        self.update = DeviceUpdate(device.id, device.version, copy(device.report_state))
+        self.update = DeviceUpdate(device.id, device.version, replace(device.report_state))
         self.rows: list[PositionRow] = []
 
     def add_submission(self, submission: Submission, retention: timedelta) -> Rejections:
@@ -37,6 +36,13 @@ class DeviceChanges:
             update.rejection_counts = dict(counts)
             update.last_rejected_at = submission.received_at
         return rejections_by_index
+
+    def list_late_rows(self) -> list[PositionRow]:
+        """Return the rows that may not be newer than the device's previous reports."""
+        last_recorded_at = self.device.report_state.last_recorded_at
+        if last_recorded_at is None:
+            return self.rows
+        return [row for row in self.rows if row.recorded_at <= last_recorded_at]
 
     def build_result(
         self, submission: Submission, rejections_by_index: Rejections, update_result: UpdateResult

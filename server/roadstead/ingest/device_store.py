@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
+from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -44,7 +45,7 @@ class DeviceRow(msgspec.Struct, frozen=True):
     rejection_counts: dict[str, int]
 
 
-class DeviceUpdate(msgspec.Struct, omit_defaults=True):
+class DeviceUpdate(msgspec.Struct):
     """A field that is None keeps its stored value."""
 
     id: UUID
@@ -61,8 +62,7 @@ class UpdateResult(NamedTuple):
     ids_with_queued_commands: set[UUID]
 
 
-# Both statements lock in id order. Only a batch with both cached and uncached devices can still
-# deadlock; PostgreSQL then fails one batch, which is handled like an outage.
+# Both statements lock in id order, which prevents deadlocks.
 LOCK_DEVICES = text("""
     SELECT coalesce(json_agg(device), '[]')::text
     FROM (
@@ -84,10 +84,16 @@ UPDATE_DEVICES = text("""
             connection_id = coalesce(batch.connection_id, devices.connection_id),
             rejection_counts = coalesce(batch.rejection_counts, devices.rejection_counts),
             report_state = batch.report_state
-        FROM json_to_recordset(:updates) AS batch (
-            id uuid, version xid, last_seen_at timestamptz, last_rejected_at timestamptz,
-            connection_id uuid, rejection_counts jsonb, report_state jsonb
-        )
+        FROM (
+            SELECT
+                unnest(CAST(:ids AS uuid[])) AS id,
+                unnest(CAST(:versions AS xid[])) AS version,
+                unnest(CAST(:seen_times AS timestamptz[])) AS last_seen_at,
+                unnest(CAST(:rejection_times AS timestamptz[])) AS last_rejected_at,
+                unnest(CAST(:connection_ids AS uuid[])) AS connection_id,
+                json_array_elements_text(:rejection_counts)::jsonb AS rejection_counts,
+                json_array_elements(:report_states) AS report_state
+        ) AS batch
         WHERE devices.id = ANY(ARRAY[batch.id]) AND devices.xmin = ANY(ARRAY[batch.version])
         RETURNING devices.id
     )
@@ -99,20 +105,33 @@ UPDATE_DEVICES = text("""
 """)
 
 
-def lock_devices(connection: Connection, identities: Sequence[DeviceIdentity]) -> list[DeviceRow]:
-    if not identities:
-        return []
+def lock_devices(
+    connection: Connection, identities: Sequence[DeviceIdentity]
+) -> list[DeviceRow | None]:
+    """Return the device of each identity, or None if it is unknown."""
     token_hashes = [item.token_hash for item in identities if isinstance(item, TokenIdentity)]
     imeis = [item.imei for item in identities if isinstance(item, ImeiIdentity)]
     parameters = {"token_hashes": format_array(token_hashes), "imeis": format_array(imeis)}
     devices_json = connection.execute(LOCK_DEVICES, parameters).scalar_one()
-    return msgspec.json.decode(devices_json, type=list[DeviceRow])
+    devices: dict[DeviceIdentity, DeviceRow] = {}
+    for device in msgspec.json.decode(devices_json, type=list[DeviceRow]):
+        devices[TokenIdentity(device.ingest_token_hash)] = device
+        devices[ImeiIdentity(device.imei, device.protocol)] = device
+    return [devices.get(identity) for identity in identities]
 
 
 def update_devices(connection: Connection, updates: Collection[DeviceUpdate]) -> UpdateResult:
     """Update and thereby lock each device, or raise if one no longer has the update's `version`."""
-    sorted_updates = sorted(updates, key=lambda update: update.id.int)
-    parameters = {"updates": msgspec.json.encode(sorted_updates).decode()}
+    batch = sorted(updates, key=attrgetter("id.int"))
+    parameters = {
+        "ids": format_array([item.id for item in batch]),
+        "versions": format_array([item.version for item in batch]),
+        "seen_times": format_array([item.last_seen_at for item in batch]),
+        "rejection_times": format_array([item.last_rejected_at for item in batch]),
+        "connection_ids": format_array([item.connection_id for item in batch]),
+        "rejection_counts": msgspec.json.encode([item.rejection_counts for item in batch]).decode(),
+        "report_states": msgspec.json.encode([item.report_state for item in batch]).decode(),
+    }
     updated_count, new_version, command_ids = connection.execute(UPDATE_DEVICES, parameters).one()
     if updated_count != len(updates):
         raise StaleDeviceError(f"{updated_count} of {len(updates)} device versions matched")

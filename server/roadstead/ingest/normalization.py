@@ -14,7 +14,7 @@ from roadstead.rules import validity
 CLOCK_REJECTIONS = (RejectionReason.FUTURE_TIMESTAMP, RejectionReason.OLDER_THAN_RETENTION)
 
 
-class PositionRow(msgspec.Struct, omit_defaults=True):
+class PositionRow(msgspec.Struct):
     vehicle_id: UUID
     recorded_at: datetime
     received_at: datetime

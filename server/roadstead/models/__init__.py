@@ -8,7 +8,7 @@ from roadstead.models.daily_total import DailyTotal, FleetTotal
 from roadstead.models.device import Device
 from roadstead.models.geofence import Geofence
 from roadstead.models.operator import Operator
-from roadstead.models.position import OutboxEntry, Position
+from roadstead.models.position import OutboxBatch, Position
 from roadstead.models.report import Report
 from roadstead.models.rollup import OperatorRollup, VehicleRollup
 from roadstead.models.sso_provider import SsoProvider
@@ -31,7 +31,7 @@ __all__ = [
     "Geofence",
     "Operator",
     "OperatorRollup",
-    "OutboxEntry",
+    "OutboxBatch",
     "Position",
     "Report",
     "SsoProvider",

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import JSON, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -39,8 +39,8 @@ class Device(Base):
     last_seen_at: Mapped[datetime | None]
     rejection_counts: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)
     last_rejected_at: Mapped[datetime | None]
-    # A serialized ingest.report_state.ReportState.
-    report_state: Mapped[dict[str, object]] = mapped_column(JSONB, server_default="{}")
+    # A serialized ingest.report_state.ReportState. Converting it to JSONB would slow ingest.
+    report_state: Mapped[dict[str, object]] = mapped_column(JSON, server_default="{}")
     # The newest TCP connection of the device. Older ones may remain half-open on any gateway.
     connection_id: Mapped[UUID | None]
 

@@ -3,7 +3,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity
+from sqlalchemy import BigInteger, Identity, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roadstead.enums import AlertKind
@@ -27,11 +28,12 @@ class Position(Base):
     event: Mapped[AlertKind | None]
 
 
-class OutboxEntry(Base):
-    """The key of a stored position that the rules have not evaluated yet."""
+class OutboxBatch(Base):
+    """Copies of the positions of one ingest batch, until the rules have evaluated them."""
 
-    __tablename__ = "position_outbox"
+    __tablename__ = "outbox_batches"
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    vehicle_id: Mapped[UUID]
-    recorded_at: Mapped[datetime]
+    vehicle_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    # A JSON object with a list of tracking.outbox.PendingPosition for each of `vehicle_ids`.
+    entries: Mapped[str]

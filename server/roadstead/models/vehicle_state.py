@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index, Uuid, text
+from sqlalchemy import BigInteger, Index, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -52,5 +52,7 @@ class VehicleState(Base):
     offline_alerted_at: Mapped[datetime | None]
     # last_recorded_at at the last device change. Replay never crosses it.
     reset_at: Mapped[datetime | None]
+    # The vehicle's outbox entries up to this batch are evaluated.
+    last_batch_id: Mapped[int] = mapped_column(BigInteger, server_default="0")
     # Set after a failed evaluation. The vehicle's outbox entries wait until then.
     retry_at: Mapped[datetime | None]

@@ -32,6 +32,7 @@ class TrackedVehicle(Struct):
     is_trip_timed_out: bool
     last_received_at: float
     reset_at: float
+    last_batch_id: int
 
 
 class TripUpdate(Struct):

@@ -1,129 +1,96 @@
-"""The consuming side of `position_outbox`."""
+"""The positions that await the rules: one row per ingest batch, with one entry per vehicle.
+
+A batch gets its id while it holds its devices' locks, so a vehicle's batches commit in id order.
+`vehicle_states.last_batch_id` is therefore a cursor: the entries up to it are evaluated.
+"""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from uuid import UUID
 
-from msgspec import Struct, field
-from sqlalchemy import bindparam, delete, func, select, true
+from msgspec import Raw, json
+from sqlalchemy import Connection, bindparam, insert, select
 from sqlalchemy.orm import Session
 
-from roadstead.clock import get_current_time
-from roadstead.models import OutboxEntry, Position, VehicleState
+from roadstead.models import OutboxBatch
 from roadstead.rules.state import PositionRecord
-from roadstead.sql_arrays import bind_any
-from roadstead.tracking.positions import POSITION_RECORD_COLUMNS
-from roadstead.tracking.sql import extract_timestamp, force_index_lookups
+from roadstead.sql_arrays import ArrayLiteral
+
+STREAMED_BATCH_COUNT = 100
 
 
-class VehicleEntries(Struct, frozen=True):
-    """One vehicle's share of the oldest entries."""
+class PendingPosition(PositionRecord, frozen=True, array_like=True):
+    """Stored as a JSON array: append new fields with a default, and never reorder one."""
 
-    vehicle_id: UUID
-    earliest_timestamp: float
-    entry_ids: Sequence[int]
-
-
-class PendingPositions(Struct):
-    positions: list[PositionRecord] = field(default_factory=list)
-    # When the last of `positions` reached the server.
     received_at: float = 0.0
 
 
-_postponed_vehicle_ids = select(VehicleState.vehicle_id).where(
-    VehicleState.retry_at > bindparam("now")
-)
-_is_due = OutboxEntry.vehicle_id.not_in(_postponed_vehicle_ids)
-_head = (
-    select(OutboxEntry)
-    .where(_is_due)
-    .order_by(OutboxEntry.id)
-    .limit(bindparam("entry_count"))
-    .subquery()
-)
-HEAD_QUERY = (
-    select(
-        _head.c.vehicle_id,
-        extract_timestamp(func.min(_head.c.recorded_at)),
-        func.array_agg(_head.c.id),
+# By batch id, ascending. Each value is an encoded list of PendingPosition.
+VehicleEntries = dict[int, Raw]
+
+
+INSERT_BATCH = insert(OutboxBatch).values(vehicle_ids=bindparam("vehicle_ids", type_=ArrayLiteral))
+
+_batch_decoder = json.Decoder(dict[str, Raw])
+_entry_decoder = json.Decoder(list[PendingPosition])
+
+
+def append_batch(connection: Connection, entries: Mapping[UUID, Sequence[PendingPosition]]) -> None:
+    connection.execute(INSERT_BATCH, _build_batch_row(entries))
+
+
+def restore_batches(session: Session, entries_by_batch: Mapping[int, Mapping[UUID, Raw]]) -> None:
+    """Insert deleted batches again, under their previous ids."""
+    rows = [
+        {"id": batch_id, **_build_batch_row(entries)}
+        for batch_id, entries in entries_by_batch.items()
+    ]
+    if rows:
+        session.connection().execute(INSERT_BATCH, rows)
+
+
+def read_vehicle_entries(session: Session, vehicle_id: UUID) -> VehicleEntries:
+    batches = session.execute(
+        select(OutboxBatch.id, OutboxBatch.entries)
+        .where(OutboxBatch.vehicle_ids.contains([vehicle_id]))
+        .order_by(OutboxBatch.id)
+        .execution_options(yield_per=STREAMED_BATCH_COUNT)
     )
-    .group_by(_head.c.vehicle_id)
-    .order_by(func.min(_head.c.id))
-)
-NEWEST_ENTRY_QUERY = select(func.max(OutboxEntry.id)).where(
-    _is_due, OutboxEntry.id >= bindparam("min_entry_id")
-)
-
-_is_selected = OutboxEntry.id == bind_any("entry_ids")
-PENDING_ENTRY_QUERY = select(OutboxEntry.id).where(_is_selected)
-
-_deleted = (
-    delete(OutboxEntry)
-    .where(_is_selected)
-    .returning(OutboxEntry.vehicle_id, OutboxEntry.recorded_at)
-    .cte("deleted")
-)
-# A position has a second entry if a device event was merged into it.
-_keys = select(_deleted).distinct().subquery()
-# LIMIT keeps this a primary key lookup per entry, whatever the table statistics say.
-_position = (
-    select(extract_timestamp(Position.received_at).label("received_at"), *POSITION_RECORD_COLUMNS)
-    .where(Position.vehicle_id == _keys.c.vehicle_id, Position.recorded_at == _keys.c.recorded_at)
-    .limit(1)
-    .lateral()
-)
-TAKE_QUERY = (
-    select(_keys.c.vehicle_id, _position)
-    .join_from(_keys, _position, true())
-    .order_by(_keys.c.vehicle_id, _keys.c.recorded_at)
-)
+    # A copy releases the rest of its batch.
+    return {
+        batch_id: _batch_decoder.decode(entries)[str(vehicle_id)].copy()
+        for batch_id, entries in batches
+    }
 
 
-def read_outbox_head(session: Session, entry_count: int) -> list[VehicleEntries]:
-    """Return the oldest `entry_count` entries, with the longest-waiting vehicle first."""
-    force_index_lookups(session)
-    parameters = {"now": get_current_time(), "entry_count": entry_count}
-    rows = session.connection().execute(HEAD_QUERY, parameters)
-    return [VehicleEntries(*row) for row in rows.all()]
+def read_oldest_position(session: Session) -> PendingPosition | None:
+    entries = session.scalar(select(OutboxBatch.entries).order_by(OutboxBatch.id).limit(1))
+    if entries is None:
+        return None
+    first_entry, *_ = _batch_decoder.decode(entries).values()
+    return _entry_decoder.decode(first_entry)[0]
 
 
-def collect_entry_ids(entries: Sequence[VehicleEntries]) -> list[int]:
-    return [entry_id for vehicle_entries in entries for entry_id in vehicle_entries.entry_ids]
+def group_entries(batches: Iterable[tuple[int, str]]) -> dict[UUID, VehicleEntries]:
+    """Return the entries of (id, entries) rows, with the longest-waiting vehicle first."""
+    # Creating and hashing a UUID for each entry would take longer than decoding it.
+    entries_by_key: dict[str, VehicleEntries] = defaultdict(dict)
+    for batch_id, entries in batches:
+        for key, entry in _batch_decoder.decode(entries).items():
+            entries_by_key[key][batch_id] = entry
+    return {UUID(key): entries for key, entries in entries_by_key.items()}
 
 
-def filter_pending_entries(
-    session: Session, entries: Sequence[VehicleEntries]
-) -> list[VehicleEntries]:
-    """Omit the vehicles whose oldest entry another worker has processed since it was read."""
-    if not entries:
-        return []
-    entries_by_first_id = {min(item.entry_ids): item for item in entries}
-    parameters = {"entry_ids": list(entries_by_first_id)}
-    pending_ids = session.connection().scalars(PENDING_ENTRY_QUERY, parameters)
-    return [entries_by_first_id[entry_id] for entry_id in pending_ids.all()]
+def decode_positions(entries: VehicleEntries, after_batch_id: int) -> list[PendingPosition]:
+    """Return ascending positions. A fix or event that was merged into one gives a second entry."""
+    positions_by_time = {
+        position.timestamp: position
+        for batch_id, entry in entries.items()
+        if batch_id > after_batch_id
+        for position in _entry_decoder.decode(entry)
+    }
+    return [positions_by_time[timestamp] for timestamp in sorted(positions_by_time)]
 
 
-def has_trailing_entries(session: Session, entry_ids: Sequence[int]) -> bool:
-    """Return whether the outbox still ends with one of `entry_ids`.
-
-    A pass skips the vehicles that another worker holds. Only a newer entry triggers the next one.
-    """
-    if not entry_ids:
-        return False
-    parameters = {"now": get_current_time(), "min_entry_id": min(entry_ids)}
-    force_index_lookups(session)
-    newest_id = session.connection().scalar(NEWEST_ENTRY_QUERY, parameters)
-    return newest_id is not None and newest_id <= max(entry_ids)
-
-
-def take_pending_positions(session: Session, entry_ids: list[int]) -> dict[UUID, PendingPositions]:
-    """Delete entries of locked vehicles and return their positions in ascending time order."""
-    if not entry_ids:
-        return {}
-    rows = session.connection().execute(TAKE_QUERY, {"entry_ids": entry_ids})
-    pending_by_vehicle: dict[UUID, PendingPositions] = defaultdict(PendingPositions)
-    for vehicle_id, received_at, *position_fields in rows.all():
-        pending = pending_by_vehicle[vehicle_id]
-        pending.positions.append(PositionRecord(*position_fields))
-        pending.received_at = received_at
-    return pending_by_vehicle
+def _build_batch_row(entries: Mapping[UUID, Sequence[PendingPosition] | Raw]) -> dict[str, object]:
+    return {"vehicle_ids": list(entries), "entries": json.encode(entries).decode()}

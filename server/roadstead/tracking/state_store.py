@@ -44,6 +44,7 @@ STATE_QUERY = (
         VehicleState.trip_id,
         VehicleState.trip_operator_id,
         VehicleState.trip_deadline,
+        VehicleState.last_batch_id,
         extract_timestamp(VehicleState.last_received_at).label("last_received_at"),
         extract_timestamp(VehicleState.reset_at).label("reset_at"),
     )
@@ -67,6 +68,7 @@ UPDATE_STATES = text("""
         ignition = new.ignition,
         last_recorded_at = new.last_recorded_at,
         last_received_at = new.last_received_at,
+        last_batch_id = new.last_batch_id,
         offline_timeout_s = new.offline_timeout_s,
         trip_id = new.trip_id,
         trip_operator_id = new.trip_operator_id,
@@ -94,6 +96,7 @@ class StateRow(Struct):
     ignition: bool | None
     last_recorded_at: datetime
     last_received_at: datetime
+    last_batch_id: int
     offline_timeout_s: float
     trip_id: UUID | None = None
     trip_operator_id: UUID | None = None
@@ -130,6 +133,7 @@ def lock_vehicles(
             is_trip_timed_out=row.trip_id is not None and row.trip_deadline is None,
             last_received_at=row.last_received_at or 0.0,
             reset_at=row.reset_at or 0.0,
+            last_batch_id=row.last_batch_id,
         )
         vehicles.append(vehicle)
     return vehicles
@@ -170,6 +174,7 @@ def _build_state_row(evaluation: Evaluation, now: datetime) -> StateRow:
         ignition=state.ignition,
         last_recorded_at=convert_to_datetime(state.timestamp),
         last_received_at=convert_to_datetime(vehicle.last_received_at),
+        last_batch_id=vehicle.last_batch_id,
         offline_timeout_s=get_offline_timeout_s(state),
     )
     if trip := get_confirmed_trip(state):

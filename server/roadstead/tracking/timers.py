@@ -7,12 +7,12 @@ tracker nor a processing backlog ends a trip or raises an alert.
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import Interval, exists, func, literal, or_, select, update
+from sqlalchemy import Interval, func, literal, or_, select, update
 from sqlalchemy.orm import Session
 
 from roadstead.clock import get_current_time
 from roadstead.enums import DeviceProtocol
-from roadstead.models import Device, OutboxEntry, VehicleState
+from roadstead.models import Device, OutboxBatch, VehicleState
 from roadstead.rules.offline import build_offline_alert
 from roadstead.tracking.alert_store import store_alerts
 from roadstead.tracking.daily_totals import DailyIncrements
@@ -24,7 +24,7 @@ from roadstead.tracking.storage import publish_vehicles, store_evaluations
 
 VEHICLES_WITHOUT_BACKLOG_QUERY = (
     select(VehicleState.vehicle_id)
-    .where(~exists().where(OutboxEntry.vehicle_id == VehicleState.vehicle_id))
+    .where(VehicleState.vehicle_id.not_in(select(func.unnest(OutboxBatch.vehicle_ids)).distinct()))
     .with_for_update(of=VehicleState, skip_locked=True)
 )
 

@@ -4,7 +4,6 @@ from redis import Redis
 from sqlalchemy import create_engine
 
 from roadstead.clock import get_current_time
-from roadstead.models import OutboxEntry, Position
 
 
 def test_healthy_server_reports_both_services(create_client):
@@ -13,10 +12,10 @@ def test_healthy_server_reports_both_services(create_client):
     assert body == {"database": True, "redis": True, "oldestUnprocessedAgeS": 0}
 
 
-def test_backlog_reports_its_age(create_client, save_record, vehicle):
-    key = {"vehicle_id": vehicle.id, "recorded_at": get_current_time() - timedelta(hours=1)}
-    save_record(Position(**key, received_at=get_current_time() - timedelta(minutes=10)))
-    save_record(OutboxEntry(**key))
+def test_backlog_reports_its_age(create_client, tracker, time_machine):
+    recorded_at = get_current_time() - timedelta(hours=1)
+    tracker.post_body({"positions": [{"ts": recorded_at, "lat": 52, "lon": 13}]})
+    time_machine.shift(timedelta(minutes=10))
 
     age_s = create_client().get("/health").json()["oldestUnprocessedAgeS"]
 

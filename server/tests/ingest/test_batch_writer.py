@@ -43,7 +43,7 @@ def test_concurrent_submissions_share_one_transaction(identities, session):
 
 
 def test_report_that_the_database_refuses_fails_alone(identities):
-    unstorable_report = Report(NOW, 52, 13, ignition="unknown")
+    unstorable_report = Report(NOW, 52, 13, event="x" * 100)
 
     result_types = submit_reports(identities, [FIX, unstorable_report, FIX])
 

@@ -1,9 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import func, select
 
-from roadstead.models import OutboxEntry
 from tests.clock import NOW
 
 EARLIER = datetime(2027, 1, 8, 11, 59, tzinfo=UTC)
@@ -26,13 +24,13 @@ def test_timestamp_is_normalized(tracker, list_stored_positions, timestamp):
     assert list_stored_positions()[0].recorded_at == EARLIER
 
 
-def test_resent_batch_is_accepted_and_enters_the_outbox_once(tracker, session):
+def test_resent_batch_is_accepted_and_enters_the_outbox_once(tracker, count_outbox_positions):
     body = {"positions": [POSITION, POSITION, POSITION | {"ts": NOW}]}
 
     responses = [tracker.post_body(body).json() for _ in range(2)]
 
     assert [response["acceptedCount"] for response in responses] == [3, 3]
-    assert session.scalar(select(func.count(OutboxEntry.id))) == 2
+    assert count_outbox_positions() == 2
 
 
 @pytest.mark.parametrize(
@@ -102,6 +100,20 @@ def test_reports_with_one_timestamp_are_merged(tracker, list_stored_positions, i
 
     rows = list_stored_positions()
     assert [(row.latitude, row.event) for row in rows] == [(52, "sos"), (52, None)]
+
+
+def test_timestamp_of_the_previous_device_is_a_duplicate(
+    client, session, tracker, vehicle, create_tracker, list_stored_positions
+):
+    tracker.send_position(ts=NOW, lat=52.2)
+    client.patch(f"/vehicles/{vehicle.id}", json={"deviceId": None})
+    session.expire_all()
+    new_tracker = create_tracker(vehicle)
+    new_tracker.send_position(ts=EARLIER, lat=52.1)
+
+    new_tracker.send_position(ts=NOW, lat=52.3)
+
+    assert [row.latitude for row in list_stored_positions()] == [52.1, 52.2]
 
 
 def test_same_fix_with_ignition_off_parks_the_vehicle(client, tracker, vehicle):
