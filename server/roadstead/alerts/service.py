@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, func, literal, select
-from sqlalchemy.orm import Session, load_only, selectinload
+from sqlalchemy.orm import Session, joinedload, load_only
 
 from roadstead.alerts.schemas import (
     MAX_UNACKNOWLEDGED_COUNT,
@@ -17,12 +17,14 @@ from roadstead.clock import get_current_time
 from roadstead.enums import Role
 from roadstead.models import Alert, User
 from roadstead.pagination import decode_cursor, fetch_page
+from roadstead.sql_arrays import bind_any
 from roadstead.vehicles.schemas import VehicleSummary
 
-SELECT_ALERTS = select(Alert).options(selectinload(Alert.vehicle))
+SELECT_ALERTS = select(Alert).options(joinedload(Alert.vehicle, innerjoin=True))
 # Reads only indexed columns, which allows an index-only scan.
 SELECT_SORT_KEYS = select(Alert).options(load_only(Alert.recorded_at))
 SORT_KEY = (Alert.recorded_at, Alert.id)
+SELECT_ALERTS_BY_ID = SELECT_ALERTS.where(Alert.id == bind_any("alert_ids")).order_by(*SORT_KEY)
 SORT_WINDOW = timedelta(days=7)
 RECENTLY_RAISED_WINDOW = timedelta(days=1)
 
@@ -87,8 +89,8 @@ def _get_page_end(query: AlertQuery) -> datetime:
 
 
 def find_alerts(session: Session, alert_ids: Collection[UUID]) -> list[AlertRead]:
-    statement = SELECT_ALERTS.where(Alert.id.in_(alert_ids)).order_by(Alert.recorded_at, Alert.id)
-    return [serialize_alert(alert) for alert in session.scalars(statement)]
+    alerts = session.scalars(SELECT_ALERTS_BY_ID, {"alert_ids": list(alert_ids)})
+    return [serialize_alert(alert) for alert in alerts]
 
 
 def select_unacknowledged_ids(user: User, alert_filter: AlertFilter) -> Select[UUID]:

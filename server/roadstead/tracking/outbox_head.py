@@ -1,7 +1,7 @@
 """The oldest batches of the outbox, which one pass of a worker reads and then removes."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection
 from uuid import UUID
 
 from msgspec import Raw, Struct
@@ -76,7 +76,7 @@ def read_outbox_head(session: Session) -> OutboxHead:
 
 
 def filter_unevaluated_vehicles(
-    session: Session, head: OutboxHead, vehicle_ids: Iterable[UUID]
+    session: Session, head: OutboxHead, vehicle_ids: Collection[UUID]
 ) -> list[UUID]:
     """Omit the vehicles whose oldest entry another worker has evaluated."""
     return [
@@ -103,7 +103,9 @@ def has_newer_batches(session: Session, head: OutboxHead) -> bool:
     return session.scalars(select(exists().where(OutboxBatch.id > head.batch_ids[-1]))).one()
 
 
-def _read_cursors(session: Session, vehicle_ids: Iterable[UUID]) -> dict[UUID, int]:
+def _read_cursors(session: Session, vehicle_ids: Collection[UUID]) -> dict[UUID, int]:
+    if not vehicle_ids:
+        return {}
     force_index_lookups(session)
     rows = session.connection().execute(CURSOR_QUERY, {"vehicle_ids": list(vehicle_ids)})
     return dict(rows.all())

@@ -96,6 +96,9 @@ def _process_vehicles(session: Session, head: OutboxHead, vehicle_ids: list[UUID
         session.rollback()
         logger.exception("evaluating %d vehicles failed", len(vehicle_ids))
         return vehicle_ids
+    # This spares `remove_evaluated_entries` reading their cursors.
+    for vehicle_id in {vehicle.id for vehicle in vehicles}.difference(late_ids):
+        del head.entries_by_vehicle[vehicle_id]
     return late_ids
 
 
