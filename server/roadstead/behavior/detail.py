@@ -2,7 +2,6 @@
 
 from datetime import date
 
-from sqlalchemy import Subquery
 from sqlalchemy.orm import Session
 
 from roadstead.alerts.service import SELECT_ALERTS, serialize_alert
@@ -49,8 +48,8 @@ def get_operator_behavior(
     session: Session, operator: Operator, day_range: DayRange
 ) -> OperatorBehavior:
     previous_range = day_range.get_previous_range()
-    inputs = _select_inputs(operator, DayRange(previous_range.first_day, day_range.last_day))
-    totals_by_day = group_totals(session, inputs, "day")
+    both_ranges = DayRange(previous_range.first_day, day_range.last_day)
+    totals_by_day = group_totals(session, select_day_inputs(operator.id, both_ranges))
     totals = _sum_days(totals_by_day, day_range)
     previous_totals = _sum_days(totals_by_day, previous_range)
     trend = [
@@ -81,7 +80,7 @@ def list_score_events(
     alerts, next_cursor = fetch_page(
         session, statement, query, sort_key=[Alert.recorded_at, Alert.id], descending=True
     )
-    totals = get_totals(session, _select_inputs(operator, day_range))
+    totals = get_totals(session, DailyTotal, DailyTotal.operator_id == operator.id, day_range)
     loss_per_point = get_loss_per_point(totals)
     events = [
         ScoreEvent(
@@ -91,10 +90,6 @@ def list_score_events(
         for alert in alerts
     ]
     return Page(items=events, next_cursor=next_cursor)
-
-
-def _select_inputs(operator: Operator, day_range: DayRange) -> Subquery:
-    return select_day_inputs(DailyTotal, DailyTotal.operator_id == operator.id, day_range)
 
 
 def _sum_days(totals_by_day: dict[date, DrivingTotals], day_range: DayRange) -> DrivingTotals:

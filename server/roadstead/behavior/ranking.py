@@ -1,18 +1,20 @@
 """Ranks the operators in one pass over their totals."""
 
+from functools import partial
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, Double, Select, Subquery, case, func, select
+from sqlalchemy import CTE, ColumnElement, Double, Select, case, func, select
 from sqlalchemy.orm import Session
 
 from roadstead.aggregation import Columns, configure_aggregation, sum_columns
-from roadstead.auth.scopes import build_operator_scope
+from roadstead.auth.scopes import build_daily_total_scope, build_operator_scope
 from roadstead.behavior.schemas import BehaviorQuery, ScoreOrder
-from roadstead.behavior.totals import SECONDS_PER_MINUTE
+from roadstead.behavior.totals import SECONDS_PER_MINUTE, select_operator_inputs
 from roadstead.enums import OperatorRole, OperatorStatus
 from roadstead.models import Operator, User
 from roadstead.offset_pagination import get_offset
+from roadstead.rollups.periods import RangePartition
 from roadstead.rules.score import POINTS_BY_PENALTY, REFERENCE_DISTANCE_KM, Penalty
 from roadstead.search import match_text
 
@@ -28,7 +30,10 @@ class Ranking(NamedTuple):
     unassigned_distance_km: float
 
 
-def rank_operators(session: Session, user: User, query: BehaviorQuery, inputs: Subquery) -> Ranking:
+def rank_operators(
+    session: Session, user: User, query: BehaviorQuery, partition: RangePartition
+) -> Ranking:
+    inputs = select_operator_inputs(partition, partial(build_daily_total_scope, user)).subquery()
     totals = (
         select(
             inputs.c.operator_id,

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import Subquery, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from roadstead.auth.scopes import build_daily_total_scope, is_limited_to_assignments
+from roadstead.auth.scopes import build_total_scope
 from roadstead.behavior.ranking import rank_operators
 from roadstead.behavior.schemas import (
     BehaviorPage,
@@ -15,11 +15,10 @@ from roadstead.behavior.schemas import (
 from roadstead.behavior.totals import (
     get_totals,
     group_totals,
-    select_day_inputs,
     select_operator_inputs,
 )
 from roadstead.day_range import DayRange
-from roadstead.models import FleetTotal, Operator, User
+from roadstead.models import Operator, User
 from roadstead.offset_pagination import get_next_cursor
 from roadstead.rollups.periods import RangePartition, partition_range
 from roadstead.rules.score import DrivingTotals, calculate_score, get_rating
@@ -32,9 +31,10 @@ def list_scores(session: Session, user: User, query: BehaviorQuery) -> BehaviorP
     day_range = query.get_day_range(user.workspace.timezone)
     current = partition_range(session, user.workspace_id, day_range)
     previous = partition_range(session, user.workspace_id, day_range.get_previous_range())
-    ranking = rank_operators(session, user, query, _select_visible_inputs(user, current))
-    totals = _get_fleet_totals(session, user, current)
-    previous_totals = _get_fleet_totals(session, user, previous)
+    ranking = rank_operators(session, user, query, current)
+    model, scope = build_total_scope(user)
+    totals = get_totals(session, model, scope, day_range)
+    previous_totals = get_totals(session, model, scope, previous.day_range)
     return BehaviorPage(
         items=_get_scores(session, ranking.operator_ids[: query.limit], current, previous),
         next_cursor=get_next_cursor(query, len(ranking.operator_ids)),
@@ -62,23 +62,12 @@ def build_summary(
     )
 
 
-def _select_visible_inputs(user: User, partition: RangePartition) -> Subquery:
-    return select_operator_inputs(partition, lambda model: build_daily_total_scope(user, model))
-
-
-def _get_fleet_totals(session: Session, user: User, partition: RangePartition) -> DrivingTotals:
-    if is_limited_to_assignments(user):
-        return get_totals(session, _select_visible_inputs(user, partition))
-    scope = FleetTotal.workspace_id == user.workspace_id
-    return get_totals(session, select_day_inputs(FleetTotal, scope, partition.day_range))
-
-
 def _get_operator_totals(
     session: Session, operator_ids: list[UUID], partition: RangePartition
 ) -> dict[UUID, DrivingTotals]:
     any_operator_id = build_any(operator_ids)
     inputs = select_operator_inputs(partition, lambda model: model.operator_id == any_operator_id)
-    return group_totals(session, inputs, "operator_id")
+    return group_totals(session, inputs)
 
 
 def _get_scores(

@@ -4,7 +4,7 @@ A day is pending from a change to its daily totals until `roll_up_totals` has re
 A period with a pending day is never read, so results do not depend on when that happens.
 """
 
-from collections.abc import Set
+from collections.abc import Sequence
 from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -53,12 +53,12 @@ def partition_range(session: Session, workspace_id: UUID, day_range: DayRange) -
         .where(FleetTotal.workspace_id == workspace_id, day_range.match_totals(FleetTotal))
         .where(~FleetTotal.is_rolled_up)
         .distinct()
-    )
-    rolled_up_days = set(day_range.list_days()).difference(pending_days)
+    ).all()
+    excluded_days = [*pending_days, day_range.last_day + timedelta(days=1)]
     partition = RangePartition(workspace_id, day_range, [], [])
     day = day_range.first_day
     while day <= day_range.last_day:
-        if period := _find_longest_period(day, rolled_up_days):
+        if period := _find_longest_period(day, excluded_days):
             partition.periods.append(period)
             day = period.last_day
         else:
@@ -67,8 +67,9 @@ def partition_range(session: Session, workspace_id: UUID, day_range: DayRange) -
     return partition
 
 
-def _find_longest_period(day: date, rolled_up_days: Set[date]) -> DayRange | None:
-    for period in list_periods(day):
-        if period.first_day == day and rolled_up_days >= set(period.list_days()):
+def _find_longest_period(first_day: date, excluded_days: Sequence[date]) -> DayRange | None:
+    for period in list_periods(first_day):
+        has_excluded_day = any(first_day <= day <= period.last_day for day in excluded_days)
+        if period.first_day == first_day and not has_excluded_day:
             return period
     return None
