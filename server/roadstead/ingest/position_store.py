@@ -57,10 +57,9 @@ def store_positions(
         vehicle_id = rows[0].vehicle_id
         stored_rows = stored_rows_by_vehicle.get(vehicle_id, {})
         if merged_rows := _merge_duplicates(rows, stored_rows):
-            for time in stored_rows.keys() & merged_rows.keys():
-                connection.execute(
-                    delete(Position).filter_by(vehicle_id=vehicle_id, recorded_at=time)
-                )
+            if replaced_times := stored_rows.keys() & merged_rows.keys():
+                statement = delete(Position).filter_by(vehicle_id=vehicle_id)
+                connection.execute(statement.where(Position.recorded_at.in_(replaced_times)))
             changed_rows += merged_rows.values()
             outbox_entries[vehicle_id] = list(map(_build_pending_position, merged_rows.values()))
     if changed_rows:
