@@ -12,9 +12,7 @@ from roadstead.clock import get_current_time
 from roadstead.models import VehicleState
 from roadstead.rules.state import RuleState, encode_state
 from roadstead.tracking.backlog import build_backlogs, evaluate_backlogs
-from roadstead.tracking.outbox import (
-    read_vehicle_entries,
-)
+from roadstead.tracking.outbox import read_vehicle_entries
 from roadstead.tracking.outbox_head import (
     OutboxHead,
     filter_unevaluated_vehicles,
