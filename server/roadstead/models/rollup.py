@@ -28,7 +28,7 @@ class VehicleRollup(Base):
     trip_count: Mapped[int]
     alert_count: Mapped[int]
     used_day_count: Mapped[int]
-    # The extremes among the period's days, in the order of `reports.sorting.build_day_sort_keys`.
+    # The extremes among the period's days, in the order of `reports.sorting.ACTIVITY_FIGURES`.
     min_sort_keys: Mapped[list[float | None]] = mapped_column(ARRAY(Double, zero_indexes=True))
     max_sort_keys: Mapped[list[float | None]] = mapped_column(ARRAY(Double, zero_indexes=True))
 

@@ -24,7 +24,7 @@ AGGREGATES_BY_COLUMN_NAME: dict[str, Callable[[Expression], Expression]] = {
 }
 
 
-def select_vehicle_days(*conditions: Condition) -> Subquery:
+def select_vehicle_days(condition: Condition) -> Subquery:
     """Group only the days that several operators share. Grouping all takes three times as long."""
     key = (DailyTotal.vehicle_id, DailyTotal.day)
     row = DailyTotal.__table__.c
@@ -32,10 +32,10 @@ def select_vehicle_days(*conditions: Condition) -> Subquery:
         *key,
         DailyTotal.trip_day_count.label("used_day_count"),
         *(row[name] for name in AGGREGATES_BY_COLUMN_NAME),
-    ).where(*conditions, ~DailyTotal.is_shared_day)
+    ).where(condition, ~DailyTotal.is_shared_day)
     merged_rows = (
         select(*key, func.max(DailyTotal.trip_day_count), *_build_aggregates(row))
-        .where(*conditions, DailyTotal.is_shared_day)
+        .where(condition, DailyTotal.is_shared_day)
         .group_by(*key)
     )
     return single_rows.union_all(merged_rows).subquery()

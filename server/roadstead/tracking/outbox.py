@@ -82,7 +82,7 @@ def group_entries(batches: Iterable[tuple[int, str]]) -> dict[UUID, VehicleEntri
 
 
 def decode_positions(entries: VehicleEntries, after_batch_id: int) -> list[PendingPosition]:
-    """Return ascending positions. A fix or event that was merged into one gives a second entry."""
+    """Return ascending positions. A later entry, with a merged fix or event, replaces the first."""
     positions_by_time = {
         position.timestamp: position
         for batch_id, entry in entries.items()
