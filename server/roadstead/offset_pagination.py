@@ -1,9 +1,18 @@
 """Pagination of lists that are sorted by a computed total, which no index can seek to."""
 
+from sqlalchemy import Integer, bindparam
+
 from roadstead.errors import InvalidFieldError
 from roadstead.pagination import PageQuery, decode_cursor, encode_cursor
 
 MAX_OFFSET = 10_000_000
+OFFSET = bindparam("offset", type_=Integer)
+LIMIT = bindparam("limit", type_=Integer)
+
+
+def get_page_parameters(query: PageQuery) -> dict[str, int]:
+    """Return the values of OFFSET and LIMIT. The extra row shows whether a next page exists."""
+    return {"offset": get_offset(query), "limit": query.limit + 1}
 
 
 def get_offset(query: PageQuery) -> int:

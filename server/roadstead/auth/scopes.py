@@ -2,25 +2,15 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, false, literal, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, false, literal, select
 from sqlalchemy.orm import InstrumentedAttribute
 
+from roadstead.aggregation import Columns
 from roadstead.enums import Role
-from roadstead.models import (
-    Alert,
-    DailyTotal,
-    Device,
-    FleetTotal,
-    Operator,
-    OperatorRollup,
-    Trip,
-    User,
-    Vehicle,
-)
+from roadstead.models import Alert, DailyTotal, Device, FleetTotal, Operator, Trip, User, Vehicle
 from roadstead.models.daily_total import TotalsModel
 
 Condition = ColumnElement[bool]
-OperatorTotalsModel = type[DailyTotal] | type[OperatorRollup]
 
 
 def is_limited_to_assignments(user: User) -> bool:
@@ -51,19 +41,19 @@ def build_operator_scope(user: User) -> Condition:
 
 
 def build_trip_scope(user: User) -> Condition:
-    scope = _build_history_scope(Trip, user)
+    scope = build_history_scope(Trip, user)
     return scope & Trip.ended_at.is_(None) if user.role is Role.CUSTODIAN else scope
 
 
 def build_alert_scope(user: User) -> Condition:
-    return _build_history_scope(Alert, user)
+    return build_history_scope(Alert, user)
 
 
-def build_daily_total_scope(user: User, model: OperatorTotalsModel = DailyTotal) -> Condition:
-    scope = _build_history_scope(model, user)
+def build_daily_total_scope(user: User) -> Condition:
+    scope = build_history_scope(DailyTotal, user)
     if user.role is Role.CUSTODIAN:
         # Implied by the vehicles, but it is the first column of ix_daily_totals_workspace_day.
-        return scope & (model.workspace_id == user.workspace_id)
+        return scope & (DailyTotal.workspace_id == user.workspace_id)
     return scope
 
 
@@ -74,7 +64,7 @@ def build_total_scope(user: User) -> tuple[TotalsModel, Condition]:
     return FleetTotal, FleetTotal.workspace_id == user.workspace_id
 
 
-def _build_history_scope(model: type[Trip | Alert] | OperatorTotalsModel, user: User) -> Condition:
+def build_history_scope(model: type[Trip | Alert | DailyTotal] | Columns, user: User) -> Condition:
     """An operator's history follows the person; a custodian's follows the vehicles."""
     if user.role is Role.OPERATOR:
         return _match_linked_operator(model.operator_id, user)
@@ -83,7 +73,7 @@ def _build_history_scope(model: type[Trip | Alert] | OperatorTotalsModel, user: 
     return model.workspace_id == user.workspace_id
 
 
-def _match_linked_operator(column: InstrumentedAttribute[Any], user: User) -> Condition:
+def _match_linked_operator(column: SQLColumnExpression[Any], user: User) -> Condition:
     return column == user.operator.id if user.operator else false()
 
 

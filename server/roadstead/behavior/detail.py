@@ -14,7 +14,7 @@ from roadstead.behavior.schemas import (
     TrendPeriod,
 )
 from roadstead.behavior.service import NO_DRIVING, build_summary
-from roadstead.behavior.totals import get_totals, group_totals, select_day_inputs
+from roadstead.behavior.totals import get_totals, get_totals_by_day
 from roadstead.day_range import ChartInterval, DayRange
 from roadstead.enums import AlertKind, Severity
 from roadstead.models import Alert, DailyTotal, Operator
@@ -49,7 +49,7 @@ def get_operator_behavior(
 ) -> OperatorBehavior:
     previous_range = day_range.get_previous_range()
     both_ranges = DayRange(previous_range.first_day, day_range.last_day)
-    totals_by_day = group_totals(session, select_day_inputs(operator.id, both_ranges))
+    totals_by_day = get_totals_by_day(session, operator.id, both_ranges)
     totals = _sum_days(totals_by_day, day_range)
     previous_totals = _sum_days(totals_by_day, previous_range)
     trend = [

@@ -1,6 +1,6 @@
 """Ranks the operators in one pass over their totals."""
 
-from functools import partial
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -8,7 +8,7 @@ from sqlalchemy import CTE, ColumnElement, Double, Select, case, func, select
 from sqlalchemy.orm import Session
 
 from roadstead.aggregation import Columns, configure_aggregation, sum_columns
-from roadstead.auth.scopes import build_daily_total_scope, build_operator_scope
+from roadstead.auth.scopes import build_history_scope, build_operator_scope
 from roadstead.behavior.schemas import BehaviorQuery, ScoreOrder
 from roadstead.behavior.totals import SECONDS_PER_MINUTE, select_operator_inputs
 from roadstead.enums import OperatorRole, OperatorStatus
@@ -33,24 +33,25 @@ class Ranking(NamedTuple):
 def rank_operators(
     session: Session, user: User, query: BehaviorQuery, partition: RangePartition
 ) -> Ranking:
-    inputs = select_operator_inputs(partition, partial(build_daily_total_scope, user)).subquery()
-    totals = (
-        select(
-            inputs.c.operator_id,
-            func.sum(_build_penalty_points(inputs.c)).label("points"),
-            *sum_columns(inputs.c.trip_day_count, inputs.c.distance_km),
-        )
-        .group_by(inputs.c.operator_id)
-        .cte()
-    )
+    scope = build_history_scope(select_operator_inputs().c, user)
+    totals = _select_operator_points().where(scope).cte()
     statement = select(
         func.array(_select_page_ids(user, query, totals).scalar_subquery()),
         func.count(totals.c.operator_id).filter(totals.c.trip_day_count > 0),
         func.sum(totals.c.distance_km).filter(totals.c.operator_id.is_(None)),
     )
     configure_aggregation(session)
-    operator_ids, operator_count, unassigned_km = session.execute(statement).one()
+    result = session.execute(statement, partition.get_parameters())
+    operator_ids, operator_count, unassigned_km = result.one()
     return Ranking(operator_ids, operator_count, unassigned_km or 0)
+
+
+@cache
+def _select_operator_points() -> Select[*tuple[Any, ...]]:
+    row = select_operator_inputs().c
+    points = func.sum(_build_penalty_points(row)).label("points")
+    sums = sum_columns(row.trip_day_count, row.distance_km)
+    return select(row.operator_id, points, *sums).group_by(row.operator_id)
 
 
 def _select_page_ids(user: User, query: BehaviorQuery, totals: CTE) -> Select[UUID]:

@@ -12,11 +12,7 @@ from roadstead.behavior.schemas import (
     FleetScore,
     ScoreSummary,
 )
-from roadstead.behavior.totals import (
-    get_totals,
-    group_totals,
-    select_operator_inputs,
-)
+from roadstead.behavior.totals import get_totals, get_totals_by_operator_id
 from roadstead.day_range import DayRange
 from roadstead.models import Operator, User
 from roadstead.offset_pagination import get_next_cursor
@@ -62,23 +58,15 @@ def build_summary(
     )
 
 
-def _get_operator_totals(
-    session: Session, operator_ids: list[UUID], partition: RangePartition
-) -> dict[UUID, DrivingTotals]:
-    any_operator_id = build_any(operator_ids)
-    inputs = select_operator_inputs(partition, lambda model: model.operator_id == any_operator_id)
-    return group_totals(session, inputs)
-
-
 def _get_scores(
     session: Session, operator_ids: list[UUID], current: RangePartition, previous: RangePartition
 ) -> list[BehaviorScore]:
     name_rows = session.execute(
-        select(Operator.id, Operator.name).where(Operator.id.in_(operator_ids))
+        select(Operator.id, Operator.name).where(Operator.id == build_any(operator_ids))
     )
     names = dict(name_rows.all())
-    totals = _get_operator_totals(session, operator_ids, current)
-    previous_totals = _get_operator_totals(session, operator_ids, previous)
+    totals = get_totals_by_operator_id(session, operator_ids, current)
+    previous_totals = get_totals_by_operator_id(session, operator_ids, previous)
     scores = []
     for operator_id in operator_ids:
         summary = build_summary(

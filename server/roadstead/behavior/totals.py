@@ -1,63 +1,95 @@
 """Sums daily totals, their rollups or fleet totals into the inputs of the score."""
 
-from collections import defaultdict
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
+from datetime import date
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Executable, Select, select
+from sqlalchemy import ColumnElement, Select, Subquery, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from roadstead.aggregation import sum_columns
-from roadstead.auth.scopes import Condition, OperatorTotalsModel
+from roadstead.aggregation import Columns, sum_columns
+from roadstead.auth.scopes import Condition
 from roadstead.day_range import DayRange
 from roadstead.models import DailyTotal, OperatorRollup
 from roadstead.models.daily_total import TotalsModel
-from roadstead.rollups.periods import RangePartition
-from roadstead.rules.score import DrivingTotals, sum_totals
+from roadstead.rollups.periods import IS_REMAINING_DAY, RangePartition, match_periods
+from roadstead.rules.score import DrivingTotals
+from roadstead.sql_arrays import bind_any
 
 SECONDS_PER_MINUTE = 60
 
 
-def select_operator_inputs(
-    partition: RangePartition, build_scope: Callable[[OperatorTotalsModel], Condition]
-) -> CompoundSelect[*tuple[Any, ...]]:
-    rollups = select(OperatorRollup.operator_id, *_list_inputs(OperatorRollup)).where(
-        build_scope(OperatorRollup), partition.match_rollups(OperatorRollup)
-    )
-    days = select(DailyTotal.operator_id, *_list_inputs(DailyTotal)).where(
-        build_scope(DailyTotal), partition.match_daily_totals()
-    )
-    return rollups.union_all(days)
-
-
-def select_day_inputs(operator_id: UUID, day_range: DayRange) -> Select[*tuple[Any, ...]]:
-    statement = select(DailyTotal.day, *_list_inputs(DailyTotal))
-    return statement.where(DailyTotal.operator_id == operator_id, day_range.match_totals())
+@cache
+def select_operator_inputs() -> Subquery:
+    """Select the rollups and daily totals that cover a range. Its partition has the parameters."""
+    rollups = select(
+        OperatorRollup.workspace_id,
+        OperatorRollup.vehicle_id,
+        OperatorRollup.operator_id,
+        *_list_inputs(OperatorRollup),
+    ).where(match_periods(OperatorRollup))
+    days = select(
+        DailyTotal.workspace_id,
+        DailyTotal.vehicle_id,
+        DailyTotal.operator_id,
+        *_list_inputs(DailyTotal),
+    ).where(IS_REMAINING_DAY)
+    return rollups.union_all(days).subquery()
 
 
 def select_operator_rollups(is_in_period: Condition) -> Select[*tuple[Any, ...]]:
     key = (DailyTotal.operator_id, DailyTotal.vehicle_id)
-    return select(*key, *sum_columns(*_list_inputs(DailyTotal))).where(is_in_period).group_by(*key)
+    sums = sum_columns(*_list_inputs(DailyTotal))
+    # Stored in the order of their index, a period's rows are read page by page.
+    return select(*key, *sums).where(is_in_period).group_by(*key).order_by(*key)
 
 
 def get_totals(
     session: Session, model: TotalsModel, scope: Condition, day_range: DayRange
 ) -> DrivingTotals:
-    sums = sum_columns(*_list_inputs(model))
-    statement = select(*sums).where(scope, day_range.match_totals(model))
+    statement = _select_sums(model).where(scope, day_range.match_totals(model))
     return _convert_inputs(session.execute(statement).one())
 
 
-def group_totals(session: Session, keyed_inputs: Executable) -> dict[Any, DrivingTotals]:
-    """Sum the rows of `keyed_inputs` by their first column."""
-    totals_by_key = defaultdict(list)
-    for key, *inputs in session.execute(keyed_inputs).all():
-        totals_by_key[key].append(_convert_inputs(inputs))
-    return {key: sum_totals(totals) for key, totals in totals_by_key.items()}
+def get_totals_by_day(
+    session: Session, operator_id: UUID, day_range: DayRange
+) -> dict[date, DrivingTotals]:
+    rows = session.execute(
+        select(DailyTotal.day, *sum_columns(*_list_inputs(DailyTotal)))
+        .where(DailyTotal.operator_id == operator_id, day_range.match_totals())
+        .group_by(DailyTotal.day)
+    )
+    return {day: _convert_inputs(inputs) for day, *inputs in rows}
 
 
-def _list_inputs(model: TotalsModel | OperatorTotalsModel) -> list[InstrumentedAttribute[Any]]:
+def get_totals_by_operator_id(
+    session: Session, operator_ids: list[UUID], partition: RangePartition
+) -> dict[UUID, DrivingTotals]:
+    parameters = partition.get_parameters() | {"operator_ids": operator_ids}
+    rows = session.execute(_select_operator_sums(), parameters)
+    return {operator_id: _convert_inputs(inputs) for operator_id, *inputs in rows}
+
+
+@cache
+def _select_operator_sums() -> Select[*tuple[Any, ...]]:
+    row = select_operator_inputs().c
+    return (
+        select(row.operator_id, *sum_columns(*_list_inputs(row)))
+        .where(row.operator_id == bind_any("operator_ids"))
+        .group_by(row.operator_id)
+    )
+
+
+@cache
+def _select_sums(model: TotalsModel) -> Select[*tuple[Any, ...]]:
+    return select(*sum_columns(*_list_inputs(model)))
+
+
+def _list_inputs(
+    model: TotalsModel | type[OperatorRollup] | Columns,
+) -> list[InstrumentedAttribute[Any] | ColumnElement[Any]]:
     """Return the columns behind the fields of `DrivingTotals`, in order."""
     return [
         model.trip_day_count,

@@ -14,10 +14,10 @@ from roadstead.enums import ReportType
 from roadstead.errors import ApiError
 from roadstead.models import DailyTotal, Report, Vehicle
 from roadstead.reports.csv_columns import build_figure_columns
+from roadstead.reports.parameters import Parameters, load_table_parameters, match_totals
 from roadstead.reports.schemas import ReportExport
-from roadstead.reports.sorting import check_sort_column
-from roadstead.reports.table import build_table, select_row_totals
-from roadstead.reports.totals import match_daily_totals
+from roadstead.reports.sorting import validate_order
+from roadstead.reports.table import select_whole_table
 
 # About 13 MB, which mail servers still accept as an attachment.
 MAX_ACTIVITY_ROW_COUNT = 200_000
@@ -33,18 +33,18 @@ def get_file_name(report: Report) -> str:
 
 
 def build_csv(session: Session, report: Report, options: ReportExport) -> bytes:
-    check_sort_column(report, options)
+    table = select_whole_table(report.type, validate_order(report, options))
+    parameters = load_table_parameters(session, report)
     configure_aggregation(session)
     if report.type is ReportType.ACTIVITY:
-        _check_activity_size(session, report)
-    table = build_table(report, select_row_totals(session, report), options)
+        _check_activity_size(session, parameters)
     unit = options.distance_unit or report.workspace.distance_unit
     columns = build_figure_columns(report, table, unit)
     figure_cells = func.concat_ws(",", *columns.values())
     statement = table.with_only_columns(Vehicle.name, Vehicle.plate, figure_cells)
     # AT TIME ZONE would read a name such as "CET" as a fixed offset, without daylight saving time.
     session.execute(select(func.set_config("timezone", report.workspace.timezone, True)))
-    result = session.connection().execute(statement)
+    result = session.connection().execute(statement, parameters)
 
     # Only text needs escaping, and it repeats. `csv.writer` would scan every cell of every row.
     escape = cache(_escape_text_cell)
@@ -58,10 +58,10 @@ def build_csv(session: Session, report: Report, options: ReportExport) -> bytes:
     return output.getvalue()
 
 
-def _check_activity_size(session: Session, report: Report) -> None:
-    days = select(DailyTotal.day).where(match_daily_totals(report))
+def _check_activity_size(session: Session, parameters: Parameters) -> None:
+    days = select(DailyTotal.day).where(match_totals(DailyTotal))
     statement = select(func.count()).select_from(days.limit(MAX_ACTIVITY_ROW_COUNT + 1).subquery())
-    if session.scalars(statement).one() > MAX_ACTIVITY_ROW_COUNT:
+    if session.scalars(statement, parameters).one() > MAX_ACTIVITY_ROW_COUNT:
         message = f"report exceeds MAX_ACTIVITY_ROW_COUNT={MAX_ACTIVITY_ROW_COUNT}"
         raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "report_too_large", message)
 

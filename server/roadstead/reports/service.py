@@ -9,6 +9,7 @@ from roadstead.errors import NotFoundError
 from roadstead.models import Report, User
 from roadstead.pagination import Page, PageQuery, fetch_page
 from roadstead.reports.csv_export import get_file_name
+from roadstead.reports.parameters import get_day_range
 from roadstead.reports.rows import list_rows
 from roadstead.reports.schemas import (
     ReportCreate,
@@ -17,7 +18,7 @@ from roadstead.reports.schemas import (
     ReportRowQuery,
     ReportSummary,
 )
-from roadstead.reports.totals import get_day_range, get_totals, list_chart_periods
+from roadstead.reports.totals import get_totals, list_chart_periods
 
 
 def create_report(session: Session, user: User, request: ReportCreate) -> Report:

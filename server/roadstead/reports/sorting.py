@@ -1,6 +1,6 @@
 """The order of a report's rows."""
 
-from typing import Any
+from typing import Any, NamedTuple
 
 from sqlalchemy import ColumnElement, Double, func
 
@@ -8,6 +8,7 @@ from roadstead.aggregation import Columns
 from roadstead.enums import ReportType
 from roadstead.errors import InvalidFieldError
 from roadstead.models import Report, Vehicle
+from roadstead.reports.parameters import TIMEZONE
 from roadstead.reports.schemas import ReportColumn, ReportOrder
 
 Expression = ColumnElement[Any]
@@ -47,22 +48,33 @@ FIELD_NAMES_BY_COLUMN = {
 }
 
 
-def check_sort_column(report: Report, order: ReportOrder) -> None:
+class RowOrder(NamedTuple):
+    column: ReportColumn
+    descending: bool
+
+
+def validate_order(report: Report, order: ReportOrder) -> RowOrder:
     if order.sort not in COLUMNS_BY_REPORT_TYPE[report.type]:
         message = f"sort={order.sort} is not a column of the {report.type} report"
         raise InvalidFieldError("sort", "unknown_column", message)
+    return RowOrder(order.sort, order.descending)
 
 
-def get_sort_key(row: Columns, column: ReportColumn, timezone: str) -> Expression:
+def get_sort_key(row: Columns, column: ReportColumn) -> Expression:
     if column is ReportColumn.UTILISATION:
         return row.driving_s + row.idle_s
     value = row[FIELD_NAMES_BY_COLUMN[column]]
     if column in (ReportColumn.FIRST_START, ReportColumn.LAST_STOP):
         # Seconds since midnight: the instants themselves would only repeat the order of the days.
-        return func.date_part("epoch", func.timezone(timezone, value) - row.day, type_=Double)
+        return func.date_part("epoch", func.timezone(TIMEZONE, value) - row.day, type_=Double)
     return value
 
 
-def build_ordering(order: ReportOrder, sort_key: Expression, day: Expression) -> list[Expression]:
+def build_ordering(order: RowOrder, sort_key: Expression, day: Expression) -> list[Expression]:
     ordering = sort_key.desc() if order.descending else sort_key.asc()
     return [ordering.nulls_last(), Vehicle.name.asc(), Vehicle.id.asc(), day]
+
+
+def build_name_ordering(order: RowOrder) -> list[Expression]:
+    """Sort vehicles as `build_ordering` does for their names, but through ix_vehicles_name."""
+    return [Vehicle.name.desc() if order.descending else Vehicle.name.asc(), Vehicle.id.asc()]

@@ -1,46 +1,23 @@
-"""A report's totals and chart, and the conditions that its rows share with them."""
+"""A report's totals and chart."""
 
 from collections.abc import Sequence
+from typing import Any
 
-from sqlalchemy import ColumnElement, Double, exists, func, select
+from sqlalchemy import ColumnElement, Double, Row, func, select
 from sqlalchemy.orm import Session
 
 from roadstead.aggregation import sum_columns
-from roadstead.auth.scopes import Condition
-from roadstead.clock import get_current_time
-from roadstead.day_range import DayRange
-from roadstead.models import DailyTotal, FleetTotal, Report, Vehicle
+from roadstead.models import FleetTotal, Report, Vehicle
+from roadstead.reports.parameters import (
+    IS_LISTED_VEHICLE,
+    get_day_range,
+    get_elapsed_s,
+    get_parameters,
+    match_totals,
+)
 from roadstead.reports.schemas import ReportMeasures, ReportPeriod, ReportTotals
 
 Seconds = float | ColumnElement[float] | ColumnElement[int]
-
-
-def get_day_range(report: Report) -> DayRange:
-    return DayRange(report.first_day, report.last_day)
-
-
-def match_daily_totals(report: Report) -> Condition:
-    is_in_workspace = DailyTotal.workspace_id == report.workspace_id
-    return is_in_workspace & get_day_range(report).match_totals()
-
-
-def match_vehicles(report: Report) -> Condition:
-    """An archived vehicle belongs only to the reports in whose range it has history."""
-    has_history = match_vehicles_with_history(report)
-    return (Vehicle.workspace_id == report.workspace_id) & (~Vehicle.archived | has_history)
-
-
-def match_vehicles_with_history(report: Report) -> Condition:
-    return (
-        exists()
-        .where(DailyTotal.vehicle_id == Vehicle.id, get_day_range(report).match_totals())
-        .correlate(Vehicle)
-    )
-
-
-def get_elapsed_s(report: Report) -> float:
-    start, end = get_day_range(report).get_bounds(report.workspace.timezone)
-    return max((min(end, get_current_time()) - start).total_seconds(), 0)
 
 
 def build_utilisation_percent(engine_on_s: Seconds, available_s: Seconds) -> ColumnElement[float]:
@@ -51,13 +28,10 @@ def build_utilisation_percent(engine_on_s: Seconds, available_s: Seconds) -> Col
 
 def list_chart_periods(session: Session, report: Report) -> list[ReportPeriod]:
     sums = sum_columns(*FleetTotal.__table__.c[*ReportMeasures.model_fields])
-    rows = session.execute(
-        select(FleetTotal.day, *sums)
-        .where(FleetTotal.workspace_id == report.workspace_id)
-        .where(get_day_range(report).match_totals(FleetTotal))
-        .group_by(FleetTotal.day)
+    statement = (
+        select(FleetTotal.day, *sums).where(match_totals(FleetTotal)).group_by(FleetTotal.day)
     )
-    measures_by_day = {row["day"]: ReportMeasures(**row) for row in rows.mappings()}
+    measures_by_day = {row.day: row for row in session.execute(statement, get_parameters(report))}
     periods = []
     for period in get_day_range(report).list_chart_periods():
         measures = _sum_measures(
@@ -73,11 +47,9 @@ def get_totals(session: Session, report: Report, periods: Sequence[ReportPeriod]
     measures = _sum_measures(periods)
     elapsed_s = get_elapsed_s(report)
     engine_on_s = measures.driving_s + measures.idle_s
-    vehicle_count, utilisation_percent = session.execute(
-        select(func.count(), build_utilisation_percent(engine_on_s, func.count() * elapsed_s))
-        .select_from(Vehicle)
-        .where(match_vehicles(report))
-    ).one()
+    percent = build_utilisation_percent(engine_on_s, func.count() * elapsed_s)
+    statement = select(func.count(), percent).select_from(Vehicle).where(IS_LISTED_VEHICLE)
+    vehicle_count, utilisation_percent = session.execute(statement, get_parameters(report)).one()
     return ReportTotals(
         **dict(measures),
         vehicle_count=vehicle_count,
@@ -86,7 +58,7 @@ def get_totals(session: Session, report: Report, periods: Sequence[ReportPeriod]
     )
 
 
-def _sum_measures(parts: Sequence[ReportMeasures]) -> ReportMeasures:
+def _sum_measures(parts: Sequence[ReportMeasures | Row[*tuple[Any, ...]]]) -> ReportMeasures:
     return ReportMeasures(
         trip_count=sum(part.trip_count for part in parts),
         distance_km=sum(part.distance_km for part in parts),

@@ -10,7 +10,7 @@ from roadstead.aggregation import Columns
 from roadstead.auth.scopes import Condition
 from roadstead.models import DailyTotal, VehicleRollup
 from roadstead.reports.sorting import ACTIVITY_FIGURES, Expression, get_sort_key
-from roadstead.rollups.periods import RangePartition
+from roadstead.rollups.periods import IS_REMAINING_DAY, match_periods
 
 AGGREGATES_BY_COLUMN_NAME: dict[str, Callable[[Expression], Expression]] = {
     "first_start_at": func.min,
@@ -41,21 +41,19 @@ def select_vehicle_days(condition: Condition) -> Subquery:
     return single_rows.union_all(merged_rows).subquery()
 
 
-def select_vehicle_rollups(is_in_period: Condition, timezone: str) -> Select[*tuple[Any, ...]]:
+def select_vehicle_rollups(is_in_period: Condition) -> Select[*tuple[Any, ...]]:
     days = select_vehicle_days(is_in_period)
-    sort_keys = [get_sort_key(days.c, column, timezone) for column in ACTIVITY_FIGURES]
+    sort_keys = [get_sort_key(days.c, column) for column in ACTIVITY_FIGURES]
     return _group_by_vehicle(days).add_columns(
         array([func.min(key) for key in sort_keys]).label("min_sort_keys"),
         array([func.max(key) for key in sort_keys]).label("max_sort_keys"),
     )
 
 
-def select_range_totals(partition: RangePartition) -> Subquery:
+def select_range_totals() -> Subquery:
     names = ("vehicle_id", "used_day_count", *AGGREGATES_BY_COLUMN_NAME)
-    days = select_vehicle_days(partition.match_daily_totals())
-    rollups = select(*VehicleRollup.__table__.c[names]).where(
-        partition.match_rollups(VehicleRollup)
-    )
+    days = select_vehicle_days(IS_REMAINING_DAY)
+    rollups = select(*VehicleRollup.__table__.c[names]).where(match_periods(VehicleRollup))
     rows = rollups.union_all(select(*days.c[names])).subquery()
     return _group_by_vehicle(rows).add_columns(cast(null(), Date).label("day")).subquery()
 

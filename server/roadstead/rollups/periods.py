@@ -9,7 +9,7 @@ from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, tuple_
+from sqlalchemy import ColumnElement, Date, Uuid, bindparam, select, tuple_
 from sqlalchemy.orm import Session
 
 from roadstead.day_range import DayRange
@@ -18,6 +18,13 @@ from roadstead.models.rollup import RollupModel
 
 # Descending, and each a multiple of the next, so that periods nest.
 PERIOD_DAY_COUNTS = (81, 27, 9, 3)
+
+WORKSPACE_ID = bindparam("workspace_id", type_=Uuid())
+FIRST_DAY = bindparam("first_day", type_=Date)
+LAST_DAY = bindparam("last_day", type_=Date)
+IS_REMAINING_DAY = (DailyTotal.workspace_id == WORKSPACE_ID) & DailyTotal.day.in_(
+    bindparam("remaining_days")
+)
 
 
 class RangePartition(NamedTuple):
@@ -28,14 +35,18 @@ class RangePartition(NamedTuple):
     periods: list[DayRange]
     remaining_days: list[date]
 
-    def match_rollups(self, model: RollupModel) -> ColumnElement[bool]:
-        bounds = [(period.first_day, period.last_day) for period in self.periods]
-        is_in_period = tuple_(model.first_day, model.last_day).in_(bounds)
-        return (model.workspace_id == self.workspace_id) & is_in_period
+    def get_parameters(self) -> dict[str, object]:
+        """Return the parameters of `match_periods` and IS_REMAINING_DAY."""
+        return {
+            "workspace_id": self.workspace_id,
+            "periods": [(period.first_day, period.last_day) for period in self.periods],
+            "remaining_days": self.remaining_days,
+        }
 
-    def match_daily_totals(self) -> ColumnElement[bool]:
-        is_remaining = DailyTotal.day.in_(self.remaining_days)
-        return (DailyTotal.workspace_id == self.workspace_id) & is_remaining
+
+def match_periods(model: RollupModel) -> ColumnElement[bool]:
+    is_in_period = tuple_(model.first_day, model.last_day).in_(bindparam("periods"))
+    return (model.workspace_id == WORKSPACE_ID) & is_in_period
 
 
 def list_periods(day: date) -> list[DayRange]:

@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import Any
 from zlib import crc32
 
-from sqlalchemy import ColumnElement, Date, Select, bindparam, delete, func, insert, literal, select
+from sqlalchemy import Select, delete, func, insert, select
 from sqlalchemy.orm import Session
 
 from roadstead.aggregation import configure_aggregation
@@ -15,8 +15,9 @@ from roadstead.clock import get_current_time
 from roadstead.day_range import DayRange
 from roadstead.models import DailyTotal, FleetTotal, OperatorRollup, VehicleRollup, Workspace
 from roadstead.models.rollup import RollupModel
+from roadstead.reports.parameters import match_totals
 from roadstead.reports.vehicle_totals import select_vehicle_rollups
-from roadstead.rollups.periods import list_periods
+from roadstead.rollups.periods import FIRST_DAY, LAST_DAY, WORKSPACE_ID, list_periods
 
 # A day that is this much older than the UTC date has ended in every time zone.
 MIN_DAY_AGE = timedelta(days=2)
@@ -52,18 +53,16 @@ def roll_up_totals(session: Session) -> bool:
 
 
 def _rebuild_periods(session: Session, workspace: Workspace, periods: Iterable[DayRange]) -> None:
-    key: dict[str, ColumnElement[Any]] = {
-        "workspace_id": literal(workspace.id),
-        "first_day": bindparam("first_day", type_=Date),
-        "last_day": bindparam("last_day", type_=Date),
-    }
-    is_in_workspace = DailyTotal.workspace_id == workspace.id
-    is_in_period = is_in_workspace & DailyTotal.day.between(key["first_day"], key["last_day"])
+    key = {parameter.key: parameter for parameter in (WORKSPACE_ID, FIRST_DAY, LAST_DAY)}
+    is_in_period = match_totals(DailyTotal)
     queries: dict[RollupModel, Select[*tuple[Any, ...]]] = {
-        VehicleRollup: select_vehicle_rollups(is_in_period, workspace.timezone),
+        VehicleRollup: select_vehicle_rollups(is_in_period),
         OperatorRollup: select_operator_rollups(is_in_period),
     }
-    parameters = [asdict(period) for period in periods]
+    parameters = [
+        {"workspace_id": workspace.id, "timezone": workspace.timezone, **asdict(period)}
+        for period in periods
+    ]
     configure_aggregation(session)
     for model, query in queries.items():
         rows = query.add_columns(*(value.label(name) for name, value in key.items()))
