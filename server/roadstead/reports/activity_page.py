@@ -22,6 +22,7 @@ from roadstead.reports.schemas import ReportColumn
 from roadstead.reports.sorting import (
     ACTIVITY_FIGURES,
     RowOrder,
+    build_key_ordering,
     build_name_ordering,
     build_ordering,
     get_sort_key,
@@ -110,4 +111,9 @@ def _select_best_sort_keys(order: RowOrder) -> Subquery:
         VehicleRollup.last_day,
         best_keys[ACTIVITY_FIGURES.index(order.column)].label("sort_key"),
     ).where(match_periods(VehicleRollup))
-    return rollups.union_all(select(days.c.vehicle_id, days.c.day, days.c.day, day_key)).subquery()
+    periods = rollups.union_all(
+        select(days.c.vehicle_id, days.c.day, days.c.day, day_key)
+    ).subquery()
+    ordering = build_key_ordering(order, periods.c.sort_key)
+    # Only ties need the vehicle's name, so the other periods are dropped before that join.
+    return select(periods).order_by(ordering).fetch(ROW_COUNT, with_ties=True).subquery()

@@ -71,8 +71,11 @@ def get_sort_key(row: Columns, column: ReportColumn) -> Expression:
 
 
 def build_ordering(order: RowOrder, sort_key: Expression, day: Expression) -> list[Expression]:
-    ordering = sort_key.desc() if order.descending else sort_key.asc()
-    return [ordering.nulls_last(), Vehicle.name.asc(), Vehicle.id.asc(), day]
+    return [build_key_ordering(order, sort_key), Vehicle.name.asc(), Vehicle.id.asc(), day]
+
+
+def build_key_ordering(order: RowOrder, sort_key: Expression) -> Expression:
+    return (sort_key.desc() if order.descending else sort_key.asc()).nulls_last()
 
 
 def build_name_ordering(order: RowOrder) -> list[Expression]:

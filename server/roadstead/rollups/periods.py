@@ -5,6 +5,7 @@ A period with a pending day is never read, so results do not depend on when that
 """
 
 from collections.abc import Sequence
+from dataclasses import asdict
 from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -24,6 +25,12 @@ FIRST_DAY = bindparam("first_day", type_=Date)
 LAST_DAY = bindparam("last_day", type_=Date)
 IS_REMAINING_DAY = (DailyTotal.workspace_id == WORKSPACE_ID) & DailyTotal.day.in_(
     bindparam("remaining_days")
+)
+SELECT_PENDING_DAYS = (
+    select(FleetTotal.day)
+    .where(FleetTotal.workspace_id == WORKSPACE_ID, FleetTotal.day.between(FIRST_DAY, LAST_DAY))
+    .where(~FleetTotal.is_rolled_up)
+    .distinct()
 )
 
 
@@ -59,12 +66,8 @@ def list_periods(day: date) -> list[DayRange]:
 
 
 def partition_range(session: Session, workspace_id: UUID, day_range: DayRange) -> RangePartition:
-    pending_days = session.scalars(
-        select(FleetTotal.day)
-        .where(FleetTotal.workspace_id == workspace_id, day_range.match_totals(FleetTotal))
-        .where(~FleetTotal.is_rolled_up)
-        .distinct()
-    ).all()
+    parameters = {"workspace_id": workspace_id, **asdict(day_range)}
+    pending_days = session.scalars(SELECT_PENDING_DAYS, parameters).all()
     excluded_days = [*pending_days, day_range.last_day + timedelta(days=1)]
     partition = RangePartition(workspace_id, day_range, [], [])
     day = day_range.first_day
