@@ -1,10 +1,11 @@
 """The base model and field types that all request and response schemas share."""
 
 import unicodedata
+from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from typing import Annotated
 
-from pydantic import AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
+from pydantic import AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field, with_config
 from pydantic.alias_generators import to_camel
 
 MAX_NAME_LENGTH = 60
@@ -42,6 +43,9 @@ Timestamp = Annotated[
 CalendarDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1))]
 
 
-class Coordinate(ApiModel):
-    lat: float = Field(ge=-90, le=90)
-    lon: float = Field(ge=-180, le=180)
+# A dataclass, because a response can hold thousands. Requests still validate it.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class Coordinate:
+    lat: Annotated[float, Field(ge=-90, le=90)]
+    lon: Annotated[float, Field(ge=-180, le=180)]

@@ -1,19 +1,33 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
+from typing import Any
+from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session, defer
+from sqlalchemy import Row, select
+from sqlalchemy.orm import Session
 
 from roadstead.auth.permissions import Permission, has_permission
 from roadstead.enums import AlertKind, Severity
-from roadstead.models import Alert, Trip, User
+from roadstead.models import Alert, Operator, Trip, User, Vehicle
 from roadstead.rules.state import decode_day_totals
 from roadstead.schemas import Coordinate
+from roadstead.sql_arrays import bind_any
 from roadstead.trips.schemas import IdlePeriod, TripDay, TripProtection, TripRead
 from roadstead.vehicles.schemas import VehicleSummary
 
+AlertRow = Row[*tuple[Any, ...]]
+
 ASCENDING_SEVERITIES = [Severity.INFO, Severity.WARNING, Severity.CRITICAL]
+
+# Not ORM objects: a page of trips refers to hundreds of these records.
+SELECT_VEHICLES = select(Vehicle.id, Vehicle.name, Vehicle.plate, Vehicle.photo_url).where(
+    Vehicle.id == bind_any("ids")
+)
+SELECT_OPERATORS = select(Operator.id, Operator.name).where(Operator.id == bind_any("ids"))
+SELECT_ALERTS = select(
+    Alert.trip_id, Alert.kind, Alert.severity, Alert.recorded_at, Alert.limit, Alert.value
+).where(Alert.trip_id == bind_any("trip_ids"))
 
 
 def can_view_path(user: User, trip: Trip) -> bool:
@@ -25,26 +39,53 @@ def serialize_trip(session: Session, user: User, trip: Trip) -> TripRead:
 
 
 def serialize_trips(session: Session, user: User, trips: Sequence[Trip]) -> list[TripRead]:
-    alerts = session.scalars(
-        select(Alert)
-        .where(Alert.trip_id.in_([trip.id for trip in trips]))
-        .options(defer(Alert.geofence_snapshot))
-    )
+    vehicles = _load_vehicle_summaries(session, trips)
+    operator_names = _load_operator_names(session, trips)
+    alerts = _load_alerts(session, trips)
+    return [
+        _build_trip_read(
+            user,
+            trip,
+            vehicles[trip.vehicle_id],
+            operator_names.get(trip.operator_id),
+            alerts[trip.id],
+        )
+        for trip in trips
+    ]
+
+
+def _load_vehicle_summaries(session: Session, trips: Sequence[Trip]) -> dict[UUID, VehicleSummary]:
+    result = session.execute(SELECT_VEHICLES, {"ids": [trip.vehicle_id for trip in trips]})
+    return {row["id"]: VehicleSummary(**row) for row in result.mappings()}
+
+
+def _load_operator_names(session: Session, trips: Sequence[Trip]) -> dict[UUID | None, str]:
+    result = session.execute(SELECT_OPERATORS, {"ids": [trip.operator_id for trip in trips]})
+    return dict(result.all())
+
+
+def _load_alerts(session: Session, trips: Sequence[Trip]) -> defaultdict[UUID, list[AlertRow]]:
     alerts_by_trip_id = defaultdict(list)
-    for alert in alerts:
+    for alert in session.execute(SELECT_ALERTS, {"trip_ids": [trip.id for trip in trips]}):
         alerts_by_trip_id[alert.trip_id].append(alert)
-    return [_build_trip_read(user, trip, alerts_by_trip_id[trip.id]) for trip in trips]
+    return alerts_by_trip_id
 
 
-def _build_trip_read(user: User, trip: Trip, alerts: Sequence[Alert]) -> TripRead:
+def _build_trip_read(
+    user: User,
+    trip: Trip,
+    vehicle: VehicleSummary,
+    operator_name: str | None,
+    alerts: Sequence[AlertRow],
+) -> TripRead:
     is_locked = not can_view_path(user, trip)
     day_totals = decode_day_totals(trip.day_totals) if trip.day_totals else ()
     severities = (alert.severity for alert in alerts)
     return TripRead(
         id=trip.id,
         vehicle_id=trip.vehicle_id,
-        vehicle=VehicleSummary.model_validate(trip.vehicle),
-        operator_name=trip.operator.name if trip.operator else None,
+        vehicle=vehicle,
+        operator_name=operator_name,
         start=trip.started_at,
         end=trip.ended_at,
         start_pos=Coordinate(lat=trip.start_latitude, lon=trip.start_longitude),
@@ -66,7 +107,7 @@ def _build_trip_read(user: User, trip: Trip, alerts: Sequence[Alert]) -> TripRea
     )
 
 
-def _get_idle_period(alert: Alert) -> IdlePeriod:
+def _get_idle_period(alert: AlertRow) -> IdlePeriod:
     """An idle alert is recorded `limit` minutes into an episode of `value` minutes."""
     start = alert.recorded_at - timedelta(minutes=alert.limit or 0)
     return IdlePeriod(start=start, end=start + timedelta(minutes=alert.value or 0))

@@ -23,12 +23,7 @@ def select_trips(user: User) -> Select[Trip]:
     return (
         select(Trip)
         .where(build_trip_scope(user))
-        .options(
-            undefer(Trip.day_totals),
-            selectinload(Trip.vehicle),
-            selectinload(Trip.operator),
-            selectinload(Trip.protected_by),
-        )
+        .options(undefer(Trip.day_totals), selectinload(Trip.protected_by))
     )
 
 
