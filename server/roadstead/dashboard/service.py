@@ -45,17 +45,21 @@ def _get_fleet_overview(session: Session, user: User) -> FleetOverview:
         .where(build_vehicle_scope(user), ~Vehicle.archived)
         .group_by(VehicleState.status)
     ).all()
-    vehicles = session.scalars(
-        select_vehicles(user)
-        .join(Vehicle.state)
-        .where(~Vehicle.archived)
-        .order_by(IS_ACTIVE.desc(), Vehicle.name)
-        .limit(VEHICLE_CARD_COUNT)
-    )
     return FleetOverview(
         status_counts=StatusCounts.model_validate(dict(status_counts)),
-        vehicles=serialize_vehicles(session, user, list(vehicles)),
+        vehicles=serialize_vehicles(session, user, _list_card_vehicles(session, user)),
     )
+
+
+def _list_card_vehicles(session: Session, user: User) -> list[Vehicle]:
+    """Return active vehicles first. Sorting by IS_ACTIVE would read the whole fleet."""
+    by_name = select_vehicles(user).where(~Vehicle.archived).order_by(Vehicle.name)
+    # A subquery stays an index lookup per vehicle, however stale the statuses' statistics are.
+    is_active = select(IS_ACTIVE).where(VehicleState.vehicle_id == Vehicle.id).scalar_subquery()
+    vehicles = list(session.scalars(by_name.where(is_active).limit(VEHICLE_CARD_COUNT)))
+    if remaining_count := VEHICLE_CARD_COUNT - len(vehicles):
+        vehicles += session.scalars(by_name.where(~is_active).limit(remaining_count))
+    return vehicles
 
 
 def _get_alert_overview(session: Session, user: User, today: date) -> AlertOverview:

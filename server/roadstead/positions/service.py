@@ -41,7 +41,8 @@ SELECT_POSITIONS_BY_ID = SELECT_LATEST_POSITIONS.where(Vehicle.id == bind_any("v
 
 
 def list_latest_positions(session: Session, user: User) -> list[LatestPosition]:
-    result = session.execute(SELECT_LATEST_POSITIONS.where(build_vehicle_scope(user)))
+    # `session.execute` would copy every row once more.
+    result = session.connection().execute(SELECT_LATEST_POSITIONS.where(build_vehicle_scope(user)))
     return sorted(_build_positions(result), key=lambda position: position.name)
 
 

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import Select, select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session, joinedload
 
 from roadstead.auth.permissions import Permission, has_permission
 from roadstead.auth.scopes import build_vehicle_scope
@@ -10,6 +10,7 @@ from roadstead.models import Operator, User, Vehicle, VehicleState
 from roadstead.pagination import Page, fetch_page
 from roadstead.positions.service import find_latest_positions
 from roadstead.search import match_text, match_vehicle
+from roadstead.sql_arrays import bind_any
 from roadstead.vehicles.assignments import clear_assignments, update_assignments
 from roadstead.vehicles.schemas import (
     VehicleCreate,
@@ -20,24 +21,24 @@ from roadstead.vehicles.schemas import (
 )
 from roadstead.websocket.publisher import Topic, publish_change
 
+SELECT_VEHICLE_DETAILS = (
+    select(Vehicle)
+    .where(Vehicle.id == bind_any("vehicle_ids"))
+    .options(
+        joinedload(Vehicle.state).load_only(VehicleState.status),
+        joinedload(Vehicle.device),
+        joinedload(Vehicle.operator),
+        joinedload(Vehicle.custodian),
+    )
+)
+
 
 def select_vehicles(user: User) -> Select[Vehicle]:
-    return (
-        select(Vehicle)
-        .where(build_vehicle_scope(user))
-        .options(
-            selectinload(Vehicle.state).load_only(VehicleState.status),
-            selectinload(Vehicle.device),
-            selectinload(Vehicle.operator),
-            selectinload(Vehicle.custodian),
-        )
-    )
+    return select(Vehicle).where(build_vehicle_scope(user))
 
 
 def get_vehicle(session: Session, user: User, vehicle_id: UUID) -> Vehicle:
-    vehicle = session.scalar(
-        select(Vehicle).where(build_vehicle_scope(user), Vehicle.id == vehicle_id)
-    )
+    vehicle = session.scalar(select_vehicles(user).where(Vehicle.id == vehicle_id))
     if vehicle is None:
         raise NotFoundError("vehicle", vehicle_id)
     return vehicle
@@ -88,10 +89,12 @@ def serialize_vehicles(session: Session, user: User, vehicles: list[Vehicle]) ->
     if not has_permission(user, Permission.VIEW_POSITIONS):
         return [_serialize_name_and_plate(vehicle) for vehicle in vehicles]
 
-    items_by_id = {vehicle.id: VehicleRead.model_validate(vehicle) for vehicle in vehicles}
-    for position in find_latest_positions(session, items_by_id):
+    vehicle_ids = [vehicle.id for vehicle in vehicles]
+    details = session.scalars(SELECT_VEHICLE_DETAILS, {"vehicle_ids": vehicle_ids})
+    items_by_id = {vehicle.id: VehicleRead.model_validate(vehicle) for vehicle in details}
+    for position in find_latest_positions(session, vehicle_ids):
         items_by_id[position.vehicle_id].position = position
-    return list(items_by_id.values())
+    return [items_by_id[vehicle_id] for vehicle_id in vehicle_ids]
 
 
 def serialize_vehicle(session: Session, user: User, vehicle: Vehicle) -> VehicleRead:
