@@ -18,6 +18,27 @@ def test_vehicles_are_counted_by_status(client, create_located_vehicle, create_v
     assert counts == {"online": 1, "idle": 0, "parked": 0, "offline": 1}
 
 
+def test_cards_list_active_vehicles_first(client, create_located_vehicle):
+    create_located_vehicle(VehicleStatus.ONLINE, name="D")
+    create_located_vehicle(VehicleStatus.IDLE, name="C")
+    create_located_vehicle(VehicleStatus.PARKED, name="B")
+    create_located_vehicle(VehicleStatus.OFFLINE, name="A")
+
+    vehicles = client.get("/dashboard").json()["fleet"]["vehicles"]
+
+    assert [vehicle["name"] for vehicle in vehicles] == ["C", "D", "A", "B"]
+
+
+@pytest.mark.parametrize("online_count", [0, 6, 11])
+def test_cards_are_limited_to_ten(client, create_located_vehicle, online_count):
+    for index in range(11):
+        create_located_vehicle(
+            VehicleStatus.ONLINE if index < online_count else VehicleStatus.PARKED
+        )
+
+    assert len(client.get("/dashboard").json()["fleet"]["vehicles"]) == 10
+
+
 def test_alerts_are_counted_from_local_midnight(client, create_alert, vehicle):
     create_alert(
         vehicle, severity=Severity.INFO, recorded_at=datetime(2027, 1, 8, 22, 59, tzinfo=UTC)

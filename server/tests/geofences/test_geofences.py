@@ -24,6 +24,8 @@ def build_polygon(*points):
         ({"radiusM": 49}, "radiusM", "greater_than_equal"),
         ({"radiusM": 50_001}, "radiusM", "less_than_equal"),
         ({"center": None}, "center", "missing"),
+        ({"center": {"lat": 91, "lon": 0}}, "center.lat", "less_than_equal"),
+        ({"center": {"lat": 0, "lon": "NaN"}}, "center.lon", "finite_number"),
         ({"type": "speed"}, "speedLimitKmh", "missing"),
         ({"type": "speed", "speedLimitKmh": 4}, "speedLimitKmh", "greater_than_equal"),
         ({"type": "speed", "speedLimitKmh": 201}, "speedLimitKmh", "less_than_equal"),

@@ -122,6 +122,22 @@ def test_rows_are_sorted_descending(
     assert list_values(report["rows"], "vehicleName") == expected
 
 
+@pytest.mark.parametrize(("sort", "expected"), [("vehicle", "ABC"), ("distance", "BCA")])
+def test_pages_hold_each_utilisation_row_once(
+    client, create_report, create_daily_total, create_vehicle, sort, expected
+):
+    create_daily_total(create_vehicle(name="A"), "2027-01-07", distance_km=2)
+    create_vehicle(name="B")
+    create_daily_total(create_vehicle(name="C"), "2027-01-07", distance_km=1)
+    path = f"/reports/{create_report('utilisation')['id']}/rows?sort={sort}&limit=2"
+
+    first_page = client.get(path).json()
+    last_page = client.get(f"{path}&cursor={first_page['nextCursor']}").json()
+
+    assert list_values(first_page["items"] + last_page["items"], "vehicleName") == list(expected)
+    assert last_page["nextCursor"] is None
+
+
 def test_pages_hold_each_activity_row_once(
     client, create_report, create_daily_total, create_vehicle
 ):
