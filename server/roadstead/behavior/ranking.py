@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 
 from roadstead.aggregation import Columns, configure_aggregation, sum_columns
 from roadstead.auth.scopes import build_history_scope, build_operator_scope
+from roadstead.behavior.inputs import OPERATOR_INPUTS, SECONDS_PER_MINUTE
 from roadstead.behavior.schemas import BehaviorQuery, ScoreOrder
-from roadstead.behavior.totals import SECONDS_PER_MINUTE, select_operator_inputs
 from roadstead.enums import OperatorRole, OperatorStatus
 from roadstead.models import Operator, User
 from roadstead.offset_pagination import get_offset
@@ -33,7 +33,7 @@ class Ranking(NamedTuple):
 def rank_operators(
     session: Session, user: User, query: BehaviorQuery, partition: RangePartition
 ) -> Ranking:
-    scope = build_history_scope(select_operator_inputs().c, user)
+    scope = build_history_scope(OPERATOR_INPUTS.c, user)
     totals = _select_operator_points().where(scope).cte()
     statement = select(
         func.array(_select_page_ids(user, query, totals).scalar_subquery()),
@@ -48,7 +48,7 @@ def rank_operators(
 
 @cache
 def _select_operator_points() -> Select[*tuple[Any, ...]]:
-    row = select_operator_inputs().c
+    row = OPERATOR_INPUTS.c
     points = func.sum(_build_penalty_points(row)).label("points")
     sums = sum_columns(row.trip_day_count, row.distance_km)
     return select(row.operator_id, points, *sums).group_by(row.operator_id)

@@ -1,7 +1,4 @@
-"""The bound parameters of the reports' statements, and the conditions that they share.
-
-Each statement is built once, because building one takes about as long as executing it.
-"""
+"""The named parameters that let all reports share their statements, and conditions on them."""
 
 from sqlalchemy import Double, Text, bindparam, exists
 from sqlalchemy.orm import Session
