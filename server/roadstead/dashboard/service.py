@@ -58,7 +58,9 @@ def _list_card_vehicles(session: Session, user: User) -> list[Vehicle]:
     is_active = select(IS_ACTIVE).where(VehicleState.vehicle_id == Vehicle.id).scalar_subquery()
     vehicles = list(session.scalars(by_name.where(is_active).limit(VEHICLE_CARD_COUNT)))
     if remaining_count := VEHICLE_CARD_COUNT - len(vehicles):
-        vehicles += session.scalars(by_name.where(~is_active).limit(remaining_count))
+        # Not `~is_active`: a vehicle that has just parked would be listed twice.
+        is_unlisted = Vehicle.id.not_in([vehicle.id for vehicle in vehicles])
+        vehicles += session.scalars(by_name.where(is_unlisted).limit(remaining_count))
     return vehicles
 
 
