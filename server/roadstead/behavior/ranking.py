@@ -13,7 +13,7 @@ from roadstead.behavior.inputs import OPERATOR_INPUTS, SECONDS_PER_MINUTE
 from roadstead.behavior.schemas import BehaviorQuery, ScoreOrder
 from roadstead.enums import OperatorRole, OperatorStatus
 from roadstead.models import Operator, User
-from roadstead.offset_pagination import get_offset
+from roadstead.offset_pagination import LIMIT, OFFSET, get_page_parameters
 from roadstead.rollups.periods import RangePartition
 from roadstead.rules.score import POINTS_BY_PENALTY, REFERENCE_DISTANCE_KM, Penalty
 from roadstead.search import match_text
@@ -41,7 +41,7 @@ def rank_operators(
         func.sum(totals.c.distance_km).filter(totals.c.operator_id.is_(None)),
     )
     configure_aggregation(session)
-    result = session.execute(statement, partition.get_parameters())
+    result = session.execute(statement, partition.get_parameters() | get_page_parameters(query))
     operator_ids, operator_count, unassigned_km = result.one()
     return Ranking(operator_ids, operator_count, unassigned_km or 0)
 
@@ -69,7 +69,7 @@ def _select_page_ids(user: User, query: BehaviorQuery, totals: CTE) -> Select[UU
         ordering = rate.desc() if query.order is ScoreOrder.LOWEST else rate.asc()
         statement = statement.order_by(ordering.nulls_last())
     statement = statement.order_by(Operator.name, Operator.id)
-    return statement.offset(get_offset(query)).limit(query.limit + 1)
+    return statement.offset(OFFSET).limit(LIMIT)
 
 
 def _build_penalty_points(row: Columns) -> ColumnElement[Any]:

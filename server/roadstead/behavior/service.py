@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from roadstead.auth.scopes import build_total_scope
@@ -14,11 +13,11 @@ from roadstead.behavior.schemas import (
 )
 from roadstead.behavior.totals import get_totals, get_totals_by_operator_id
 from roadstead.day_range import DayRange
-from roadstead.models import Operator, User
+from roadstead.models import User
 from roadstead.offset_pagination import get_next_cursor
+from roadstead.operators.names import load_operator_names
 from roadstead.rollups.periods import RangePartition, partition_range
 from roadstead.rules.score import DrivingTotals, calculate_score, get_rating
-from roadstead.sql_arrays import build_any
 
 NO_DRIVING = DrivingTotals()
 
@@ -61,10 +60,7 @@ def build_summary(
 def _get_scores(
     session: Session, operator_ids: list[UUID], current: RangePartition, previous: RangePartition
 ) -> list[BehaviorScore]:
-    name_rows = session.execute(
-        select(Operator.id, Operator.name).where(Operator.id == build_any(operator_ids))
-    )
-    names = dict(name_rows.all())
+    names = load_operator_names(session, operator_ids)
     totals = get_totals_by_operator_id(session, operator_ids, current)
     previous_totals = get_totals_by_operator_id(session, operator_ids, previous)
     scores = []

@@ -6,9 +6,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from roadstead.models.base import Base, PrimaryKey, VehicleId, WorkspaceId
-from roadstead.models.operator import Operator
 from roadstead.models.user import User
-from roadstead.models.vehicle import Vehicle
 
 IS_RUNNING_OR_OVER_A_DAY = "(ended_at IS NULL OR ended_at - started_at > interval '1 day')"
 
@@ -65,6 +63,4 @@ class Trip(Base):
     protected_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     protection_reason: Mapped[str | None]
 
-    vehicle: Mapped[Vehicle] = relationship()
-    operator: Mapped[Operator | None] = relationship()
     protected_by: Mapped[User | None] = relationship()

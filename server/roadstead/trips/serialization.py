@@ -9,7 +9,8 @@ from sqlalchemy.orm import Session
 
 from roadstead.auth.permissions import Permission, has_permission
 from roadstead.enums import AlertKind, Severity
-from roadstead.models import Alert, Operator, Trip, User, Vehicle
+from roadstead.models import Alert, Trip, User, Vehicle
+from roadstead.operators.names import load_operator_names
 from roadstead.rules.state import decode_day_totals
 from roadstead.schemas import Coordinate
 from roadstead.sql_arrays import bind_any
@@ -21,11 +22,10 @@ AlertRow = Row[*tuple[Any, ...]]
 ASCENDING_SEVERITIES = [Severity.INFO, Severity.WARNING, Severity.CRITICAL]
 
 # Not ORM objects: a page of trips refers to hundreds of these records.
-SELECT_VEHICLES = select(Vehicle.id, Vehicle.name, Vehicle.plate, Vehicle.photo_url).where(
-    Vehicle.id == bind_any("ids")
+SELECT_VEHICLE_ROWS = select(Vehicle.id, Vehicle.name, Vehicle.plate, Vehicle.photo_url).where(
+    Vehicle.id == bind_any("vehicle_ids")
 )
-SELECT_OPERATORS = select(Operator.id, Operator.name).where(Operator.id == bind_any("ids"))
-SELECT_ALERTS = select(
+SELECT_ALERT_ROWS = select(
     Alert.trip_id, Alert.kind, Alert.severity, Alert.recorded_at, Alert.limit, Alert.value
 ).where(Alert.trip_id == bind_any("trip_ids"))
 
@@ -40,14 +40,15 @@ def serialize_trip(session: Session, user: User, trip: Trip) -> TripRead:
 
 def serialize_trips(session: Session, user: User, trips: Sequence[Trip]) -> list[TripRead]:
     vehicles = _load_vehicle_summaries(session, trips)
-    operator_names = _load_operator_names(session, trips)
+    operator_ids = [trip.operator_id for trip in trips if trip.operator_id]
+    operator_names = load_operator_names(session, operator_ids)
     alerts = _load_alerts(session, trips)
     return [
         _build_trip_read(
             user,
             trip,
             vehicles[trip.vehicle_id],
-            operator_names.get(trip.operator_id),
+            operator_names[trip.operator_id] if trip.operator_id else None,
             alerts[trip.id],
         )
         for trip in trips
@@ -55,18 +56,15 @@ def serialize_trips(session: Session, user: User, trips: Sequence[Trip]) -> list
 
 
 def _load_vehicle_summaries(session: Session, trips: Sequence[Trip]) -> dict[UUID, VehicleSummary]:
-    result = session.execute(SELECT_VEHICLES, {"ids": [trip.vehicle_id for trip in trips]})
+    result = session.execute(
+        SELECT_VEHICLE_ROWS, {"vehicle_ids": [trip.vehicle_id for trip in trips]}
+    )
     return {row["id"]: VehicleSummary(**row) for row in result.mappings()}
-
-
-def _load_operator_names(session: Session, trips: Sequence[Trip]) -> dict[UUID | None, str]:
-    result = session.execute(SELECT_OPERATORS, {"ids": [trip.operator_id for trip in trips]})
-    return dict(result.all())
 
 
 def _load_alerts(session: Session, trips: Sequence[Trip]) -> defaultdict[UUID, list[AlertRow]]:
     alerts_by_trip_id = defaultdict(list)
-    for alert in session.execute(SELECT_ALERTS, {"trip_ids": [trip.id for trip in trips]}):
+    for alert in session.execute(SELECT_ALERT_ROWS, {"trip_ids": [trip.id for trip in trips]}):
         alerts_by_trip_id[alert.trip_id].append(alert)
     return alerts_by_trip_id
 

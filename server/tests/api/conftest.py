@@ -68,8 +68,8 @@ def create_records(
             **owner, operator=operator, custodian=users["custodian"].operator
         )
         tracker = create_tracker(vehicle)
-        trip = create_trip(vehicle, operator=operator)
-        create_trip(vehicle, now - timedelta(hours=2), operator=operator, protected_at=now)
+        trip = create_trip(vehicle, operator_id=operator.id)
+        create_trip(vehicle, now - timedelta(hours=2), operator_id=operator.id, protected_at=now)
         create_daily_total(vehicle, today.isoformat(), operator_id=operator.id, distance_km=120)
         circle = {"shape": "circle", "center": {"lat": 52, "lon": 13}, "radius_m": 100}
         days = {"first_day": today, "last_day": today}
@@ -79,7 +79,7 @@ def create_records(
             "device_id": tracker.device,
             "operator_id": operator,
             "trip_id": trip,
-            "running_trip_id": create_trip(vehicle, now, operator=operator, ended_at=None),
+            "running_trip_id": create_trip(vehicle, now, operator_id=operator.id, ended_at=None),
             "alert_id": create_alert(vehicle, operator=operator, trip_id=trip.id),
             "geofence_id": Geofence(**owner, **circle, name="Yard", type="alert", notify_on=[]),
             "item_id": ComplianceItem(**owner, vehicle=vehicle, kind="insurance", expires_on=today),
